@@ -1,0 +1,23 @@
+import type { Clock } from './clock';
+import type { Connectivity } from './connectivity';
+import type { Cryptography } from './cryptography';
+import type { FilePicker } from './file-picker';
+import type { LinkOpener } from './link-opener';
+import type { SecureStore } from './secure-store';
+import type { ExportFiles, ShareSheet } from './sharing';
+import type { DatabaseFiles } from './sql-connection';
+
+/** Everything outside the process. Each entry point supplies its own implementations. */
+export interface Services {
+  apiBaseUrl: string;
+  deviceName: string;
+  clock: Clock;
+  connectivity: Connectivity;
+  cryptography: Cryptography;
+  databaseFiles: DatabaseFiles;
+  exportFiles: ExportFiles;
+  filePicker: FilePicker;
+  linkOpener: LinkOpener;
+  secureStore: SecureStore;
+  shareSheet: ShareSheet;
+}
