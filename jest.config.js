@@ -1,0 +1,31 @@
+const sharedConfig = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  setupFiles: ['<rootDir>/test/support/setup-sql-js.js'],
+};
+
+/** @type {import('jest').Config} */
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'unit',
+      roots: ['<rootDir>/test/unit'],
+      testMatch: ['**/*.test.ts'],
+      testEnvironment: 'node',
+    },
+    {
+      ...sharedConfig,
+      displayName: 'screens',
+      preset: 'jest-expo/android',
+      roots: ['<rootDir>/test/screens'],
+      testMatch: ['**/*.test.tsx'],
+      setupFiles: [...sharedConfig.setupFiles, '<rootDir>/test/support/setup-screens.js'],
+      transformIgnorePatterns: [
+        '/node_modules/(?!(react-native|@react-native|expo|@expo|@shopify|sonner-native|standard-navigation))',
+        '/node_modules/react-native-reanimated/plugin/',
+        '/node_modules/@react-native/babel-preset/',
+      ],
+    },
+  ],
+};

@@ -1,0 +1,2 @@
+// Jest awaits the function that a CommonJS setup file exports, so tests open databases synchronously.
+module.exports = require('./sql-js').loadSqlJs;

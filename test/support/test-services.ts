@@ -1,0 +1,40 @@
+import type { Services } from '@/core/platform/services';
+import { FakeClock } from '@/dev/fakes/fake-clock';
+import { FakeConnectivity } from '@/dev/fakes/fake-connectivity';
+import { FakeExportFiles } from '@/dev/fakes/fake-export-files';
+import { FakeLinkOpener } from '@/dev/fakes/fake-link-opener';
+import { FakeSecureStore } from '@/dev/fakes/fake-secure-store';
+import { FakeShareSheet } from '@/dev/fakes/fake-share-sheet';
+import { SqlJsDatabaseFiles } from '@/dev/fakes/sql-js-database-files';
+
+import { FakeFilePicker } from './fake-file-picker';
+import { createSeededCryptography } from './seeded-cryptography';
+import { getSqlJs } from './sql-js';
+
+export const TEST_TIME = '2026-10-14T13:00:00+05:30';
+
+export interface TestServicesOptions {
+  /** Epoch milliseconds or an ISO 8601 string. */
+  time?: number | string;
+  /** Services with different seeds create different UUIDs. */
+  seed?: string;
+}
+
+export type TestServices = ReturnType<typeof createTestServices>;
+
+export function createTestServices({ time = TEST_TIME, seed = 'A' }: TestServicesOptions = {}) {
+  const exportFiles = new FakeExportFiles();
+  return {
+    apiBaseUrl: 'https://api.raseed.test',
+    deviceName: 'Test phone',
+    clock: new FakeClock(time),
+    connectivity: new FakeConnectivity(),
+    cryptography: createSeededCryptography(seed),
+    databaseFiles: new SqlJsDatabaseFiles(getSqlJs()),
+    exportFiles,
+    filePicker: new FakeFilePicker(),
+    linkOpener: new FakeLinkOpener(),
+    secureStore: new FakeSecureStore(),
+    shareSheet: new FakeShareSheet(exportFiles),
+  } satisfies Services;
+}
