@@ -1,3 +1,78 @@
+CREATE TABLE `activity_entries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` integer NOT NULL,
+	`activity` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `activity_entries_created` ON `activity_entries` (`created_at`);--> statement-breakpoint
+CREATE TABLE `bill_cancellations` (
+	`id` text PRIMARY KEY NOT NULL,
+	`bill_id` text NOT NULL,
+	`business_date` text NOT NULL,
+	`cancelled_at` integer NOT NULL,
+	`reason` text NOT NULL,
+	`is_wasted` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `bill_cancellations_bill` ON `bill_cancellations` (`bill_id`);--> statement-breakpoint
+CREATE INDEX `bill_cancellations_business_date` ON `bill_cancellations` (`business_date`);--> statement-breakpoint
+CREATE TABLE `bill_counters` (
+	`id` text PRIMARY KEY NOT NULL,
+	`series` text NOT NULL,
+	`financial_year` integer NOT NULL,
+	`last_sequence` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `bills` (
+	`id` text PRIMARY KEY NOT NULL,
+	`order_id` text NOT NULL,
+	`bill_number` text NOT NULL,
+	`series` text NOT NULL,
+	`financial_year` integer NOT NULL,
+	`sequence` integer NOT NULL,
+	`created_at` integer NOT NULL,
+	`invoice_date` text NOT NULL,
+	`business_date` text NOT NULL,
+	`meal_time` text NOT NULL,
+	`order_type` text NOT NULL,
+	`table_label` text,
+	`seats` text NOT NULL,
+	`token_number` integer,
+	`customer_name` text,
+	`customer_phone` text,
+	`tax_mode` text NOT NULL,
+	`place_of_supply` text NOT NULL,
+	`subtotal_paise` integer NOT NULL,
+	`discount_paise` integer NOT NULL,
+	`taxable_paise` integer NOT NULL,
+	`cgst_paise` integer NOT NULL,
+	`sgst_paise` integer NOT NULL,
+	`igst_paise` integer NOT NULL,
+	`round_off_paise` integer NOT NULL,
+	`total_paise` integer NOT NULL,
+	`cash_received_paise` integer,
+	`payments` text NOT NULL,
+	`discount` text,
+	`business_customer` text,
+	`tax_groups` text NOT NULL,
+	`outlet` text NOT NULL,
+	`lines` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `bills_business_date` ON `bills` (`business_date`,`created_at`);--> statement-breakpoint
+CREATE INDEX `bills_invoice_date` ON `bills` (`invoice_date`,`created_at`);--> statement-breakpoint
+CREATE INDEX `bills_order` ON `bills` (`order_id`);--> statement-breakpoint
+CREATE INDEX `bills_sequence` ON `bills` (`sequence`);--> statement-breakpoint
+CREATE INDEX `bills_customer_phone` ON `bills` (`customer_phone`);--> statement-breakpoint
+CREATE TABLE `payment_corrections` (
+	`id` text PRIMARY KEY NOT NULL,
+	`bill_id` text NOT NULL,
+	`business_date` text NOT NULL,
+	`corrected_at` integer NOT NULL,
+	`payments` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `payment_corrections_bill` ON `payment_corrections` (`bill_id`);--> statement-breakpoint
 CREATE TABLE `local_settings` (
 	`key` text PRIMARY KEY NOT NULL,
 	`json` text NOT NULL
@@ -13,4 +88,114 @@ CREATE TABLE `record_versions` (
 	PRIMARY KEY(`table_name`, `record_id`)
 );
 --> statement-breakpoint
-CREATE INDEX `record_versions_dirty` ON `record_versions` (`updated_at`) WHERE is_dirty = 1;
+CREATE INDEX `record_versions_dirty` ON `record_versions` (`updated_at`) WHERE is_dirty = 1;--> statement-breakpoint
+CREATE TABLE `meal_schedules` (
+	`id` text PRIMARY KEY NOT NULL,
+	`windows` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `categories` (
+	`id` text PRIMARY KEY NOT NULL,
+	`names` text NOT NULL,
+	`sort_order` integer NOT NULL,
+	`is_archived` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `menu_items` (
+	`id` text PRIMARY KEY NOT NULL,
+	`category_id` text NOT NULL,
+	`names` text NOT NULL,
+	`price_paise` integer,
+	`variations` text NOT NULL,
+	`gst_rate` integer NOT NULL,
+	`hsn_code` text,
+	`meal_times` text NOT NULL,
+	`is_in_stock` integer NOT NULL,
+	`is_archived` integer NOT NULL,
+	`sort_order` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `menu_items_category` ON `menu_items` (`category_id`,`sort_order`);--> statement-breakpoint
+CREATE TABLE `kot_tickets` (
+	`id` text PRIMARY KEY NOT NULL,
+	`order_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`ticket_number` integer NOT NULL,
+	`created_at` integer NOT NULL,
+	`order_type` text NOT NULL,
+	`table_label` text,
+	`seats` text NOT NULL,
+	`token_number` integer,
+	`lines` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `kot_tickets_order` ON `kot_tickets` (`order_id`);--> statement-breakpoint
+CREATE TABLE `open_orders` (
+	`id` text PRIMARY KEY NOT NULL,
+	`device_id` text NOT NULL,
+	`status` text NOT NULL,
+	`order_type` text NOT NULL,
+	`table_id` text,
+	`table_label` text,
+	`seats` text NOT NULL,
+	`token_number` integer,
+	`customer_name` text,
+	`customer_phone` text,
+	`business_customer` text,
+	`meal_time` text NOT NULL,
+	`opened_at` integer NOT NULL,
+	`packing_charge_paise` integer NOT NULL,
+	`discount` text,
+	`lines` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `logos` (
+	`id` text PRIMARY KEY NOT NULL,
+	`png_base64` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `outlets` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`gstin` text,
+	`gst_scheme` text,
+	`state_code` text NOT NULL,
+	`address_lines` text NOT NULL,
+	`contact_phone` text,
+	`fssai_number` text,
+	`logo_id` text,
+	`print_language` text NOT NULL,
+	`default_gst_rate` integer NOT NULL,
+	`prices_include_gst` integer NOT NULL,
+	`packing_charge_paise` integer NOT NULL,
+	`bill_prefix` text NOT NULL,
+	`upi_id` text,
+	`prints_upi_qr_code` integer NOT NULL,
+	`receipt_footer` text,
+	`day_end_minute` integer NOT NULL,
+	`is_back_office_locked` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `daily_totals` (
+	`dimension` text NOT NULL,
+	`business_date` text NOT NULL,
+	`key` text NOT NULL,
+	`names` text,
+	`count` integer NOT NULL,
+	`amount_paise` integer NOT NULL,
+	`discount_paise` integer NOT NULL,
+	`taxable_paise` integer NOT NULL,
+	`cgst_paise` integer NOT NULL,
+	`sgst_paise` integer NOT NULL,
+	`igst_paise` integer NOT NULL,
+	`food_cost_paise` integer NOT NULL,
+	`costed_taxable_paise` integer NOT NULL,
+	PRIMARY KEY(`dimension`, `business_date`, `key`)
+);
+--> statement-breakpoint
+CREATE TABLE `dining_tables` (
+	`id` text PRIMARY KEY NOT NULL,
+	`label` text NOT NULL,
+	`seat_count` integer NOT NULL,
+	`sort_order` integer NOT NULL
+);

@@ -1,0 +1,50 @@
+import { eq } from 'drizzle-orm';
+
+import type { AccountContext } from '@/core/database/account-context';
+import { putRecord } from '@/core/database/records';
+import { getFinancialYear, type IsoDate } from '@/core/time/india-time';
+
+import { type Bill, billCounters } from './bill-tables';
+
+// CGST Rule 46 allows 16 characters: a prefix of 3, a year of 4, a series of 2, a hyphen and 6 digits.
+const MAX_SEQUENCE = 999_999;
+
+type BillNumberParts = Pick<Bill, 'series' | 'financialYear' | 'sequence'>;
+
+/** "INV2627B-0101" */
+export function formatBillNumber(
+  prefix: string,
+  { series, financialYear, sequence }: BillNumberParts,
+): string {
+  if (sequence > MAX_SEQUENCE)
+    throw new RangeError(`sequence must be at most ${MAX_SEQUENCE}, got ${sequence}`);
+  const yearDigits = String(financialYear).slice(2) + String(financialYear + 1).slice(2);
+  return `${prefix}${yearDigits}${series}-${String(sequence).padStart(4, '0')}`;
+}
+
+/** Takes the next number of this phone's series. A series starts after the highest sequence of its year. */
+export function allocateBillNumber(
+  context: AccountContext,
+  prefix: string,
+  invoiceDate: IsoDate,
+): BillNumberParts & { billNumber: string } {
+  const series = context.identity.billSeries;
+  const financialYear = getFinancialYear(invoiceDate);
+  const counters = context.database.orm
+    .select()
+    .from(billCounters)
+    .where(eq(billCounters.financialYear, financialYear))
+    .all();
+  const lastSequence =
+    counters.find((counter) => counter.series === series)?.lastSequence ??
+    Math.max(0, ...counters.map((counter) => counter.lastSequence));
+
+  const parts = { series, financialYear, sequence: lastSequence + 1 };
+  putRecord(context, billCounters, {
+    id: `bill-counter:${financialYear}:${series}`,
+    series,
+    financialYear,
+    lastSequence: parts.sequence,
+  });
+  return { ...parts, billNumber: formatBillNumber(prefix, parts) };
+}

@@ -1,0 +1,42 @@
+import type { AccountContext } from '@/core/database/account-context';
+import { deleteRecord, putRecord } from '@/core/database/records';
+import { getEditableOrder } from '@/core/orders/order-queries';
+import { openOrders } from '@/core/orders/order-tables';
+import { getOutlet } from '@/core/outlet/outlet';
+import { addBillToDailyTotals } from '@/core/sales/daily-totals';
+import { getBusinessDate, getIndiaDate } from '@/core/time/india-time';
+
+import { createBillDraft } from './bill-draft';
+import { allocateBillNumber } from './bill-number';
+import { findBillForOrder } from './bill-queries';
+import { type Bill, bills } from './bill-tables';
+import { type PaymentInput, resolvePayments } from './payments';
+
+/** Numbers the order's bill and closes the order. For an order that already has a bill, returns that bill. */
+export function saveBill(context: AccountContext, orderId: string, payment: PaymentInput): Bill {
+  const { database, services } = context;
+  return database.runTransaction(() => {
+    const existingBill = findBillForOrder(database, orderId);
+    if (existingBill) return existingBill;
+
+    const outlet = getOutlet(database);
+    const draft = createBillDraft(outlet, getEditableOrder(context, orderId));
+    const createdAt = services.clock.getTimeMs();
+    const invoiceDate = getIndiaDate(createdAt);
+    const bill: Bill = {
+      ...draft,
+      ...resolvePayments(payment, draft.totalPaise),
+      ...allocateBillNumber(context, outlet.billPrefix, invoiceDate),
+      id: services.cryptography.createUuid(),
+      createdAt,
+      invoiceDate,
+      businessDate: getBusinessDate(createdAt, outlet.dayEndMinute),
+      lines: draft.lines.map((line) => ({ ...line, stockUsed: [], foodCostPaise: null })),
+    };
+
+    putRecord(context, bills, bill);
+    deleteRecord(context, openOrders, orderId);
+    addBillToDailyTotals(database, bill);
+    return bill;
+  });
+}

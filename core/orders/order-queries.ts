@@ -1,0 +1,52 @@
+import { and, eq, notExists, type SQL } from 'drizzle-orm';
+
+import { bills } from '@/core/billing/bill-tables';
+import type { AccountContext } from '@/core/database/account-context';
+import { CommandError } from '@/core/database/command-error';
+import type { Database } from '@/core/database/database';
+
+import { type KotTicket, kotTickets, type OpenOrder, openOrders } from './order-tables';
+
+function selectOpenOrders({ orm }: Database, condition?: SQL): OpenOrder[] {
+  // Another phone's later edit can restore the record of an order that already has a bill.
+  const hasNoBill = notExists(
+    orm.select({ id: bills.id }).from(bills).where(eq(bills.orderId, openOrders.id)),
+  );
+  return orm.select().from(openOrders).where(and(condition, hasNoBill)).orderBy(openOrders.openedAt).all();
+}
+
+/** Oldest first. */
+export function listOpenOrders(database: Database): OpenOrder[] {
+  return selectOpenOrders(database);
+}
+
+export function listTableOrders(database: Database, tableId: string): OpenOrder[] {
+  return selectOpenOrders(database, eq(openOrders.tableId, tableId));
+}
+
+export function findOpenOrder(database: Database, orderId: string): OpenOrder | undefined {
+  return selectOpenOrders(database, eq(openOrders.id, orderId))[0];
+}
+
+export function getOpenOrder(database: Database, orderId: string): OpenOrder {
+  const order = findOpenOrder(database, orderId);
+  if (!order) throw new CommandError('orderClosed', `order ${orderId} is not open`);
+  return order;
+}
+
+export function getEditableOrder({ database, identity }: AccountContext, orderId: string): OpenOrder {
+  const order = getOpenOrder(database, orderId);
+  if (order.deviceId !== identity.deviceId) {
+    throw new CommandError('orderOnOtherPhone', `order ${orderId} belongs to device ${order.deviceId}`);
+  }
+  return order;
+}
+
+export function listKotTickets({ orm }: Database, orderId: string): KotTicket[] {
+  return orm
+    .select()
+    .from(kotTickets)
+    .where(eq(kotTickets.orderId, orderId))
+    .orderBy(kotTickets.createdAt)
+    .all();
+}
