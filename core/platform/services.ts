@@ -1,3 +1,5 @@
+import type { AxiosAdapter } from 'axios';
+
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
 import type { Cryptography } from './cryptography';
@@ -17,6 +19,8 @@ export interface Services {
   databaseFiles: DatabaseFiles;
   exportFiles: ExportFiles;
   filePicker: FilePicker;
+  /** Sends the API client's requests. */
+  httpAdapter: AxiosAdapter;
   linkOpener: LinkOpener;
   secureStore: SecureStore;
   shareSheet: ShareSheet;

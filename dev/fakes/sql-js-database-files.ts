@@ -3,6 +3,13 @@ import type { Database as SqlJsDatabase, SqlJsStatic } from 'sql.js';
 import type { DatabaseFiles, SqlConnection, SqlResult, SqlValue } from '@/core/platform/sql-connection';
 
 const WRITE_PATTERN = /^\s*(?:insert|update|delete)\b/i;
+const READ_PATTERN = /^\s*select\b/i;
+
+export interface FileChange {
+  fileName: string;
+  /** A committed transaction from BEGIN to COMMIT, or null when the file was deleted. */
+  statements: [sql: string, parameters: SqlValue[]][] | null;
+}
 
 function runStatement(database: SqlJsDatabase, sql: string, parameters: SqlValue[]): SqlResult {
   const statement = database.prepare(sql);
@@ -18,8 +25,7 @@ function runStatement(database: SqlJsDatabase, sql: string, parameters: SqlValue
 
 /** SQLite files in memory. A file outlives its connection, as it does on a phone. */
 export class SqlJsDatabaseFiles implements DatabaseFiles {
-  /** Called after each commit and after a file is deleted. */
-  onFileChange: (fileName: string) => void = () => {};
+  onFileChange: ((change: FileChange) => void) | null = null;
   private readonly sqlJs: SqlJsStatic;
   private readonly closedFiles = new Map<string, Uint8Array>();
   private readonly openDatabases = new Map<string, SqlJsDatabase>();
@@ -40,7 +46,7 @@ export class SqlJsDatabaseFiles implements DatabaseFiles {
   async deleteFile(fileName: string): Promise<void> {
     if (this.openDatabases.has(fileName)) throw new Error(`${fileName} must be closed before it is deleted`);
     this.closedFiles.delete(fileName);
-    this.onFileChange(fileName);
+    this.onFileChange?.({ fileName, statements: null });
   }
 
   /** Connections to one file share one sql.js database, so closing one closes them all. */
@@ -49,13 +55,16 @@ export class SqlJsDatabaseFiles implements DatabaseFiles {
       this.openDatabases.get(fileName) ?? new this.sqlJs.Database(this.closedFiles.get(fileName));
     this.openDatabases.set(fileName, database);
     this.closedFiles.delete(fileName);
+    let statements: FileChange['statements'] = null;
 
     return {
       executeSql: (sql, parameters = []) => {
         if (this.openDatabases.get(fileName) !== database) throw new Error(`${fileName} is closed`);
         if (WRITE_PATTERN.test(sql)) this.countWrite();
         const result = runStatement(database, sql, parameters);
-        if (sql === 'COMMIT') this.onFileChange(fileName);
+        if (sql.startsWith('BEGIN')) statements = [];
+        if (this.onFileChange && !READ_PATTERN.test(sql)) statements?.push([sql, parameters]);
+        if (sql === 'COMMIT') this.onFileChange?.({ fileName, statements });
         return result;
       },
       close: () => {
@@ -73,13 +82,17 @@ export class SqlJsDatabaseFiles implements DatabaseFiles {
   }
 
   /** Must not be called inside a transaction: sql.js reopens a database to export it. */
-  readFile(fileName: string): Uint8Array | undefined {
-    return this.openDatabases.get(fileName)?.export() ?? this.closedFiles.get(fileName);
+  exportFiles(): Record<string, Uint8Array> {
+    const files = Object.fromEntries(this.closedFiles);
+    for (const [fileName, database] of this.openDatabases) files[fileName] = database.export();
+    return files;
   }
 
-  writeFile(fileName: string, bytes: Uint8Array): void {
-    this.closeFile(fileName);
-    this.closedFiles.set(fileName, bytes);
+  importFiles(files: Record<string, Uint8Array>): void {
+    for (const [fileName, bytes] of Object.entries(files)) {
+      this.closeFile(fileName);
+      this.closedFiles.set(fileName, bytes);
+    }
   }
 
   /** Makes one INSERT, UPDATE or DELETE fail as on a full disk. `writeNumber` 1 is the next one; 0 cancels. */

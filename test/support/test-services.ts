@@ -3,6 +3,7 @@ import { FakeClock } from '@/dev/fakes/fake-clock';
 import { FakeConnectivity } from '@/dev/fakes/fake-connectivity';
 import { FakeExportFiles } from '@/dev/fakes/fake-export-files';
 import { FakeLinkOpener } from '@/dev/fakes/fake-link-opener';
+import { FakeNetwork } from '@/dev/fakes/fake-network';
 import { FakeSecureStore } from '@/dev/fakes/fake-secure-store';
 import { FakeShareSheet } from '@/dev/fakes/fake-share-sheet';
 import { SqlJsDatabaseFiles } from '@/dev/fakes/sql-js-database-files';
@@ -24,17 +25,21 @@ export type TestServices = ReturnType<typeof createTestServices>;
 
 export function createTestServices({ time = TEST_TIME, seed = 'A' }: TestServicesOptions = {}) {
   const exportFiles = new FakeExportFiles();
-  return {
+  const connectivity = new FakeConnectivity();
+  const network = new FakeNetwork(connectivity);
+  const services = {
     apiBaseUrl: 'https://api.raseed.test',
     deviceName: 'Test phone',
     clock: new FakeClock(time),
-    connectivity: new FakeConnectivity(),
+    connectivity,
     cryptography: createSeededCryptography(seed),
     databaseFiles: new SqlJsDatabaseFiles(getSqlJs()),
     exportFiles,
     filePicker: new FakeFilePicker(),
+    httpAdapter: network.sendRequest,
     linkOpener: new FakeLinkOpener(),
     secureStore: new FakeSecureStore(),
     shareSheet: new FakeShareSheet(exportFiles),
   } satisfies Services;
+  return { ...services, network };
 }

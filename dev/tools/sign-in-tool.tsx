@@ -1,0 +1,28 @@
+import { type ReactElement, useState } from 'react';
+
+import type { PreviewControls } from '@/dev/preview/preview-controls';
+import testLogins from '@/server/dev/test-logins.json';
+
+import { ToolSection } from './tool-section';
+
+export function SignInTool({ controls }: { controls: PreviewControls }): ReactElement {
+  const [message, setMessage] = useState('');
+
+  async function showLastCode(): Promise<void> {
+    const lastCode = await controls.getLastSignInCode();
+    setMessage(lastCode ? `${lastCode.phone} received ${lastCode.code}` : 'No code has been requested.');
+  }
+
+  return (
+    <ToolSection title="Sign-in">
+      <p>
+        New account: <b>{testLogins.empty.phone}</b>, code {testLogins.empty.code}
+      </p>
+      <p>
+        Demo outlet: <b>{testLogins.demo.phone}</b>, code {testLogins.demo.code}, PIN 1234
+      </p>
+      <button onClick={showLastCode}>Show the last code</button>
+      <p role="status">{message}</p>
+    </ToolSection>
+  );
+}

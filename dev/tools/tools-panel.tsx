@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import type { PreviewControls } from '@/dev/preview/preview-controls';
+
+import { ClockTool } from './clock-tool';
+import { NetworkTool } from './network-tool';
+import { SharingTool } from './sharing-tool';
+import { SignInTool } from './sign-in-tool';
+
+export function ToolsPanel({ controls }: { controls: PreviewControls }): ReactElement {
+  return (
+    <>
+      <SignInTool controls={controls} />
+      <NetworkTool controls={controls} />
+      <ClockTool controls={controls} />
+      <SharingTool controls={controls} />
+    </>
+  );
+}
