@@ -176,6 +176,13 @@ CREATE TABLE `outlets` (
 	`is_back_office_locked` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `owner_pins` (
+	`id` text PRIMARY KEY NOT NULL,
+	`salt` text NOT NULL,
+	`hash` text NOT NULL,
+	`reset_at` integer
+);
+--> statement-breakpoint
 CREATE TABLE `daily_totals` (
 	`dimension` text NOT NULL,
 	`business_date` text NOT NULL,
