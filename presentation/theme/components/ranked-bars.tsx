@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useTheme } from '../theme-context';
+import { ProgressBar } from './progress-bar';
+import { Text } from './text';
+
+export interface RankedBarRow {
+  key: string;
+  label: string;
+  value: number;
+  valueText: string;
+  caption?: string;
+}
+
+/** Labelled bars in the given order, each scaled against the largest value. */
+export function RankedBars({ rows }: { rows: readonly RankedBarRow[] }): ReactElement {
+  const { tw } = useTheme();
+  const maxValue = Math.max(...rows.map((row) => row.value));
+  return (
+    <View style={tw`gap-4`}>
+      {rows.map((row) => (
+        <View key={row.key} accessible style={tw`gap-1.5`}>
+          <View style={tw`flex-row items-end gap-3`}>
+            <View style={tw`flex-1 flex-row flex-wrap items-baseline gap-x-2`}>
+              <Text variant="secondary" weight="medium" style={tw`shrink`}>
+                {row.label}
+              </Text>
+              {row.caption ? (
+                <Text variant="label" color="muted">
+                  {row.caption}
+                </Text>
+              ) : null}
+            </View>
+            <Text variant="secondary" weight="semibold" isNumeric>
+              {row.valueText}
+            </Text>
+          </View>
+          <ProgressBar progress={maxValue > 0 ? row.value / maxValue : 0} />
+        </View>
+      ))}
+    </View>
+  );
+}

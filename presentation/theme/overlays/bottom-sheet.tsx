@@ -1,0 +1,87 @@
+import { BottomSheet as NativeSheet } from '@expo/ui/community/bottom-sheet';
+import {
+  memo,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useId,
+  useRef,
+} from 'react';
+
+import { useTheme } from '../theme-context';
+import { SheetContent, type SheetContentProps } from './sheet-content';
+import { useConfirmDiscard } from './use-confirm';
+import { useSheetPhase } from './use-sheet-phase';
+
+export interface SheetProps {
+  isOpen: boolean;
+  /** Called when the user closes the sheet. It must set `isOpen` to false. */
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+}
+
+interface BottomSheetProps extends SheetProps, Omit<SheetContentProps, 'sheetId' | 'onRequestClose'> {
+  /** Turns off the swipe, the backdrop and Android's back button; the close button then asks first. */
+  hasUnsavedEdits?: boolean;
+  /** Called when the sheet has left the screen. */
+  onDismissed?: () => void;
+}
+
+/** Keeps the last content while `isFrozen`, because its data is often gone before the sheet has slid out. */
+const FreezableContent = memo(
+  function FreezableContent({ children }: PropsWithChildren<{ isFrozen: boolean }>): ReactNode {
+    return children;
+  },
+  (_previousProps, nextProps) => nextProps.isFrozen,
+);
+
+export function BottomSheet({
+  isOpen,
+  onClose,
+  hasUnsavedEdits = false,
+  onDismissed,
+  ...contentProps
+}: BottomSheetProps): ReactElement | null {
+  const { colors } = useTheme();
+  const sheetId = useId();
+  const sheetRef = useRef<NativeSheet>(null);
+  const confirmDiscard = useConfirmDiscard();
+  const { phase, markClosed } = useSheetPhase(sheetId, isOpen);
+
+  useEffect(() => {
+    if (phase === 'closing') sheetRef.current?.close();
+  }, [phase]);
+
+  async function requestClose(): Promise<void> {
+    if (!hasUnsavedEdits || (await confirmDiscard())) onClose();
+  }
+
+  function handleDismiss(): void {
+    markClosed();
+    if (phase === 'open') onClose();
+    onDismissed?.();
+  }
+
+  if (phase === 'closed') return null;
+  return (
+    <NativeSheet
+      ref={sheetRef}
+      enablePanDownToClose={!hasUnsavedEdits}
+      handleComponent={null}
+      backgroundStyle={{
+        backgroundColor: colors.raised,
+        padding: 0,
+        borderTopLeftRadius: 28,
+        borderTopRightRadius: 28,
+        outlineWidth: 0,
+      }}
+      onDismiss={handleDismiss}
+    >
+      <FreezableContent isFrozen={phase === 'closing'}>
+        <SheetContent {...contentProps} sheetId={sheetId} onRequestClose={requestClose} />
+      </FreezableContent>
+    </NativeSheet>
+  );
+}
