@@ -200,6 +200,11 @@ CREATE TABLE `daily_totals` (
 	PRIMARY KEY(`dimension`, `business_date`, `key`)
 );
 --> statement-breakpoint
+CREATE TABLE `sync_progress` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`json` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `dining_tables` (
 	`id` text PRIMARY KEY NOT NULL,
 	`label` text NOT NULL,
