@@ -9,7 +9,7 @@ import { Text } from './text';
 /** A receipt with a torn edge and the rupee sign, as in assets/mark.svg. */
 const RECEIPT_PATH =
   'M16 4h32a6 6 0 0 1 6 6v50l-7.333-5-7.334 5L32 55l-7.333 5-7.334-5L10 60V10a6 6 0 0 1 6-6Z';
-const RUPEE_PATH = 'M22 15h20M22 23h20M26 15c13 0 13 16.500 0 16.500h-3L37 44';
+const RUPEE_PATH = 'M22 15h20M22 23h20M26 15c13 0 13 16.5 0 16.500h-3L37 44';
 
 export function Wordmark({ size = 32 }: { size?: number }): ReactElement {
   const { tw, colors } = useTheme();
