@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import type { AccountContext } from '@/core/database/account-context';
+import type { Database } from '@/core/database/database';
 import { putRecord } from '@/core/database/records';
 import { getFinancialYear, type IsoDate } from '@/core/time/india-time';
 
@@ -22,29 +23,33 @@ export function formatBillNumber(
   return `${prefix}${yearDigits}${series}-${String(sequence).padStart(4, '0')}`;
 }
 
-/** Takes the next number of this phone's series. A series starts after the highest sequence of its year. */
+/** The next number of `series`, without taking it. A series starts after the highest sequence of its year. */
+export function getNextBillNumberParts(
+  { orm }: Database,
+  series: string,
+  invoiceDate: IsoDate,
+): BillNumberParts {
+  const financialYear = getFinancialYear(invoiceDate);
+  const counters = orm.select().from(billCounters).where(eq(billCounters.financialYear, financialYear)).all();
+  const lastSequence =
+    counters.find((counter) => counter.series === series)?.lastSequence ??
+    Math.max(0, ...counters.map((counter) => counter.lastSequence));
+  return { series, financialYear, sequence: lastSequence + 1 };
+}
+
+/** Takes the next number of this phone's series. */
 export function allocateBillNumber(
   context: AccountContext,
   prefix: string,
   invoiceDate: IsoDate,
 ): BillNumberParts & { billNumber: string } {
-  const series = context.identity.billSeries;
-  const financialYear = getFinancialYear(invoiceDate);
-  const counters = context.database.orm
-    .select()
-    .from(billCounters)
-    .where(eq(billCounters.financialYear, financialYear))
-    .all();
-  const lastSequence =
-    counters.find((counter) => counter.series === series)?.lastSequence ??
-    Math.max(0, ...counters.map((counter) => counter.lastSequence));
-
-  const parts = { series, financialYear, sequence: lastSequence + 1 };
+  const parts = getNextBillNumberParts(context.database, context.identity.billSeries, invoiceDate);
+  const { series, financialYear, sequence } = parts;
   putRecord(context, billCounters, {
     id: `bill-counter:${financialYear}:${series}`,
     series,
     financialYear,
-    lastSequence: parts.sequence,
+    lastSequence: sequence,
   });
   return { ...parts, billNumber: formatBillNumber(prefix, parts) };
 }
