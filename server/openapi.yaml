@@ -523,6 +523,12 @@ components:
         latestCursor:
           type: integer
           description: The account's newest change in any table, or 0.
+        tableNames:
+          type: array
+          items:
+            type: string
+          description: Every table that holds records, whatever `tables` selects,
+            so that a client can detect one that it does not know.
         remainingCount:
           type: integer
           nullable: true
@@ -535,6 +541,7 @@ components:
       - records
       - remainingCount
       - serverTime
+      - tableNames
     PushRequest:
       type: object
       properties:

@@ -29,7 +29,7 @@ class Envelope(NamedTuple):
     record_id: str
     updated_at: int
     deleted: bool
-    data: str
+    data: bytes
     data_bytes: int
 
 
@@ -88,6 +88,6 @@ def parse_envelope(record: Any) -> Envelope:
         record_id=record["id"],
         updated_at=record["updatedAt"],
         deleted=record["deleted"],
-        data=encoded_data.decode(),
+        data=encoded_data,
         data_bytes=len(encoded_data),
     )

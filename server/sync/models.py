@@ -15,8 +15,9 @@ class Record(models.Model):
     # The server's clock, unique and increasing within an account, which orders pulls.
     change_time = models.BigIntegerField()
     deleted = models.BooleanField()
-    # JSON text. jsonb would refuse NUL and lone surrogates.
-    data = models.TextField()
+    # UTF-8 JSON. jsonb would refuse NUL and lone surrogates, and with text, escaping each quote
+    # for the bulk insert's array would double a push's time.
+    data = models.BinaryField()
     data_bytes = models.PositiveIntegerField()
 
     class Meta:

@@ -28,6 +28,7 @@ class Page:
     next_cursor: int
     has_more: bool
     latest_cursor: int
+    table_names: list[str]
     remaining_count: int | None
 
 
@@ -63,6 +64,7 @@ def pull_records(account: Account, query: PullQuery) -> Page:
         next_cursor=next_cursor,
         has_more=has_more,
         latest_cursor=account.last_change_time,
+        table_names=account.table_names,
         remaining_count=count_records(index_ranges) - page_size if query.include_count else None,
     )
 

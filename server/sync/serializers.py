@@ -129,6 +129,12 @@ class PullResponseSerializer(SyncResponseSerializer):
     latestCursor = serializers.IntegerField(
         source="latest_cursor", help_text="The account's newest change in any table, or 0."
     )
+    tableNames = serializers.ListField(
+        source="table_names",
+        child=serializers.CharField(),
+        help_text="Every table that holds records, whatever `tables` selects, so that a client "
+        "can detect one that it does not know.",
+    )
     remainingCount = serializers.IntegerField(
         source="remaining_count",
         allow_null=True,

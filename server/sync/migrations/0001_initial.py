@@ -52,7 +52,7 @@ class Migration(migrations.Migration):
                 ("updated_at", models.BigIntegerField()),
                 ("change_time", models.BigIntegerField()),
                 ("deleted", models.BooleanField()),
-                ("data", models.TextField()),
+                ("data", models.BinaryField()),
                 ("data_bytes", models.PositiveIntegerField()),
             ],
             options={
