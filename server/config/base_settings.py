@@ -1,5 +1,6 @@
-"""Settings that do not depend on the environment."""
+"""Settings that production and development share."""
 
+import os
 from datetime import timedelta
 from typing import Any
 
@@ -55,6 +56,9 @@ SPECTACULAR_SETTINGS = {
     },
 }
 
+OTP_SENDER = "accounts.otp_sender.HttpGatewayOtpSender"
+SMS_GATEWAY_URL = ""
+SMS_MESSAGE_TEMPLATE = ""
 OTP_CODE_GENERATOR = "accounts.otp.generate_code"
 OTP_RATE_LIMITS = {
     "codes_per_phone": ["6/h", "15/d"],
@@ -88,9 +92,9 @@ LOGGING = {
         },
     },
     "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "redacting"}},
-    "root": {"handlers": ["console"], "level": "INFO"},
+    "root": {"handlers": ["console"], "level": os.environ.get("LOG_LEVEL", "INFO")},
     "loggers": {
-        "django": {"handlers": [], "level": "INFO"},
+        "django": {"handlers": [], "level": "NOTSET"},
         # urllib3's warnings quote the gateway URL, which holds the phone number and the code.
         "urllib3": {"level": "ERROR"},
     },

@@ -9,6 +9,11 @@ class RedactingFormatter(logging.Formatter):
     Database and HTTP client errors quote their input: phone numbers, codes and record data.
     """
 
+    def format(self, record: logging.LogRecord) -> str:
+        # Another handler's formatter may have cached the full text.
+        record.exc_text = None
+        return super().format(record)
+
     def formatException(self, exc_info: Any) -> str:  # noqa: N802
         exception_type, _, exception_traceback = exc_info
         if exception_type is None:

@@ -49,7 +49,6 @@ CACHES = {
 CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = REDIS_TIMEOUTS
 
-OTP_SENDER = "accounts.otp_sender.HttpGatewayOtpSender"
 SMS_GATEWAY_URL = read_required("SMS_GATEWAY_URL", placeholders=("{phone}", "{message}"))
 SMS_MESSAGE_TEMPLATE = read_required("SMS_MESSAGE_TEMPLATE", placeholders=("{code}",))
 

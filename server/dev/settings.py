@@ -1,5 +1,7 @@
 """Development settings: no Redis, no SMS gateway, and the test logins."""
 
+import os
+
 import environ
 
 from config.base_settings import *  # noqa: F403
@@ -11,7 +13,8 @@ SECRET_KEY = "insecure-key-for-development-only-never-used-in-production"
 ALLOWED_HOSTS = ["*"]
 ROOT_URLCONF = "dev.urls"
 
-DATABASES = {"default": environ.Env().db_url(default="postgres://127.0.0.1:5432/raseed")}
+DATABASE_URL = os.environ.get("DATABASE_URL", "postgres://127.0.0.1:5432/raseed")
+DATABASES = {"default": environ.Env.db_url_config(DATABASE_URL)}
 CACHES = {
     "default": {
         "BACKEND": "django.core.cache.backends.locmem.LocMemCache",
