@@ -11,6 +11,7 @@ import { connectivity } from './connectivity';
 import { databaseFiles } from './database-files';
 import { filePicker } from './file-picker';
 import { linkOpener } from './link-opener';
+import { createNotifier } from './notifier';
 import { exportFiles, shareSheet } from './sharing';
 
 // Readable while the phone is locked, so that a backup can finish, and never copied to another phone.
@@ -34,6 +35,7 @@ export function createPhoneServices(): Services {
     filePicker,
     httpAdapter: getAdapter('xhr'),
     linkOpener,
+    notifier: createNotifier(),
     secureStore: {
       getItem: (key) => SecureStore.getItem(key, SECURE_STORE_OPTIONS),
       setItem: (key, value) => SecureStore.setItem(key, value, SECURE_STORE_OPTIONS),

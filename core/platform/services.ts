@@ -1,5 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 
+import type { Notifier } from '@/core/notifications/notifier';
+
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
 import type { Cryptography } from './cryptography';
@@ -22,6 +24,7 @@ export interface Services {
   /** Sends the API client's requests. */
   httpAdapter: AxiosAdapter;
   linkOpener: LinkOpener;
+  notifier: Notifier;
   secureStore: SecureStore;
   shareSheet: ShareSheet;
 }

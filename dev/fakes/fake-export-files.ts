@@ -1,3 +1,4 @@
+import { concatenateBytes } from '@/core/export/zip-stream';
 import type { ExportFile, ExportFiles } from '@/core/platform/sharing';
 
 export class FakeExportFiles implements ExportFiles {
@@ -27,12 +28,6 @@ export class FakeExportFiles implements ExportFiles {
   readFile(uri: string): Uint8Array<ArrayBuffer> {
     const chunks = this.chunksByUri.get(uri);
     if (!chunks) throw new Error(`${uri} does not exist`);
-    const bytes = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
-    let offset = 0;
-    for (const chunk of chunks) {
-      bytes.set(chunk, offset);
-      offset += chunk.length;
-    }
-    return bytes;
+    return concatenateBytes(chunks);
   }
 }

@@ -18,6 +18,8 @@ export interface PreviewControls {
 declare global {
   interface Window {
     raseedPreview: PreviewControls;
+    /** Set by Playwright, so that one export of the preview works with any server. */
+    raseedApiBaseUrl?: string;
     /** Defined by Playwright. A result replaces the stored state before the app starts. */
     takeInitialPhoneStorage?: () => Promise<PhoneStorage | null>;
   }

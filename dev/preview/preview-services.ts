@@ -11,6 +11,7 @@ import { FakeLinkOpener } from '@/dev/fakes/fake-link-opener';
 import { FakeNetwork } from '@/dev/fakes/fake-network';
 import { FakeSecureStore } from '@/dev/fakes/fake-secure-store';
 import { FakeShareSheet } from '@/dev/fakes/fake-share-sheet';
+import { SimulatedNotifier } from '@/dev/fakes/simulated-notifier';
 import { SqlJsDatabaseFiles } from '@/dev/fakes/sql-js-database-files';
 
 import { browserCryptography } from './browser-cryptography';
@@ -26,6 +27,7 @@ export interface PreviewServices extends Services {
   databaseFiles: SqlJsDatabaseFiles;
   linkOpener: FakeLinkOpener;
   network: FakeNetwork;
+  notifier: SimulatedNotifier;
   secureStore: FakeSecureStore;
   shareSheet: FakeShareSheet;
 }
@@ -52,15 +54,16 @@ function loadSecureStore(initialStorage?: PhoneStorage | null): FakeSecureStore 
 export async function loadPreviewServices(): Promise<PreviewServices> {
   const initialStorage = await window.takeInitialPhoneStorage?.();
   const launchTimeMs = Date.now();
+  const clock = new FakeClock(launchTimeMs, () => Date.now() - launchTimeMs);
   const connectivity = new FakeConnectivity();
   const exportFiles = new FakeExportFiles();
   const network = new FakeNetwork(connectivity);
   network.server = getAdapter('xhr');
 
   return {
-    apiBaseUrl: process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:8000',
+    apiBaseUrl: window.raseedApiBaseUrl ?? process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:8000',
     deviceName: 'Browser preview',
-    clock: new FakeClock(launchTimeMs, () => Date.now() - launchTimeMs),
+    clock,
     connectivity,
     cryptography: browserCryptography,
     databaseFiles: await loadDatabaseFiles(initialStorage),
@@ -69,6 +72,7 @@ export async function loadPreviewServices(): Promise<PreviewServices> {
     httpAdapter: network.sendRequest,
     linkOpener: new FakeLinkOpener(),
     network,
+    notifier: new SimulatedNotifier(clock),
     secureStore: loadSecureStore(initialStorage),
     shareSheet: new FakeShareSheet(exportFiles),
   };

@@ -3,6 +3,8 @@ import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { ThemeProvider } from '@/presentation/theme';
+
 function createQueryClient(): QueryClient {
   // A request fails at once when offline, so that its screen can say so instead of waiting.
   const options = { networkMode: 'always', retry: false } as const;
@@ -16,7 +18,9 @@ export function RootProviders({ children }: PropsWithChildren): ReactElement {
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
-        <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+        <QueryClientProvider client={queryClient}>
+          <ThemeProvider>{children}</ThemeProvider>
+        </QueryClientProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

@@ -9,6 +9,7 @@ import { FakeShareSheet } from '@/dev/fakes/fake-share-sheet';
 import { SqlJsDatabaseFiles } from '@/dev/fakes/sql-js-database-files';
 
 import { FakeFilePicker } from './fake-file-picker';
+import { FakeNotifier } from './fake-notifier';
 import { createSeededCryptography } from './seeded-cryptography';
 import { getSqlJs } from './sql-js';
 
@@ -24,13 +25,14 @@ export interface TestServicesOptions {
 export type TestServices = ReturnType<typeof createTestServices>;
 
 export function createTestServices({ time = TEST_TIME, seed = 'A' }: TestServicesOptions = {}) {
+  const clock = new FakeClock(time);
   const exportFiles = new FakeExportFiles();
   const connectivity = new FakeConnectivity();
   const network = new FakeNetwork(connectivity);
   const services = {
     apiBaseUrl: 'https://api.raseed.test',
     deviceName: 'Test phone',
-    clock: new FakeClock(time),
+    clock,
     connectivity,
     cryptography: createSeededCryptography(seed),
     databaseFiles: new SqlJsDatabaseFiles(getSqlJs()),
@@ -38,6 +40,7 @@ export function createTestServices({ time = TEST_TIME, seed = 'A' }: TestService
     filePicker: new FakeFilePicker(),
     httpAdapter: network.sendRequest,
     linkOpener: new FakeLinkOpener(),
+    notifier: new FakeNotifier(clock),
     secureStore: new FakeSecureStore(),
     shareSheet: new FakeShareSheet(exportFiles),
   } satisfies Services;
