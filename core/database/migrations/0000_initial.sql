@@ -183,6 +183,17 @@ CREATE TABLE `owner_pins` (
 	`reset_at` integer
 );
 --> statement-breakpoint
+CREATE TABLE `print_jobs` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`subject_key` text NOT NULL,
+	`status` text NOT NULL,
+	`failure_code` text,
+	`created_at` integer NOT NULL,
+	`content` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `print_jobs_status` ON `print_jobs` (`status`);--> statement-breakpoint
+CREATE INDEX `print_jobs_subject` ON `print_jobs` (`subject_key`);--> statement-breakpoint
 CREATE TABLE `daily_totals` (
 	`dimension` text NOT NULL,
 	`business_date` text NOT NULL,

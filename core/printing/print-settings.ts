@@ -1,0 +1,39 @@
+import type { Database } from '@/core/database/database';
+import { defineLocalSetting } from '@/core/database/local-settings';
+
+export type PaperWidthMm = 58 | 80;
+
+export interface PairedPrinter {
+  id: string;
+  name: string;
+}
+
+export interface PrintSettings {
+  printer: PairedPrinter | null;
+  paperWidthMm: PaperWidthMm;
+  /** 20-byte writes and full-width bands. */
+  isCompatibilityMode: boolean;
+  /** Whether the counter's one-tap Cash and UPI print the bill. */
+  printsOneTapBills: boolean;
+  printsKotWithCounterBill: boolean;
+}
+
+const printSettings = defineLocalSetting<PrintSettings>('printing.settings', {
+  printer: null,
+  paperWidthMm: 58,
+  isCompatibilityMode: false,
+  printsOneTapBills: true,
+  printsKotWithCounterBill: false,
+});
+
+export function getPrintSettings(database: Database): PrintSettings {
+  return printSettings.getValue(database);
+}
+
+export function updatePrintSettings(database: Database, changes: Partial<PrintSettings>): void {
+  printSettings.setValue(database, { ...getPrintSettings(database), ...changes });
+}
+
+export function findPairedPrinter(database: Database): PairedPrinter | null {
+  return getPrintSettings(database).printer;
+}
