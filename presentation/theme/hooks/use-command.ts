@@ -5,7 +5,7 @@ import { findTranslation, getTranslator } from '@/locales';
 import { useLanguage } from '@/presentation/i18n';
 
 import { playErrorHaptic } from '../haptics';
-import { showFailure } from '../overlays/show-failure';
+import { clearSheetFailure, showFailure } from '../overlays/show-failure';
 
 interface CommandOptions {
   /** Translates the code of a CommandError. The fallback is `common:commandErrors.<code>`. */
@@ -37,6 +37,7 @@ export function useCommand<Parameters extends unknown[]>(
   const run = useCallback(async (...parameters: Parameters): Promise<boolean> => {
     if (isLocked.current) return false;
     isLocked.current = true;
+    clearSheetFailure();
     try {
       const result = latest.current.command(...parameters);
       if (result instanceof Promise) setIsRunning(true);

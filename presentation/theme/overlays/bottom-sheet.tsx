@@ -5,9 +5,11 @@ import {
   type ReactElement,
   type ReactNode,
   useEffect,
+  useEffectEvent,
   useId,
   useRef,
 } from 'react';
+import { View } from 'react-native';
 
 import { useTheme } from '../theme-context';
 import { SheetContent, type SheetContentProps } from './sheet-content';
@@ -28,6 +30,9 @@ interface BottomSheetProps extends SheetProps, Omit<SheetContentProps, 'sheetId'
   /** Called when the sheet has left the screen. */
   onDismissed?: () => void;
 }
+
+/** A native sheet that is closed before it has appeared reports no dismissal, and would block later sheets. */
+const CLOSE_TIMEOUT_MS = 1000;
 
 /** Keeps the last content while `isFrozen`, because its data is often gone before the sheet has slid out. */
 const FreezableContent = memo(
@@ -50,10 +55,6 @@ export function BottomSheet({
   const confirmDiscard = useConfirmDiscard();
   const { phase, markClosed } = useSheetPhase(sheetId, isOpen);
 
-  useEffect(() => {
-    if (phase === 'closing') sheetRef.current?.close();
-  }, [phase]);
-
   async function requestClose(): Promise<void> {
     if (!hasUnsavedEdits || (await confirmDiscard())) onClose();
   }
@@ -63,6 +64,14 @@ export function BottomSheet({
     if (phase === 'open') onClose();
     onDismissed?.();
   }
+
+  const handleCloseTimeout = useEffectEvent(handleDismiss);
+  useEffect(() => {
+    if (phase !== 'closing') return;
+    sheetRef.current?.close();
+    const timeout = setTimeout(() => handleCloseTimeout(), CLOSE_TIMEOUT_MS);
+    return () => clearTimeout(timeout);
+  }, [phase]);
 
   if (phase === 'closed') return null;
   return (
@@ -79,9 +88,12 @@ export function BottomSheet({
       }}
       onDismiss={handleDismiss}
     >
-      <FreezableContent isFrozen={phase === 'closing'}>
-        <SheetContent {...contentProps} sheetId={sheetId} onRequestClose={requestClose} />
-      </FreezableContent>
+      {/* The second tap of a double tap must not reach a sheet that is sliding out. */}
+      <View style={{ pointerEvents: phase === 'closing' ? 'none' : 'auto' }}>
+        <FreezableContent isFrozen={phase === 'closing'}>
+          <SheetContent {...contentProps} sheetId={sheetId} onRequestClose={requestClose} />
+        </FreezableContent>
+      </View>
     </NativeSheet>
   );
 }

@@ -1,8 +1,6 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, View } from 'react-native';
 
 import { Banner } from '../components/banner';
 import { IconButton } from '../components/icon-button';
@@ -10,6 +8,8 @@ import { Text } from '../components/text';
 import { useTheme } from '../theme-context';
 import { ConfirmPrompt } from './confirm-prompt';
 import { useOverlayStore } from './overlay-store';
+import { SheetPortalOutlet } from './sheet-portal';
+import { useSheetMaxHeight } from './use-sheet-max-height';
 
 export interface SheetContentProps extends PropsWithChildren {
   sheetId: string;
@@ -23,8 +23,8 @@ export interface SheetContentProps extends PropsWithChildren {
   onRequestClose: () => void;
 }
 
-/** The strip of backdrop that stays visible above the tallest sheet. */
-const TOP_MARGIN = 32;
+/** Material's limit for a sheet. On a wider Android window, @expo/ui centres window-wide content in it. */
+const MAX_SHEET_WIDTH = 640;
 
 export function SheetContent({
   sheetId,
@@ -39,20 +39,22 @@ export function SheetContent({
 }: SheetContentProps): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation('common');
-  const insets = useSafeAreaInsets();
-  const windowHeight = useWindowDimensions().height;
-  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const [hasFocusedInput, setHasFocusedInput] = useState(false);
+  const maxHeight = useSheetMaxHeight(hasFocusedInput);
   const confirmRequest = useOverlayStore((state) =>
     state.confirmRequest?.sheetId === sheetId ? state.confirmRequest : null,
   );
   const failureMessage = useOverlayStore((state) =>
     state.failure?.sheetId === sheetId ? state.failure.message : null,
   );
-  const maxHeight = windowHeight - insets.top - Math.max(insets.bottom, keyboardHeight) - TOP_MARGIN;
   const bodyStyle = tw.style('pb-4 pt-2', isPadded && 'gap-4 px-4');
 
   return (
-    <View style={{ maxHeight }}>
+    <View
+      onFocus={() => setHasFocusedInput(true)}
+      onBlur={() => setHasFocusedInput(false)}
+      style={[tw`w-full self-center`, { maxHeight, maxWidth: MAX_SHEET_WIDTH }]}
+    >
       <View style={tw`mt-2 h-1 w-9 self-center rounded-full bg-border`} />
       {/* iOS cannot present the root's dialog over a sheet, so the question takes the content's position. */}
       {confirmRequest && <ConfirmPrompt options={confirmRequest} />}
@@ -86,6 +88,7 @@ export function SheetContent({
         {failureMessage ? <Banner tone="error" message={failureMessage} style={tw`mx-4 mb-3`} /> : null}
         {footer ? <View style={tw`gap-2 border-t border-border px-4 py-3`}>{footer}</View> : null}
       </View>
+      <SheetPortalOutlet sheetId={sheetId} />
     </View>
   );
 }

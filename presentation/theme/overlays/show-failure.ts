@@ -1,9 +1,15 @@
-import { getTopSheetId, useOverlayStore } from './overlay-store';
+import { getTopSheetId, runAfterSheetsClose, useOverlayStore } from './overlay-store';
 import { showToast } from './toast';
 
-/** Shows an error in a toast, or inside the top sheet, because a native sheet covers toasts. */
+/** Shows an error in a toast, or inside the sheet that stays open, because a native sheet covers toasts. */
 export function showFailure(message: string): void {
-  const sheetId = getTopSheetId();
-  if (sheetId) useOverlayStore.setState({ failure: { sheetId, message } });
-  else showToast(message, { tone: 'error' });
+  runAfterSheetsClose(() => {
+    const sheetId = getTopSheetId();
+    if (sheetId) useOverlayStore.setState({ failure: { sheetId, message } });
+    else showToast(message, { tone: 'error' });
+  });
+}
+
+export function clearSheetFailure(): void {
+  useOverlayStore.setState({ failure: null });
 }
