@@ -46,6 +46,11 @@ export class SimulatedNotifier implements Notifier {
     return () => this.tapListeners.delete(listener);
   }
 
+  /** As a user does in the system's settings. */
+  setPermission(permission: NotificationPermission): void {
+    this.permission = permission;
+  }
+
   listScheduled(): LocalNotification[] {
     this.deliverDueNotifications();
     return [...this.scheduledById.values()];
