@@ -12,6 +12,7 @@ export type PinAction =
   | 'orderVoid'
   | 'cashPaidOut'
   | 'pinChange'
+  | 'backOfficeLock'
   | 'deviceSignOut'
   | 'accountDeletion';
 

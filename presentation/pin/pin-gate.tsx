@@ -1,0 +1,43 @@
+import { useRouter } from 'expo-router';
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { isAreaProtected, type PinArea } from '@/core/pin/pin-areas';
+import { useServices } from '@/presentation/database/services-context';
+import { useLiveQuery } from '@/presentation/database/use-live-query';
+import { Screen, useTheme } from '@/presentation/theme';
+
+import { PinChallenge } from './pin-challenge';
+import { PinHeading } from './pin-heading';
+import { startUnlock, useIsUnlocked } from './unlock-store';
+
+interface PinGateProps extends PropsWithChildren {
+  area: PinArea;
+  isTab?: boolean;
+}
+
+/** Shows a PIN pad in place of `children` while `area` is locked. */
+export function PinGate({ area, isTab, children }: PinGateProps): ReactElement {
+  const { tw } = useTheme();
+  const { t } = useTranslation('pin');
+  const router = useRouter();
+  const { clock } = useServices();
+  const isProtected = useLiveQuery(isAreaProtected, area);
+  const isLocked = !useIsUnlocked() && isProtected;
+  // Once shown, the children stay mounted, so a form keeps its text when the five minutes end.
+  const [hasBeenUnlocked, setHasBeenUnlocked] = useState(!isLocked);
+  if (!isLocked && !hasBeenUnlocked) setHasBeenUnlocked(true);
+
+  return (
+    <>
+      {hasBeenUnlocked && <View style={tw.style('flex-1', isLocked && 'hidden')}>{children}</View>}
+      {isLocked && (
+        <Screen title={t(`areas.${area}`)} isTab={isTab}>
+          <PinHeading title={t('enterPin')} />
+          <PinChallenge hint={t('unlockHint')} onVerified={() => startUnlock(clock)} onForgotPin={() => router.push('/more/forgot-pin')} />
+        </Screen>
+      )}
+    </>
+  );
+}
