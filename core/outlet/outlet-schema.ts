@@ -27,7 +27,9 @@ function findMatch(pattern: RegExp, text: string): string | null {
   return pattern.exec(text)?.[0] ?? null;
 }
 
-export const stateCodeSchema = z.string().refine((code) => STATE_CODES.includes(code), 'settings:errors.state');
+export const stateCodeSchema = z
+  .string()
+  .refine((code) => STATE_CODES.includes(code), 'settings:errors.state');
 
 export const gstRateSchema = z
   .string()
@@ -66,21 +68,27 @@ export const outletTaxSchema = z
     defaultGstRate: allowBlank(gstRateSchema),
     pricesIncludeGst: z.boolean(),
   })
-  .refine(({ gstin, stateCode }) => !gstin || !stateCode || validateGstin(gstin, stateCode) !== 'stateMismatch', {
-    path: ['gstin'],
-    message: 'settings:gstinErrors.stateMismatch',
-    when: runAlways,
-  })
+  .refine(
+    ({ gstin, stateCode }) => !gstin || !stateCode || validateGstin(gstin, stateCode) !== 'stateMismatch',
+    {
+      path: ['gstin'],
+      message: 'settings:gstinErrors.stateMismatch',
+      when: runAlways,
+    },
+  )
   .refine(({ gstin, gstScheme }) => !gstin || gstScheme !== null, {
     path: ['gstScheme'],
     message: 'settings:errors.gstScheme',
     when: runAlways,
   })
-  .refine(({ gstin, gstScheme, defaultGstRate }) => !gstin || gstScheme !== 'regular' || defaultGstRate !== null, {
-    path: ['defaultGstRate'],
-    message: 'settings:errors.gstRate',
-    when: runAlways,
-  })
+  .refine(
+    ({ gstin, gstScheme, defaultGstRate }) => !gstin || gstScheme !== 'regular' || defaultGstRate !== null,
+    {
+      path: ['defaultGstRate'],
+      message: 'settings:errors.gstRate',
+      when: runAlways,
+    },
+  )
   .transform((fields) => ({
     ...fields,
     gstScheme: fields.gstin === null ? null : fields.gstScheme,

@@ -30,7 +30,10 @@ export function ChangePinScreen(): ReactElement {
       ) : (
         <>
           <PinHeading title={t('currentPin')} />
-          <PinChallenge onVerified={() => setIsVerified(true)} onForgotPin={() => router.replace('/more/forgot-pin')} />
+          <PinChallenge
+            onVerified={() => setIsVerified(true)}
+            onForgotPin={() => router.replace('/more/forgot-pin')}
+          />
         </>
       )}
     </Screen>

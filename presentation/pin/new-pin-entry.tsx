@@ -23,7 +23,11 @@ export function NewPinEntry({ onSubmit }: { onSubmit: (pin: string) => Promise<v
   return (
     <>
       <PinHeading title={t(isRepeating ? 'newPin.repeat' : 'newPin.choose')} />
-      <PinPad hint={t(isRepeating ? 'newPin.repeatHint' : 'newPin.advice')} error={hasMismatch ? t('newPin.mismatch') : undefined} onComplete={handleComplete} />
+      <PinPad
+        hint={t(isRepeating ? 'newPin.repeatHint' : 'newPin.advice')}
+        error={hasMismatch ? t('newPin.mismatch') : undefined}
+        onComplete={handleComplete}
+      />
     </>
   );
 }

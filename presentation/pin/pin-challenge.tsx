@@ -27,15 +27,30 @@ export function PinChallenge({ hint, onVerified, onForgotPin }: PinChallengeProp
   async function verifyPin(pin: string): Promise<void> {
     const result = await verifyOwnerPin(context, pin);
     publishPinLock(context);
-    setAttemptError(result.status === 'incorrect' ? t('incorrect', { count: result.remainingAttemptCount }) : undefined);
+    setAttemptError(
+      result.status === 'incorrect' ? t('incorrect', { count: result.remainingAttemptCount }) : undefined,
+    );
     if (result.status === 'correct') onVerified();
     else playErrorHaptic();
   }
 
   return (
     <View style={tw`grow gap-1`}>
-      <PinPad hint={hint} error={isLocked ? t('locked', { seconds: lockSeconds }) : attemptError} isDisabled={isLocked} onComplete={verifyPin} />
-      {onForgotPin && <Button label={t('forgot.link')} variant="text" size="small" onPress={onForgotPin} style={tw`-mb-2 self-center`} />}
+      <PinPad
+        hint={hint}
+        error={isLocked ? t('locked', { seconds: lockSeconds }) : attemptError}
+        isDisabled={isLocked}
+        onComplete={verifyPin}
+      />
+      {onForgotPin && (
+        <Button
+          label={t('forgot.link')}
+          variant="text"
+          size="small"
+          onPress={onForgotPin}
+          style={tw`-mb-2 self-center`}
+        />
+      )}
     </View>
   );
 }

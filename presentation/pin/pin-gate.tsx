@@ -35,7 +35,11 @@ export function PinGate({ area, isTab, children }: PinGateProps): ReactElement {
       {isLocked && (
         <Screen title={t(`areas.${area}`)} isTab={isTab}>
           <PinHeading title={t('enterPin')} />
-          <PinChallenge hint={t('unlockHint')} onVerified={() => startUnlock(clock)} onForgotPin={() => router.push('/more/forgot-pin')} />
+          <PinChallenge
+            hint={t('unlockHint')}
+            onVerified={() => startUnlock(clock)}
+            onForgotPin={() => router.push('/more/forgot-pin')}
+          />
         </Screen>
       )}
     </>

@@ -16,7 +16,9 @@ export function PinHeading({ title }: { title: string }): ReactElement {
           <Icon name="lock-keyhole" size={32} color="primary" />
         </View>
       )}
-      <Text role="heading" aria-level={2} aria-live="polite" variant="subtitle" align="center">{title}</Text>
+      <Text role="heading" aria-level={2} aria-live="polite" variant="subtitle" align="center">
+        {title}
+      </Text>
     </View>
   );
 }

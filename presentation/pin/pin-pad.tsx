@@ -46,18 +46,37 @@ export function PinPad({ hint, error, isDisabled = false, onComplete }: PinPadPr
   return (
     <View style={tw`grow justify-between gap-2`}>
       <View style={tw`gap-2`}>
-        <View accessible role="img" aria-label={t('progress', { enteredCount })} style={tw`flex-row justify-center gap-3`}>
+        <View
+          accessible
+          role="img"
+          aria-label={t('progress', { enteredCount })}
+          style={tw`flex-row justify-center gap-3`}
+        >
           {BOX_INDEXES.map((index) => (
-            <View key={index} style={tw.style('h-14 w-12 items-center justify-center rounded-lg', getBoxBorder(index))}>
+            <View
+              key={index}
+              style={tw.style('h-14 w-12 items-center justify-center rounded-lg', getBoxBorder(index))}
+            >
               {index < enteredCount && <View style={tw`h-3.5 w-3.5 rounded-full bg-text`} />}
             </View>
           ))}
         </View>
-        <Text role={visibleError ? 'alert' : undefined} aria-live="polite" variant="secondary" color={visibleError ? 'error' : 'muted'} align="center" style={tw`min-h-6`}>
+        <Text
+          role={visibleError ? 'alert' : undefined}
+          aria-live="polite"
+          variant="secondary"
+          color={visibleError ? 'error' : 'muted'}
+          align="center"
+          style={tw`min-h-6`}
+        >
           {visibleError ?? hint}
         </Text>
       </View>
-      <NumberPad isDisabled={isDisabled} onDigit={appendDigit} onBackspace={() => setDigits(digits.current.slice(0, -1))} />
+      <NumberPad
+        isDisabled={isDisabled}
+        onDigit={appendDigit}
+        onBackspace={() => setDigits(digits.current.slice(0, -1))}
+      />
     </View>
   );
 }

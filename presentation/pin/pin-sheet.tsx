@@ -32,8 +32,18 @@ export function PinSheet({ title, detail, isNested, onFinish }: PinSheetProps): 
   }
 
   return (
-    <BottomSheet isOpen={outcome === null} title={title} subtitle={detail} onClose={() => closeSheet('cancelled')} onDismissed={handleDismissed}>
-      <PinChallenge hint={t('enterPin')} onVerified={() => closeSheet('verified')} onForgotPin={isNested ? undefined : () => closeSheet('forgotten')} />
+    <BottomSheet
+      isOpen={outcome === null}
+      title={title}
+      subtitle={detail}
+      onClose={() => closeSheet('cancelled')}
+      onDismissed={handleDismissed}
+    >
+      <PinChallenge
+        hint={t('enterPin')}
+        onVerified={() => closeSheet('verified')}
+        onForgotPin={isNested ? undefined : () => closeSheet('forgotten')}
+      />
     </BottomSheet>
   );
 }

@@ -17,7 +17,9 @@ export async function showPinSheet(title: string, detail?: string): Promise<bool
 
   const parentSheetId = getTopSheetId();
   const isVerified = await new Promise<boolean>((resolve) => {
-    const element = <PinSheet title={title} detail={detail} isNested={parentSheetId !== null} onFinish={resolve} />;
+    const element = (
+      <PinSheet title={title} detail={detail} isNested={parentSheetId !== null} onFinish={resolve} />
+    );
     setSheetPortal({ parentSheetId, element });
   });
   setSheetPortal(null);

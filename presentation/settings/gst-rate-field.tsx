@@ -16,9 +16,15 @@ export function useGstRateOptions(): Option[] {
     return OLDER_GST_RATES.includes(rate) ? t('gstRates.older') : undefined;
   }
 
-  return GST_RATES.map((rate) => ({ value: String(rate), label: `${rate}%`, description: describeRate(rate) }));
+  return GST_RATES.map((rate) => ({
+    value: String(rate),
+    label: `${rate}%`,
+    description: describeRate(rate),
+  }));
 }
 
-export function FormGstRateField<Values extends FieldValues, Output>(fieldProps: PresetSelectProps<Values, Output> & { label: string }): ReactElement {
+export function FormGstRateField<Values extends FieldValues, Output>(
+  fieldProps: PresetSelectProps<Values, Output> & { label: string },
+): ReactElement {
   return <FormSelectField {...fieldProps} options={useGstRateOptions()} />;
 }

@@ -15,7 +15,10 @@ export function useStateName(): (stateCode: string) => string {
   return (stateCode) => findTranslation(language, `settings:states.${stateCode}`) ?? getStateName(stateCode);
 }
 
-export function FormStateField<Values extends FieldValues, Output>({ label, ...fieldProps }: PresetSelectProps<Values, Output>): ReactElement {
+export function FormStateField<Values extends FieldValues, Output>({
+  label,
+  ...fieldProps
+}: PresetSelectProps<Values, Output>): ReactElement {
   const { t } = useTranslation('settings');
   const language = useLanguage();
   const getLocalizedStateName = useStateName();
