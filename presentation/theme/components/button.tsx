@@ -18,6 +18,8 @@ export interface ButtonProps {
   variant?: ButtonVariant;
   size?: 'regular' | 'small';
   icon?: IconName;
+  /** Puts the icon or the amount on its own line, for narrow buttons that share a row. */
+  isStacked?: boolean;
   amountPaise?: number;
   isLoading?: boolean;
   isDisabled?: boolean;
@@ -40,6 +42,7 @@ export function Button({
   variant = 'primary',
   size = 'regular',
   icon,
+  isStacked = false,
   amountPaise,
   isLoading = false,
   isDisabled = false,
@@ -48,7 +51,9 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { tw, colors } = useTheme();
   const { container, foreground } = VARIANT_STYLES[variant];
-  const textVariant = size === 'small' ? 'secondary' : 'body';
+  const textVariant = size === 'small' || isStacked ? 'secondary' : 'body';
+  // A label of several words wraps by itself. Otherwise the icon or the amount moves to another line.
+  const wrapsContent = amountPaise !== undefined || !label.includes(' ');
   const amountText = amountPaise === undefined ? null : formatRupees(amountPaise);
   return (
     <Touchable
@@ -59,7 +64,8 @@ export function Button({
       onPress={() => onPress()}
       style={[
         tw.style(
-          'flex-row items-center justify-center gap-2 rounded-2xl px-3 py-1',
+          'content-center items-center justify-center rounded-2xl py-1',
+          isStacked ? 'px-1' : ['flex-row gap-x-2 px-3', wrapsContent ? 'flex-wrap' : 'flex-nowrap'],
           size === 'small' ? 'min-h-12' : 'min-h-14',
           container,
           isDisabled && 'opacity-40',
@@ -72,11 +78,17 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={size === 'small' ? 18 : 20} color={foreground} />
       )}
-      <Text variant={textVariant} weight="semibold" color={foreground} align="center" style={tw`shrink`}>
+      <Text
+        variant={textVariant}
+        weight="semibold"
+        color={foreground}
+        align="center"
+        style={tw`min-w-0 max-w-full shrink`}
+      >
         {label}
       </Text>
       {amountText && (
-        <Text variant={textVariant} weight="semibold" color={foreground} isNumeric>
+        <Text variant={textVariant} weight="semibold" color={foreground}>
           {amountText}
         </Text>
       )}

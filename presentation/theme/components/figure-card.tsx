@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { useTheme } from '../theme-context';
+import type { TextVariant } from '../typography';
 import { Card } from './card';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -18,8 +19,11 @@ interface FigureCardProps {
   testID?: string;
 }
 
-/** The longest value that fits a half-width card on a 360 dp phone at the larger size. */
-const MAX_LARGE_VALUE_LENGTH = 9;
+/** The largest size at which `value` fits a half-width card on a 360 dp phone. */
+function getValueVariant(value: string): TextVariant {
+  if (value.length <= 9) return 'title';
+  return value.length <= 11 ? 'subtitle' : 'body';
+}
 
 function ChangeIndicator({ changePercent }: { changePercent: number }): ReactElement {
   const { tw } = useTheme();
@@ -61,7 +65,8 @@ export function FigureCard({
         {label}
       </Text>
       <Text
-        variant={value.length > MAX_LARGE_VALUE_LENGTH ? 'subtitle' : 'title'}
+        variant={getValueVariant(value)}
+        weight="semibold"
         isNumeric
         numberOfLines={1}
         adjustsFontSizeToFit

@@ -1,4 +1,5 @@
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { shallow } from 'zustand/shallow';
 
 import { CommandError } from '@/core/database/command-error';
 import { findTranslation, getTranslator } from '@/locales';
@@ -12,7 +13,11 @@ interface CommandOptions {
   getErrorMessage?: (code: string) => string | undefined;
   /** Replaces the generic "Could not save" message. */
   failureMessage?: string;
+  /** Counts every call, for a control that is meant to be tapped in quick succession. */
+  isRepeatable?: boolean;
 }
+
+const DOUBLE_TAP_WINDOW_MS = 400;
 
 interface Command<Parameters extends unknown[]> {
   /** Resolves to whether the command ran and succeeded. Never rejects. */
@@ -20,7 +25,10 @@ interface Command<Parameters extends unknown[]> {
   isRunning: boolean;
 }
 
-/** Runs a command for a control: one call at a time, with any failure shown to the user. */
+/**
+ * Runs a command for a control and shows any failure to the user. A call is ignored as a double tap while
+ * the command runs, and just after it has succeeded with an equal first parameter.
+ */
 export function useCommand<Parameters extends unknown[]>(
   command: (...parameters: Parameters) => unknown,
   options: CommandOptions = {},
@@ -28,6 +36,7 @@ export function useCommand<Parameters extends unknown[]>(
   const language = useLanguage();
   const [isRunning, setIsRunning] = useState(false);
   const isLocked = useRef(false);
+  const recentSuccess = useRef<{ input: unknown } | null>(null);
   const latest = useRef({ command, options, language });
 
   useLayoutEffect(() => {
@@ -35,13 +44,19 @@ export function useCommand<Parameters extends unknown[]>(
   });
 
   const run = useCallback(async (...parameters: Parameters): Promise<boolean> => {
-    if (isLocked.current) return false;
+    const call = { input: parameters[0] };
+    const isRepeat = recentSuccess.current !== null && shallow(recentSuccess.current.input, call.input);
+    if ((isLocked.current || isRepeat) && !latest.current.options.isRepeatable) return false;
     isLocked.current = true;
     clearSheetFailure();
     try {
       const result = latest.current.command(...parameters);
       if (result instanceof Promise) setIsRunning(true);
       await result;
+      recentSuccess.current = call;
+      setTimeout(() => {
+        if (recentSuccess.current === call) recentSuccess.current = null;
+      }, DOUBLE_TAP_WINDOW_MS);
       return true;
     } catch (error) {
       const {

@@ -28,13 +28,13 @@ export function ScreenHeader({
   return (
     <View
       style={tw.style(
-        'flex-row items-center gap-1 py-1',
+        'flex-row items-center gap-1',
         hasBackButton ? 'min-h-14 pl-1' : 'min-h-16 pl-4',
         actions ? 'pr-2' : 'pr-4',
       )}
     >
       {hasBackButton && <IconButton icon="arrow-left" label={t('actions.back')} onPress={onBack ?? goBack} />}
-      <View style={tw`flex-1`}>
+      <View style={tw`flex-1 py-2`}>
         <Text role="heading" aria-level={1} variant={hasBackButton ? 'subtitle' : 'title'} numberOfLines={2}>
           {title}
         </Text>

@@ -33,7 +33,7 @@ export function ConfirmDialog(): ReactElement | null {
           aria-hidden
           tabIndex={-1}
           onPress={cancelRequest}
-          style={tw`absolute inset-0 bg-black/60`}
+          style={[tw`absolute inset-0 bg-black/60`, { outlineStyle: 'solid', outlineWidth: 0 }]}
         />
         <View
           style={[

@@ -36,31 +36,30 @@ function ToastCard({
       <View
         role="status"
         style={[
-          tw.style(
-            'min-h-14 flex-row items-center gap-3 rounded-2xl py-1 pl-4',
-            `bg-${fill}`,
-            action ? 'pr-1' : 'pr-4',
-          ),
+          tw.style('flex-row flex-wrap items-center justify-end rounded-2xl p-1', `bg-${fill}`),
           FLOATING_SHADOW,
         ]}
       >
-        <Icon name={TONE_ICONS[tone]} color={foreground} />
-        <View style={tw`flex-1 py-2`}>
-          <Text variant="secondary" weight="semibold" color={foreground}>
-            {message}
-          </Text>
-          {description ? (
-            <Text variant="secondary" color={foreground}>
-              {description}
+        {/* A long action label wraps below the message and leaves it the full width. */}
+        <View style={tw`min-h-12 shrink grow basis-52 flex-row items-center gap-3 px-3 py-2`}>
+          <Icon name={TONE_ICONS[tone]} color={foreground} />
+          <View style={tw`flex-1`}>
+            <Text variant="secondary" weight="semibold" color={foreground}>
+              {message}
             </Text>
-          ) : null}
+            {description ? (
+              <Text variant="secondary" color={foreground}>
+                {description}
+              </Text>
+            ) : null}
+          </View>
         </View>
         {action && (
           <Button
             label={action.label}
             variant="text"
             size="small"
-            style={tw`max-w-[45%] rounded-xl bg-raised`}
+            style={tw`max-w-full rounded-xl bg-raised`}
             onPress={() => {
               toast.dismiss(id);
               action.onPress();
@@ -78,6 +77,8 @@ export function showToast(message: string, { id = message, ...options }: ToastOp
   AccessibilityInfo.announceForAccessibility(message);
   toast.custom(<ToastCard {...options} id={id} message={message} />, {
     id,
+    // A toast covers the header, so a tap removes it. With an action, that would cancel the button's press.
+    onPress: options.action ? undefined : () => toast.dismiss(id),
     duration: needsAttention ? LONG_DURATION_MS : SHORT_DURATION_MS,
   });
 }
