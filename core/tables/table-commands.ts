@@ -70,9 +70,13 @@ export function updateTable(context: AccountContext, tableId: string, fields: Ta
   });
 }
 
-export function deleteTable(context: AccountContext, tableId: string): void {
-  if (listTableOrders(context.database, tableId).length > 0) {
+export function assertTableIsFree(database: Database, tableId: string): void {
+  if (listTableOrders(database, tableId).length > 0) {
     throw new CommandError('tableOccupied', `table ${tableId} has an open order`);
   }
+}
+
+export function deleteTable(context: AccountContext, tableId: string): void {
+  assertTableIsFree(context.database, tableId);
   deleteRecord(context, diningTables, tableId);
 }

@@ -1,0 +1,1 @@
+export { MealTimesScreen as default } from '@/presentation/settings/meal-times-screen';

@@ -1,0 +1,1 @@
+export { OutletStep as default } from '@/presentation/setup/outlet-step';

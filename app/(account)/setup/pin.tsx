@@ -1,0 +1,1 @@
+export { PinStep as default } from '@/presentation/setup/pin-step';

@@ -1,0 +1,1 @@
+export { TaxStep as default } from '@/presentation/setup/tax-step';

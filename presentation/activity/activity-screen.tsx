@@ -1,0 +1,30 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, GUTTER, Screen } from '@/presentation/theme';
+
+import { ActivityRow } from './activity-row';
+import { useActivityEntries } from './use-activity-entries';
+
+export function ActivityScreen(): ReactElement {
+  const { t } = useTranslation('activity');
+  const { entries, loadNextPage } = useActivityEntries();
+  const isEmpty = entries.length === 0;
+
+  return (
+    <Screen title={t('title')} subtitle={isEmpty ? undefined : t('subtitle')} isScrollable={isEmpty} isPadded={false}>
+      {isEmpty ? (
+        <EmptyState icon="history" title={t('empty.title')} message={t('empty.message')} />
+      ) : (
+        <FlashList
+          data={entries}
+          keyExtractor={(entry) => entry.id}
+          renderItem={({ item, index }) => <ActivityRow entry={item} newerEntry={entries[index - 1]} />}
+          onEndReached={loadNextPage}
+          contentContainerStyle={{ paddingBottom: GUTTER }}
+        />
+      )}
+    </Screen>
+  );
+}

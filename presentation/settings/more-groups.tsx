@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { isDailySummaryEnabled } from '@/core/notifications/summary-scheduler';
+import { getOutlet, updateOutlet } from '@/core/outlet/outlet';
+import { listTables } from '@/core/tables/table-commands';
+import { useAccountContext } from '@/presentation/database/account-context';
+import { useLiveQuery } from '@/presentation/database/use-live-query';
+import { LANGUAGE_OPTIONS, useLanguage } from '@/presentation/i18n';
+import { usePinPrompt } from '@/presentation/pin';
+import { ListGroup, SwitchRow, useCommand } from '@/presentation/theme';
+
+import { LinkRow } from './link-row';
+
+export function OutletGroup(): ReactElement {
+  const { t } = useTranslation(['settings', 'tables']);
+  const tableCount = useLiveQuery(listTables).length;
+  return (
+    <ListGroup title={t('more.groups.outlet')}>
+      <LinkRow href="/more/tables" icon="armchair" label={t('tables:title')} value={t('tables:tableCount', { count: tableCount })} />
+      <LinkRow href="/more/meal-times" icon="clock" label={t('mealTimes.title')} />
+    </ListGroup>
+  );
+}
+
+export function PinGroup(): ReactElement {
+  const { t } = useTranslation(['settings', 'pin', 'activity']);
+  const context = useAccountContext();
+  const requestPin = usePinPrompt();
+  const outlet = useLiveQuery(getOutlet);
+  const setBackOfficeLock = useCommand(async (isBackOfficeLocked: boolean) => {
+    if (await requestPin('backOfficeLock', t('more.backOfficeLockHint'))) updateOutlet(context, { isBackOfficeLocked });
+  });
+
+  return (
+    <ListGroup title={t('more.groups.security')}>
+      <LinkRow href="/more/pin" icon="key-round" label={t('pin:actions.pinChange')} />
+      <SwitchRow icon="lock-keyhole" label={t('more.backOfficeLock')} description={t('more.backOfficeLockHint')} value={outlet.isBackOfficeLocked} onChange={setBackOfficeLock.run} />
+      <LinkRow href="/more/activity" icon="history" label={t('activity:title')} />
+    </ListGroup>
+  );
+}
+
+export function AppGroup(): ReactElement {
+  const { t } = useTranslation(['settings', 'common']);
+  const language = useLanguage();
+  const isSummaryEnabled = useLiveQuery(isDailySummaryEnabled);
+  return (
+    <ListGroup title={t('more.groups.app')}>
+      <LinkRow href="/more/language" icon="languages" label={t('appearance.title')} value={LANGUAGE_OPTIONS.find((option) => option.value === language)?.label} />
+      <LinkRow href="/more/notifications" icon="bell" label={t('more.notifications')} value={t(isSummaryEnabled ? 'common:states.on' : 'common:states.off')} />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/presentation/theme';
+
+import { AppGroup, OutletGroup, PinGroup } from './more-groups';
+import { OutletHeader } from './outlet-header';
+
+export function MoreScreen(): ReactElement {
+  const { t } = useTranslation('common');
+  return (
+    <Screen isTab title={t('tabs.more')}>
+      <OutletHeader />
+      <OutletGroup />
+      <PinGroup />
+      <AppGroup />
+    </Screen>
+  );
+}

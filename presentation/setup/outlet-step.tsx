@@ -1,0 +1,20 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+
+import { ProfileFields } from '@/presentation/settings/profile-fields';
+
+import { useSetupForms } from './setup-forms';
+import { SetupStep } from './setup-step';
+
+export function OutletStep(): ReactElement {
+  const router = useRouter();
+  const { profileForm } = useSetupForms();
+  return (
+    <FormProvider {...profileForm}>
+      <SetupStep step="outlet" onContinue={profileForm.handleSubmit(() => router.navigate('/setup/tax'))}>
+        <ProfileFields />
+      </SetupStep>
+    </FormProvider>
+  );
+}
