@@ -26,8 +26,16 @@ function addOverlapIssues(windows: MealWindow[], context: z.RefinementCtx): void
     windows.forEach((otherWindow, otherIndex) => {
       if (otherIndex === index || getDistanceToWindow(otherWindow, window.startMinute) > 0) return;
       const messagePrefix = 'settings:mealTimes.errors.overlap';
-      context.addIssue({ code: 'custom', path: [index, 'startMinute'], message: `${messagePrefix}.${otherWindow.mealTime}` });
-      context.addIssue({ code: 'custom', path: [otherIndex, 'endMinute'], message: `${messagePrefix}.${window.mealTime}` });
+      context.addIssue({
+        code: 'custom',
+        path: [index, 'startMinute'],
+        message: `${messagePrefix}.${otherWindow.mealTime}`,
+      });
+      context.addIssue({
+        code: 'custom',
+        path: [otherIndex, 'endMinute'],
+        message: `${messagePrefix}.${window.mealTime}`,
+      });
     });
   });
 }

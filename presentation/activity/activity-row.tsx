@@ -42,19 +42,43 @@ export function ActivityRow({ entry: { activity, createdAt }, newerEntry }: Acti
   return (
     <View style={tw`px-4`}>
       {(!newerEntry || getIndiaDate(newerEntry.createdAt) !== date) && (
-        <Text role="heading" aria-level={2} variant="secondary" weight="semibold" color="muted" style={tw`pt-4`}>{formatRelativeDate(date)}</Text>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="secondary"
+          weight="semibold"
+          color="muted"
+          style={tw`pt-4`}
+        >
+          {formatRelativeDate(date)}
+        </Text>
       )}
       <View accessible style={tw`flex-row gap-3 border-b border-border py-3`}>
-        <View style={tw.style('h-10 w-10 items-center justify-center rounded-full', `bg-${TONE_ROLES[tone].fill}`)}>
+        <View
+          style={tw.style(
+            'h-10 w-10 items-center justify-center rounded-full',
+            `bg-${TONE_ROLES[tone].fill}`,
+          )}
+        >
           <Icon name={icon} color={TONE_ROLES[tone].foreground} />
         </View>
         <View style={tw`flex-1 justify-center`}>
           <Text>{t(`kinds.${activity.kind}`)}</Text>
-          {description !== '' && <Text variant="secondary" color="muted">{description}</Text>}
+          {description !== '' && (
+            <Text variant="secondary" color="muted">
+              {description}
+            </Text>
+          )}
         </View>
         <View style={tw`items-end gap-0.5 pt-0.5`}>
-          {amountPaise !== null && <Text weight="semibold" isNumeric>{formatRupees(amountPaise)}</Text>}
-          <Text variant="label" color="muted" isNumeric>{formatTime(createdAt)}</Text>
+          {amountPaise !== null && (
+            <Text weight="semibold" isNumeric>
+              {formatRupees(amountPaise)}
+            </Text>
+          )}
+          <Text variant="label" color="muted" isNumeric>
+            {formatTime(createdAt)}
+          </Text>
         </View>
       </View>
     </View>

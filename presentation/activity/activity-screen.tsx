@@ -13,7 +13,12 @@ export function ActivityScreen(): ReactElement {
   const isEmpty = entries.length === 0;
 
   return (
-    <Screen title={t('title')} subtitle={isEmpty ? undefined : t('subtitle')} isScrollable={isEmpty} isPadded={false}>
+    <Screen
+      title={t('title')}
+      subtitle={isEmpty ? undefined : t('subtitle')}
+      isScrollable={isEmpty}
+      isPadded={false}
+    >
       {isEmpty ? (
         <EmptyState icon="history" title={t('empty.title')} message={t('empty.message')} />
       ) : (

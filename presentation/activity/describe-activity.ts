@@ -21,15 +21,27 @@ function listDetails(activity: Activity, t: Translate, language: Language): (str
     case 'discount':
       return [describeOrder(activity.order, t), activity.percent === null ? null : `${activity.percent}%`];
     case 'lineReduction':
-      return [describeOrder(activity.order, t), `${activity.quantity} × ${getLocalizedName(activity.names, language)}`];
+      return [
+        describeOrder(activity.order, t),
+        `${activity.quantity} × ${getLocalizedName(activity.names, language)}`,
+      ];
     case 'orderVoid':
       return [describeOrder(activity.order, t)];
     case 'billCancellation':
       return [activity.billNumber, activity.reason];
     case 'paymentCorrection':
-      return [activity.billNumber, t('modeChange', { previousModes: describeModes(activity.previousModes, t), modes: describeModes(activity.modes, t) })];
+      return [
+        activity.billNumber,
+        t('modeChange', {
+          previousModes: describeModes(activity.previousModes, t),
+          modes: describeModes(activity.modes, t),
+        }),
+      ];
     case 'priceChange':
-      return [getLocalizedName(activity.names, language), t('previousValue', { value: formatRupees(activity.previousPricePaise) })];
+      return [
+        getLocalizedName(activity.names, language),
+        t('previousValue', { value: formatRupees(activity.previousPricePaise) }),
+      ];
     case 'cashPaidOut':
       return [activity.note];
     case 'deviceSignOut':

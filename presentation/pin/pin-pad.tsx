@@ -22,7 +22,7 @@ export function PinPad({ hint, error, isDisabled = false, onComplete }: PinPadPr
   // A ref holds the digits, so that two taps within one render both count.
   const digits = useRef('');
   const [enteredCount, setEnteredCount] = useState(0);
-  const submit = useCommand(onComplete);
+  const submit = useCommand(onComplete, { isRepeatable: true });
   const visibleError = enteredCount === 0 ? error : undefined;
 
   function setDigits(nextDigits: string): void {

@@ -20,9 +20,28 @@ export function CounterFields(): ReactElement {
 
   return (
     <>
-      <FormMoneyField control={control} name="packingChargePaise" label={t('fields.packingCharge')} hint={t('fields.packingChargeHint')} />
-      <FormTextField control={control} name="upiId" label={t('fields.upiId')} hint={t('fields.upiIdHint')} keyboardType="email-address" autoCapitalize="none" autoCorrect={false} />
-      <FormSelectField control={control} name="dayEndMinute" label={t('fields.dayEnd')} hint={t('fields.dayEndHint')} options={dayEndOptions} />
+      <FormMoneyField
+        control={control}
+        name="packingChargePaise"
+        label={t('fields.packingCharge')}
+        hint={t('fields.packingChargeHint')}
+      />
+      <FormTextField
+        control={control}
+        name="upiId"
+        label={t('fields.upiId')}
+        hint={t('fields.upiIdHint')}
+        keyboardType="email-address"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <FormSelectField
+        control={control}
+        name="dayEndMinute"
+        label={t('fields.dayEnd')}
+        hint={t('fields.dayEndHint')}
+        options={dayEndOptions}
+      />
     </>
   );
 }

@@ -33,7 +33,9 @@ export function LogoField(): ReactElement {
         onPress={pickLogo.run}
         style={tw`flex-1 px-3 py-3`}
       />
-      {value !== null && <IconButton icon="trash-2" color="muted" label={t('logo.remove')} onPress={() => onChange(null)} />}
+      {value !== null && (
+        <IconButton icon="trash-2" color="muted" label={t('logo.remove')} onPress={() => onChange(null)} />
+      )}
     </View>
   );
 }

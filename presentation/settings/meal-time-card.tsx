@@ -3,7 +3,11 @@ import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MAX_WINDOWS_PER_MEAL_TIME, type MealSchedule, type MealScheduleInput } from '@/core/meal-times/meal-schedule';
+import {
+  MAX_WINDOWS_PER_MEAL_TIME,
+  type MealSchedule,
+  type MealScheduleInput,
+} from '@/core/meal-times/meal-schedule';
 import type { MealTime } from '@/core/meal-times/meal-time-tables';
 import { Button, Card, FormTimeField, Icon, type IconName, Text, useTheme } from '@/presentation/theme';
 
@@ -27,30 +31,58 @@ function WindowFields({ control, index }: { control: ScheduleControl; index: num
   const endsNextDay = Boolean(window?.endMinute) && window.endMinute < window.startMinute;
   return (
     <View style={tw`flex-row gap-2`}>
-      <FormTimeField control={control} name={`windows.${index}.startMinute`} label={t('mealTimes.start')} style={tw`flex-1`} />
-      <FormTimeField control={control} name={`windows.${index}.endMinute`} label={t('mealTimes.end')} hint={endsNextDay ? t('mealTimes.nextDay') : undefined} style={tw`flex-1`} />
+      <FormTimeField
+        control={control}
+        name={`windows.${index}.startMinute`}
+        label={t('mealTimes.start')}
+        style={tw`flex-1`}
+      />
+      <FormTimeField
+        control={control}
+        name={`windows.${index}.endMinute`}
+        label={t('mealTimes.end')}
+        hint={endsNextDay ? t('mealTimes.nextDay') : undefined}
+        style={tw`flex-1`}
+      />
     </View>
   );
 }
 
-export function MealTimeCard({ control, mealTime, windows, onAddWindow, onRemoveWindow }: MealTimeCardProps): ReactElement {
+export function MealTimeCard({
+  control,
+  mealTime,
+  windows,
+  onAddWindow,
+  onRemoveWindow,
+}: MealTimeCardProps): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation(['settings', 'common']);
   const title = t(`common:mealTimes.${mealTime}`);
   const removableWindow = windows[MAX_WINDOWS_PER_MEAL_TIME - 1];
-  const buttonProps = { variant: 'text', size: 'small', style: tw`-mt-2 max-w-full self-start px-1` } as const;
+  const buttonProps = {
+    variant: 'text',
+    size: 'small',
+    style: tw`-mt-2 max-w-full self-start px-1`,
+  } as const;
 
   return (
     <Card aria-label={title} style={tw`gap-3 px-3 pb-1 pt-3`}>
       <View style={tw`flex-row items-center gap-2 px-1`}>
         <Icon name={MEAL_TIME_ICONS[mealTime]} color="primary" />
-        <Text role="heading" aria-level={2} weight="semibold">{title}</Text>
+        <Text role="heading" aria-level={2} weight="semibold">
+          {title}
+        </Text>
       </View>
       {windows.map(({ id, index }) => (
         <WindowFields key={id} control={control} index={index} />
       ))}
       {removableWindow ? (
-        <Button {...buttonProps} icon="minus" label={t('mealTimes.removeWindow')} onPress={() => onRemoveWindow(removableWindow.index)} />
+        <Button
+          {...buttonProps}
+          icon="minus"
+          label={t('mealTimes.removeWindow')}
+          onPress={() => onRemoveWindow(removableWindow.index)}
+        />
       ) : (
         <Button {...buttonProps} icon="plus" label={t('mealTimes.addWindow')} onPress={onAddWindow} />
       )}

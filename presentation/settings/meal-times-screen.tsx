@@ -3,10 +3,24 @@ import { type ReactElement, useState } from 'react';
 import { useFieldArray, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { getMealScheduleInput, type MealSchedule, mealScheduleSchema, saveMealSchedule } from '@/core/meal-times/meal-schedule';
+import {
+  getMealScheduleInput,
+  type MealSchedule,
+  mealScheduleSchema,
+  saveMealSchedule,
+} from '@/core/meal-times/meal-schedule';
 import { MEAL_TIMES } from '@/core/meal-times/meal-time-tables';
 import { useAccountContext } from '@/presentation/database/account-context';
-import { Button, Screen, showFailure, showToast, Text, useCommand, useDiscardGuard, useGoBack } from '@/presentation/theme';
+import {
+  Button,
+  Screen,
+  showFailure,
+  showToast,
+  Text,
+  useCommand,
+  useDiscardGuard,
+  useGoBack,
+} from '@/presentation/theme';
 
 import { MealTimeCard } from './meal-time-card';
 import { useRevalidation } from './use-revalidation';
@@ -31,8 +45,13 @@ export function MealTimesScreen(): ReactElement {
   const windows = fields.map(({ id, mealTime }, index) => ({ id, mealTime, index }));
 
   return (
-    <Screen title={t('mealTimes.title')} footer={<Button label={t('common:actions.save')} onPress={submit} />}>
-      <Text variant="secondary" color="muted">{t('mealTimes.hint')}</Text>
+    <Screen
+      title={t('mealTimes.title')}
+      footer={<Button label={t('common:actions.save')} onPress={submit} />}
+    >
+      <Text variant="secondary" color="muted">
+        {t('mealTimes.hint')}
+      </Text>
       {MEAL_TIMES.map((mealTime) => (
         <MealTimeCard
           key={mealTime}

@@ -17,7 +17,12 @@ export function OutletGroup(): ReactElement {
   const tableCount = useLiveQuery(listTables).length;
   return (
     <ListGroup title={t('more.groups.outlet')}>
-      <LinkRow href="/more/tables" icon="armchair" label={t('tables:title')} value={t('tables:tableCount', { count: tableCount })} />
+      <LinkRow
+        href="/more/tables"
+        icon="armchair"
+        label={t('tables:title')}
+        value={t('tables:tableCount', { count: tableCount })}
+      />
       <LinkRow href="/more/meal-times" icon="clock" label={t('mealTimes.title')} />
     </ListGroup>
   );
@@ -29,13 +34,20 @@ export function PinGroup(): ReactElement {
   const requestPin = usePinPrompt();
   const outlet = useLiveQuery(getOutlet);
   const setBackOfficeLock = useCommand(async (isBackOfficeLocked: boolean) => {
-    if (await requestPin('backOfficeLock', t('more.backOfficeLockHint'))) updateOutlet(context, { isBackOfficeLocked });
+    if (await requestPin('backOfficeLock', t('more.backOfficeLockHint')))
+      updateOutlet(context, { isBackOfficeLocked });
   });
 
   return (
     <ListGroup title={t('more.groups.security')}>
       <LinkRow href="/more/pin" icon="key-round" label={t('pin:actions.pinChange')} />
-      <SwitchRow icon="lock-keyhole" label={t('more.backOfficeLock')} description={t('more.backOfficeLockHint')} value={outlet.isBackOfficeLocked} onChange={setBackOfficeLock.run} />
+      <SwitchRow
+        icon="lock-keyhole"
+        label={t('more.backOfficeLock')}
+        description={t('more.backOfficeLockHint')}
+        value={outlet.isBackOfficeLocked}
+        onChange={setBackOfficeLock.run}
+      />
       <LinkRow href="/more/activity" icon="history" label={t('activity:title')} />
     </ListGroup>
   );
@@ -47,8 +59,18 @@ export function AppGroup(): ReactElement {
   const isSummaryEnabled = useLiveQuery(isDailySummaryEnabled);
   return (
     <ListGroup title={t('more.groups.app')}>
-      <LinkRow href="/more/language" icon="languages" label={t('appearance.title')} value={LANGUAGE_OPTIONS.find((option) => option.value === language)?.label} />
-      <LinkRow href="/more/notifications" icon="bell" label={t('more.notifications')} value={t(isSummaryEnabled ? 'common:states.on' : 'common:states.off')} />
+      <LinkRow
+        href="/more/language"
+        icon="languages"
+        label={t('appearance.title')}
+        value={LANGUAGE_OPTIONS.find((option) => option.value === language)?.label}
+      />
+      <LinkRow
+        href="/more/notifications"
+        icon="bell"
+        label={t('more.notifications')}
+        value={t(isSummaryEnabled ? 'common:states.on' : 'common:states.off')}
+      />
     </ListGroup>
   );
 }

@@ -22,9 +22,15 @@ export function OutletHeader(): ReactElement {
     <Card onPress={() => router.push('/more/outlet')} style={tw`flex-row items-center gap-3`}>
       <OutletLogo logoBase64={logoBase64} placeholderIcon="store" />
       <View style={tw`flex-1`}>
-        <Text variant="subtitle" numberOfLines={2}>{outlet.name}</Text>
-        <Text variant="secondary" color="muted">{outlet.gstin ?? `${getStateName(outlet.stateCode)} · ${t('more.noGstin')}`}</Text>
-        <Text variant="secondary" weight="semibold" color="primary">{t('outlet.title')}</Text>
+        <Text variant="subtitle" numberOfLines={2}>
+          {outlet.name}
+        </Text>
+        <Text variant="secondary" color="muted">
+          {outlet.gstin ?? `${getStateName(outlet.stateCode)} · ${t('more.noGstin')}`}
+        </Text>
+        <Text variant="secondary" weight="semibold" color="primary">
+          {t('outlet.title')}
+        </Text>
       </View>
       <Icon name="chevron-right" size={18} />
     </Card>

@@ -7,7 +7,17 @@ import { View } from 'react-native';
 import { getOutletDetailsInput, saveOutletDetails } from '@/core/outlet/outlet-details';
 import { type OutletDetails, outletDetailsSchema } from '@/core/outlet/outlet-schema';
 import { useAccountContext } from '@/presentation/database/account-context';
-import { Button, Screen, SectionTitle, showFailure, showToast, useCommand, useDiscardGuard, useGoBack, useTheme } from '@/presentation/theme';
+import {
+  Button,
+  Screen,
+  SectionTitle,
+  showFailure,
+  showToast,
+  useCommand,
+  useDiscardGuard,
+  useGoBack,
+  useTheme,
+} from '@/presentation/theme';
 
 import { CounterFields } from './counter-fields';
 import { PrintingFields } from './printing-fields';

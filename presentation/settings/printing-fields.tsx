@@ -15,12 +15,26 @@ export function PrintingFields(): ReactElement {
   const { control } = useFormContext<OutletBillingInput>();
   const numberParts = useLiveQuery(getNextBillNumberParts, identity.billSeries, useToday());
   const prefix = billPrefixSchema.safeParse(useWatch({ control, name: 'billPrefix' })).data;
-  const prefixHint = prefix ? t('fields.billPrefixHint', { billNumber: formatBillNumber(prefix, numberParts) }) : t('errors.billPrefix');
+  const prefixHint = prefix
+    ? t('fields.billPrefixHint', { billNumber: formatBillNumber(prefix, numberParts) })
+    : t('errors.billPrefix');
 
   return (
     <>
-      <FormSelectField control={control} name="printLanguage" label={t('fields.printLanguage')} options={LANGUAGE_OPTIONS} />
-      <FormTextField control={control} name="billPrefix" label={t('fields.billPrefix')} hint={prefixHint} autoCapitalize="characters" autoCorrect={false} />
+      <FormSelectField
+        control={control}
+        name="printLanguage"
+        label={t('fields.printLanguage')}
+        options={LANGUAGE_OPTIONS}
+      />
+      <FormTextField
+        control={control}
+        name="billPrefix"
+        label={t('fields.billPrefix')}
+        hint={prefixHint}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
     </>
   );
 }

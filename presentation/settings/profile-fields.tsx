@@ -12,10 +12,35 @@ export function ProfileFields(): ReactElement {
   const { control, setFocus } = useFormContext<OutletProfileInput>();
   return (
     <>
-      <FormTextField control={control} name="name" label={t('fields.name')} autoCapitalize="words" returnKeyType="next" submitBehavior="submit" onSubmitEditing={() => setFocus('addressLines')} />
-      <FormTextField control={control} name="addressLines" label={t('fields.address')} autoCapitalize="words" multiline />
-      <FormTextField control={control} name="contactPhone" label={t('fields.contactPhone')} keyboardType="phone-pad" autoComplete="tel" />
-      <FormTextField control={control} name="fssaiNumber" label={t('fields.fssaiNumber')} keyboardType="number-pad" />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('fields.name')}
+        autoCapitalize="words"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('addressLines')}
+      />
+      <FormTextField
+        control={control}
+        name="addressLines"
+        label={t('fields.address')}
+        autoCapitalize="words"
+        multiline
+      />
+      <FormTextField
+        control={control}
+        name="contactPhone"
+        label={t('fields.contactPhone')}
+        keyboardType="phone-pad"
+        autoComplete="tel"
+      />
+      <FormTextField
+        control={control}
+        name="fssaiNumber"
+        label={t('fields.fssaiNumber')}
+        keyboardType="number-pad"
+      />
       <LogoField />
     </>
   );

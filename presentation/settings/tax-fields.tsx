@@ -20,7 +20,9 @@ function InclusivePriceSwitch(): ReactElement {
   const { control } = useFormContext<OutletBillingInput>();
   const [rateText, isInclusive] = useWatch({ control, name: ['defaultGstRate', 'pricesIncludeGst'] });
   const example = calculateBill({
-    lines: [{ unitPricePaise: EXAMPLE_PRICE_PAISE, quantity: 1, gstRate: Number(rateText || RESTAURANT_GST_RATE) }],
+    lines: [
+      { unitPricePaise: EXAMPLE_PRICE_PAISE, quantity: 1, gstRate: Number(rateText || RESTAURANT_GST_RATE) },
+    ],
     discount: null,
     taxMode: isInclusive ? 'inclusive' : 'exclusive',
     isInterState: false,
@@ -32,7 +34,12 @@ function InclusivePriceSwitch(): ReactElement {
   });
   return (
     <ListGroup>
-      <FormSwitchRow control={control} name="pricesIncludeGst" label={t('fields.pricesIncludeGst')} description={description} />
+      <FormSwitchRow
+        control={control}
+        name="pricesIncludeGst"
+        label={t('fields.pricesIncludeGst')}
+        description={description}
+      />
     </ListGroup>
   );
 }
@@ -51,15 +58,37 @@ export function TaxFields(): ReactElement {
 
   function fillEmptyState(text: string): void {
     const stateCode = findGstinStateCode(text);
-    if (stateCode && getValues('stateCode') === '') setValue('stateCode', stateCode, { shouldValidate: true });
+    if (stateCode && getValues('stateCode') === '')
+      setValue('stateCode', stateCode, { shouldValidate: true });
   }
 
   return (
     <>
-      <FormTextField control={control} name="gstin" label={t('fields.gstin')} hint={t('fields.gstinHint', { example: EXAMPLE_GSTIN })} autoCapitalize="characters" autoCorrect={false} onChangeText={fillEmptyState} />
+      <FormTextField
+        control={control}
+        name="gstin"
+        label={t('fields.gstin')}
+        hint={t('fields.gstinHint', { example: EXAMPLE_GSTIN })}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        onChangeText={fillEmptyState}
+      />
       <FormStateField control={control} name="stateCode" />
-      {hasGstin && <FormSelectField control={control} name="gstScheme" label={t('fields.gstScheme')} hint={schemeOptions.find((option) => option.value === gstScheme)?.description} options={schemeOptions} />}
-      <FormGstRateField control={control} name="defaultGstRate" label={t('fields.defaultGstRate')} hint={t(collectsTax ? 'fields.defaultGstRateHint' : 'fields.unusedGstRateHint')} />
+      {hasGstin && (
+        <FormSelectField
+          control={control}
+          name="gstScheme"
+          label={t('fields.gstScheme')}
+          hint={schemeOptions.find((option) => option.value === gstScheme)?.description}
+          options={schemeOptions}
+        />
+      )}
+      <FormGstRateField
+        control={control}
+        name="defaultGstRate"
+        label={t('fields.defaultGstRate')}
+        hint={t(collectsTax ? 'fields.defaultGstRateHint' : 'fields.unusedGstRateHint')}
+      />
       {collectsTax && <InclusivePriceSwitch />}
     </>
   );

@@ -3,7 +3,14 @@ import { Stack } from 'expo-router';
 import { createContext, type ReactElement, useContext } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
-import { type OutletBilling, type OutletBillingInput, outletBillingSchema, type OutletProfile, type OutletProfileInput, outletProfileSchema } from '@/core/outlet/outlet-schema';
+import {
+  type OutletBilling,
+  type OutletBillingInput,
+  outletBillingSchema,
+  type OutletProfile,
+  type OutletProfileInput,
+  outletProfileSchema,
+} from '@/core/outlet/outlet-schema';
 import { useRevalidation } from '@/presentation/settings/use-revalidation';
 
 interface SetupForms {
@@ -11,9 +18,23 @@ interface SetupForms {
   billingForm: UseFormReturn<OutletBillingInput, unknown, OutletBilling>;
 }
 
-const EMPTY_PROFILE: OutletProfileInput = { name: '', addressLines: '', contactPhone: '', fssaiNumber: '', logoBase64: null };
+const EMPTY_PROFILE: OutletProfileInput = {
+  name: '',
+  addressLines: '',
+  contactPhone: '',
+  fssaiNumber: '',
+  logoBase64: null,
+};
 
-const EMPTY_BILLING: OutletBillingInput = { gstin: '', stateCode: '', gstScheme: null, defaultGstRate: '', pricesIncludeGst: false, printLanguage: '', billPrefix: '' };
+const EMPTY_BILLING: OutletBillingInput = {
+  gstin: '',
+  stateCode: '',
+  gstScheme: null,
+  defaultGstRate: '',
+  pricesIncludeGst: false,
+  printLanguage: '',
+  billPrefix: '',
+};
 
 const SetupFormsContext = createContext<SetupForms | null>(null);
 

@@ -18,15 +18,26 @@ export function SetupStep({ step, onContinue, children }: SetupStepProps): React
   const progressText = t('progress', { stepNumber, stepCount: STEPS.length });
 
   return (
-    <Screen title={t(`${step}.title`)} hasBackButton={stepNumber > 1} footer={onContinue && <Button label={t('common:actions.continue')} onPress={onContinue} />}>
+    <Screen
+      title={t(`${step}.title`)}
+      hasBackButton={stepNumber > 1}
+      footer={onContinue && <Button label={t('common:actions.continue')} onPress={onContinue} />}
+    >
       <View style={tw`-mt-2 gap-2`}>
         <View style={tw`flex-row items-center gap-1.5`}>
           {STEPS.map((name, index) => (
-            <View key={name} style={tw.style('h-1.5 flex-1 rounded-full', index < stepNumber ? 'bg-primary' : 'bg-border')} />
+            <View
+              key={name}
+              style={tw.style('h-1.5 flex-1 rounded-full', index < stepNumber ? 'bg-primary' : 'bg-border')}
+            />
           ))}
-          <Text variant="label" color="muted" style={tw`ml-2`}>{progressText}</Text>
+          <Text variant="label" color="muted" style={tw`ml-2`}>
+            {progressText}
+          </Text>
         </View>
-        <Text variant="secondary" color="muted">{t(`${step}.message`)}</Text>
+        <Text variant="secondary" color="muted">
+          {t(`${step}.message`)}
+        </Text>
       </View>
       {children}
     </Screen>

@@ -14,7 +14,10 @@ export function TaxStep(): ReactElement {
   const { t } = useTranslation('settings');
   const router = useRouter();
   const { profileForm, billingForm } = useSetupForms();
-  const submit = billingForm.handleSubmit(() => router.navigate('/setup/pin'), () => showFailure(t('outlet.checkFields')));
+  const submit = billingForm.handleSubmit(
+    () => router.navigate('/setup/pin'),
+    () => showFailure(t('outlet.checkFields')),
+  );
 
   // A link can open this step before the first one.
   if (profileForm.getValues('name') === '') return <Redirect href="/setup" />;

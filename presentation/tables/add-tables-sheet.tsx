@@ -9,7 +9,16 @@ import { createTables, MAX_SEAT_COUNT, type TableBatch } from '@/core/tables/tab
 import { createTableLabels } from '@/core/tables/table-labels';
 import { MAX_BATCH_TABLE_COUNT, tableBatchSchema } from '@/core/tables/table-schema';
 import { useAccountContext } from '@/presentation/database/account-context';
-import { BottomSheet, Button, type Disclosure, FormTextField, showToast, StatusLabel, useCommand, useTheme } from '@/presentation/theme';
+import {
+  BottomSheet,
+  Button,
+  type Disclosure,
+  FormTextField,
+  showToast,
+  StatusLabel,
+  useCommand,
+  useTheme,
+} from '@/presentation/theme';
 
 import { CountField } from './count-field';
 
@@ -18,20 +27,37 @@ const MAX_PREVIEW_COUNT = 5;
 
 function LabelPreview({ labels }: { labels: string[] }): ReactElement {
   const { tw } = useTheme();
-  const visibleLabels = labels.length > MAX_PREVIEW_COUNT ? [...labels.slice(0, MAX_PREVIEW_COUNT - 2), '…', ...labels.slice(-1)] : labels;
+  const visibleLabels =
+    labels.length > MAX_PREVIEW_COUNT
+      ? [...labels.slice(0, MAX_PREVIEW_COUNT - 2), '…', ...labels.slice(-1)]
+      : labels;
   return (
     <View style={tw`flex-row flex-wrap justify-center gap-2 rounded-2xl bg-surface p-3`}>
       {visibleLabels.map((label) => (
-        <StatusLabel key={label} label={label} tone={label === '…' ? 'neutral' : 'primary'} style={tw`max-w-full`} />
+        <StatusLabel
+          key={label}
+          label={label}
+          tone={label === '…' ? 'neutral' : 'primary'}
+          style={tw`max-w-full`}
+        />
       ))}
     </View>
   );
 }
 
-export function AddTablesSheet({ sheet, tables }: { sheet: Disclosure; tables: DiningTable[] }): ReactElement {
+export function AddTablesSheet({
+  sheet,
+  tables,
+}: {
+  sheet: Disclosure;
+  tables: DiningTable[];
+}): ReactElement {
   const { t } = useTranslation('tables');
   const context = useAccountContext();
-  const { control, handleSubmit, reset } = useForm({ resolver: zodResolver(tableBatchSchema), defaultValues: DEFAULT_BATCH });
+  const { control, handleSubmit, reset } = useForm({
+    resolver: zodResolver(tableBatchSchema),
+    defaultValues: DEFAULT_BATCH,
+  });
   const [labelPrefix, tableCount] = useWatch({ control, name: ['labelPrefix', 'tableCount'] });
   const addTables = useCommand((batch: TableBatch) => {
     // The button stays on screen while the sheet slides out, where a second tap would add the batch again.
@@ -49,8 +75,20 @@ export function AddTablesSheet({ sheet, tables }: { sheet: Disclosure; tables: D
       title={t('add.title')}
       footer={<Button label={t('add.submit', { count: tableCount })} onPress={handleSubmit(addTables.run)} />}
     >
-      <FormTextField control={control} name="labelPrefix" label={t('add.labelPrefix')} hint={t('add.labelPrefixHint')} autoCapitalize="words" autoCorrect={false} />
-      <CountField control={control} name="tableCount" label={t('add.tableCount')} max={MAX_BATCH_TABLE_COUNT} />
+      <FormTextField
+        control={control}
+        name="labelPrefix"
+        label={t('add.labelPrefix')}
+        hint={t('add.labelPrefixHint')}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <CountField
+        control={control}
+        name="tableCount"
+        label={t('add.tableCount')}
+        max={MAX_BATCH_TABLE_COUNT}
+      />
       <CountField control={control} name="seatCount" label={t('add.seatCount')} max={MAX_SEAT_COUNT} />
       <LabelPreview labels={createTableLabels(tables, labelPrefix.trim(), tableCount)} />
     </BottomSheet>

@@ -11,7 +11,12 @@ interface CountFieldProps<Values extends FieldValues, Output> {
   max: number;
 }
 
-export function CountField<Values extends FieldValues, Output>({ control, name, label, max }: CountFieldProps<Values, Output>): ReactElement {
+export function CountField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  max,
+}: CountFieldProps<Values, Output>): ReactElement {
   const { tw } = useTheme();
   const { value, onChange } = useController({ control, name }).field;
   return (

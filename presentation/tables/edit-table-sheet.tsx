@@ -4,7 +4,13 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { DiningTable } from '@/core/tables/dining-tables';
-import { assertTableIsFree, deleteTable, MAX_SEAT_COUNT, type TableFields, updateTable } from '@/core/tables/table-commands';
+import {
+  assertTableIsFree,
+  deleteTable,
+  MAX_SEAT_COUNT,
+  type TableFields,
+  updateTable,
+} from '@/core/tables/table-commands';
 import { createTableSchema } from '@/core/tables/table-schema';
 import { findTranslation } from '@/locales';
 import { useAccountContext } from '@/presentation/database/account-context';
@@ -30,7 +36,9 @@ export function EditTableSheet({ table, otherTables, onDismissed }: EditTableShe
     resolver: zodResolver(createTableSchema(otherTables)),
     defaultValues: { label: table.label, seatCount: table.seatCount },
   });
-  const commandOptions = { getErrorMessage: (code: string) => findTranslation(language, `tables:errors.${code}`) };
+  const commandOptions = {
+    getErrorMessage: (code: string) => findTranslation(language, `tables:errors.${code}`),
+  };
 
   const save = useCommand((fields: TableFields) => {
     updateTable(context, table.id, fields);
@@ -51,15 +59,32 @@ export function EditTableSheet({ table, otherTables, onDismissed }: EditTableShe
   }, commandOptions);
 
   return (
-    <BottomSheet isOpen={isOpen} onClose={() => setIsOpen(false)} onDismissed={onDismissed} hasUnsavedEdits={formState.isDirty} title={t('edit.title')}
+    <BottomSheet
+      isOpen={isOpen}
+      onClose={() => setIsOpen(false)}
+      onDismissed={onDismissed}
+      hasUnsavedEdits={formState.isDirty}
+      title={t('edit.title')}
       footer={
         <>
           <Button label={t('common:actions.save')} onPress={handleSubmit(save.run)} />
-          <Button label={t('delete.action')} icon="trash-2" variant="destructive" size="small" onPress={remove.run} />
+          <Button
+            label={t('delete.action')}
+            icon="trash-2"
+            variant="destructive"
+            size="small"
+            onPress={remove.run}
+          />
         </>
       }
     >
-      <FormTextField control={control} name="label" label={t('edit.label')} autoCapitalize="words" autoCorrect={false} />
+      <FormTextField
+        control={control}
+        name="label"
+        label={t('edit.label')}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
       <CountField control={control} name="seatCount" label={t('edit.seatCount')} max={MAX_SEAT_COUNT} />
     </BottomSheet>
   );

@@ -14,17 +14,34 @@ export function TableCard({ state, onPress }: { state: TableState; onPress: () =
   const caption = isInUse ? `${seatText} · ${t('inUse')}` : seatText;
 
   return (
-    <Touchable aria-label={`${table.label}, ${caption}`} onPress={onPress} style={tw.style('m-1 grow gap-2 rounded-lg border p-3', isInUse ? 'border-selected bg-selected' : 'border-border')}>
+    <Touchable
+      aria-label={`${table.label}, ${caption}`}
+      onPress={onPress}
+      style={tw.style(
+        'm-1 grow gap-2 rounded-lg border p-3',
+        isInUse ? 'border-selected bg-selected' : 'border-border',
+      )}
+    >
       <View style={tw`flex-row items-center gap-1`}>
-        <Text variant="subtitle" numberOfLines={2} style={tw`flex-1`}>{table.label}</Text>
+        <Text variant="subtitle" numberOfLines={2} style={tw`flex-1`}>
+          {table.label}
+        </Text>
         <Icon name="pencil" size={16} />
       </View>
       <View style={tw`flex-row flex-wrap gap-1`}>
         {listSeats(table).map((seat) => (
-          <View key={seat} style={tw.style('h-2.5 w-2.5 rounded-full', freeSeats.includes(seat) ? 'border border-outline' : 'bg-primary')} />
+          <View
+            key={seat}
+            style={tw.style(
+              'h-2.5 w-2.5 rounded-full',
+              freeSeats.includes(seat) ? 'border border-outline' : 'bg-primary',
+            )}
+          />
         ))}
       </View>
-      <Text variant="label" color={isInUse ? 'primary' : 'muted'}>{caption}</Text>
+      <Text variant="label" color={isInUse ? 'primary' : 'muted'}>
+        {caption}
+      </Text>
     </Touchable>
   );
 }

@@ -26,7 +26,11 @@ export function TablesScreen(): ReactElement {
     <>
       <Screen
         title={t('title')}
-        subtitle={hasTables ? `${t('tableCount', { count: tables.length })} · ${t('seatCount', { count: seatCount })}` : undefined}
+        subtitle={
+          hasTables
+            ? `${t('tableCount', { count: tables.length })} · ${t('seatCount', { count: seatCount })}`
+            : undefined
+        }
         isScrollable={!hasTables}
         isPadded={false}
         fab={hasTables && <Fab icon="plus" label={t('add.title')} onPress={addSheet.open} />}
@@ -40,11 +44,23 @@ export function TablesScreen(): ReactElement {
             contentContainerStyle={{ paddingHorizontal: 12, paddingTop: 4, paddingBottom: FAB_CLEARANCE }}
           />
         ) : (
-          <EmptyState icon="armchair" title={t('empty.title')} message={t('empty.message')} action={{ label: t('add.title'), icon: 'plus', onPress: addSheet.open }} />
+          <EmptyState
+            icon="armchair"
+            title={t('empty.title')}
+            message={t('empty.message')}
+            action={{ label: t('add.title'), icon: 'plus', onPress: addSheet.open }}
+          />
         )}
       </Screen>
       <AddTablesSheet sheet={addSheet} tables={tables} />
-      {editedTable && <EditTableSheet key={editedTable.id} table={editedTable} otherTables={tables.filter((table) => table.id !== editedTable.id)} onDismissed={() => setEditedTable(null)} />}
+      {editedTable && (
+        <EditTableSheet
+          key={editedTable.id}
+          table={editedTable}
+          otherTables={tables.filter((table) => table.id !== editedTable.id)}
+          onDismissed={() => setEditedTable(null)}
+        />
+      )}
     </>
   );
 }
