@@ -29,7 +29,7 @@ export interface PrinterConnection {
   requestStatus(command: Uint8Array): Promise<number | null>;
 }
 
-/** Every method rejects with a `PrinterError`. */
+/** `scan`, `connect` and a connection's methods reject with a `PrinterError`. */
 export interface PrinterTransport {
   /** Asks for permission, then reports devices until the scan times out or `signal` aborts. */
   scan(onDevice: (device: DiscoveredDevice) => void, signal: AbortSignal): Promise<void>;

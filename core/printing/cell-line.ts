@@ -1,0 +1,58 @@
+import type { ReceiptEmphasis } from '@/core/receipts/receipt-document';
+
+import { isPrintableAscii } from './escpos';
+
+export interface Cell {
+  text: string;
+  /** In characters of the printer's font at the line's emphasis. */
+  columnCount: number;
+  align: 'left' | 'center' | 'right';
+}
+
+/** Cells side by side. Each wraps within its own columns. */
+export interface CellLine {
+  type: 'cells';
+  cells: Cell[];
+  emphasis: ReceiptEmphasis;
+}
+
+const ASCII_SUBSTITUTES: Record<string, string> = { '₹': 'Rs.', '×': 'x', '−': '-', '’': "'", '·': '-' };
+
+/** Replaces control characters, which a printer would run as commands, and symbols that have an ASCII form. */
+export function normalizeText(text: string): string {
+  return text
+    .replace(/[\x00-\x1f\x7f-\x9f\u00a0\u202f]/g, ' ')
+    .replace(/[₹×−’·]/g, (symbol) => ASCII_SUBSTITUTES[symbol] ?? symbol);
+}
+
+export function getWidthScale(emphasis: ReceiptEmphasis): number {
+  return emphasis === 'huge' ? 2 : 1;
+}
+
+export function canPrintAsText(line: CellLine): boolean {
+  return line.cells.every((cell) => isPrintableAscii(cell.text));
+}
+
+/** Breaks at spaces, and inside a word only when it is longer than `columnCount`. */
+function wrapText(text: string, columnCount: number): string[] {
+  const linePattern = new RegExp(`\\S.{0,${columnCount - 1}}(?= |$)|\\S{${columnCount}}`, 'g');
+  return (text.match(linePattern) ?? ['']).map((line) => line.trimEnd());
+}
+
+function padText(text: string, { columnCount, align }: Cell): string {
+  const freeCount = columnCount - text.length;
+  const indentCount = { left: 0, center: Math.floor(freeCount / 2), right: freeCount }[align];
+  return (' '.repeat(indentCount) + text).padEnd(columnCount);
+}
+
+/** The text-mode lines of a `line` that `canPrintAsText`. */
+export function formatTextLines({ cells }: CellLine): string[] {
+  const wrappedCells = cells.map((cell) => ({ cell, lines: wrapText(cell.text, cell.columnCount) }));
+  const lineCount = Math.max(...wrappedCells.map(({ lines }) => lines.length));
+  return Array.from({ length: lineCount }, (_, index) =>
+    wrappedCells
+      .map(({ cell, lines }) => padText(lines[index] ?? '', cell))
+      .join('')
+      .trimEnd(),
+  );
+}

@@ -1,0 +1,62 @@
+import { eq, inArray, type SQL } from 'drizzle-orm';
+
+import type { Database } from '@/core/database/database';
+import { defineLocalSetting } from '@/core/database/local-settings';
+
+import { type PrintFailureCode, type PrintJob, printJobs } from './print-tables';
+
+const IS_ACTIVE = inArray(printJobs.status, ['queued', 'printing']);
+
+/** Whether a job stopped partway, so that the printer may still be waiting for the rest of a band. */
+export const isRecoveryNeeded = defineLocalSetting('printing.isRecoveryNeeded', false);
+
+export interface PrintFailure {
+  code: PrintFailureCode;
+  jobIds: number[];
+}
+
+/** Marks the oldest queued job as printing and returns it. */
+export function claimNextJob({ orm }: Database): PrintJob | undefined {
+  const job = orm
+    .select()
+    .from(printJobs)
+    .where(eq(printJobs.status, 'queued'))
+    .orderBy(printJobs.id)
+    .limit(1)
+    .get();
+  if (job) orm.update(printJobs).set({ status: 'printing' }).where(eq(printJobs.id, job.id)).run();
+  return job;
+}
+
+export function completeJob({ orm }: Database, jobId: number): void {
+  orm.delete(printJobs).where(eq(printJobs.id, jobId)).run();
+}
+
+function failJobs({ orm }: Database, condition: SQL, code: PrintFailureCode): PrintFailure {
+  const jobs = orm
+    .update(printJobs)
+    .set({ status: 'failed', failureCode: code })
+    .where(condition)
+    .returning({ id: printJobs.id })
+    .all();
+  return { code, jobIds: jobs.map(({ id }) => id) };
+}
+
+export function failJob(database: Database, jobId: number, code: PrintFailureCode): PrintFailure {
+  return failJobs(database, eq(printJobs.id, jobId), code);
+}
+
+/** The queued jobs would meet the same fault, each after its own timeout. */
+export function failActiveJobs(database: Database, code: PrintFailureCode): PrintFailure {
+  return failJobs(database, IS_ACTIVE, code);
+}
+
+/** Fails the jobs that the previous process left, because the kitchen may already have them. */
+export function failAbandonedJobs(database: Database): void {
+  const jobs = database.orm.select({ status: printJobs.status }).from(printJobs).where(IS_ACTIVE).all();
+  if (jobs.length === 0) return;
+  database.runTransaction(() => {
+    if (jobs.some(({ status }) => status === 'printing')) isRecoveryNeeded.setValue(database, true);
+    failActiveJobs(database, 'appClosed');
+  });
+}

@@ -1,0 +1,136 @@
+import type {
+  ItemColumns,
+  ItemTableRow,
+  PairRow,
+  ReceiptDocument,
+  ReceiptEmphasis,
+  ReceiptRow,
+  TicketItemRow,
+} from '@/core/receipts/receipt-document';
+
+import { type Cell, type CellLine, getWidthScale, normalizeText } from './cell-line';
+import { isPrintableAscii } from './escpos';
+import { COLUMN_WIDTH_DOTS } from './paper';
+
+export type PrintLine = CellLine | Extract<ReceiptRow, { type: 'logo' | 'qrCode' | 'ruler' }>;
+
+const MIN_LABEL_COLUMNS = 6;
+const MIN_ASCII_NAME_COLUMNS = 12;
+// Tamil and Hindi names are wider, and their words cannot be split as readably.
+const MIN_BITMAP_NAME_COLUMNS = 18;
+const MIN_NUMBER_COLUMNS = 4;
+
+function createCell(text: string, columnCount: number, align: Cell['align'] = 'left'): Cell {
+  return { text: normalizeText(text), columnCount, align };
+}
+
+function createLine(cells: Cell[], emphasis: ReceiptEmphasis = 'regular'): CellLine {
+  return { type: 'cells', cells, emphasis };
+}
+
+function layoutText(
+  text: string,
+  paperColumns: number,
+  align?: Cell['align'],
+  emphasis?: ReceiptEmphasis,
+): CellLine[] {
+  const columnCount = paperColumns / getWidthScale(emphasis ?? 'regular');
+  return text
+    .split('\n')
+    .map((paragraph) => createLine([createCell(paragraph, columnCount, align)], emphasis));
+}
+
+function layoutPair({ label, value, emphasis = 'regular' }: PairRow, paperColumns: number): CellLine[] {
+  const columnCount = paperColumns / getWidthScale(emphasis);
+  const valueText = normalizeText(value);
+  const valueColumns = isPrintableAscii(valueText) ? valueText.length + 1 : columnCount / 2;
+  if (columnCount - valueColumns < MIN_LABEL_COLUMNS) {
+    return [
+      ...layoutText(label, paperColumns, 'left', emphasis),
+      ...layoutText(value, paperColumns, 'right', emphasis),
+    ];
+  }
+  const cells = [createCell(label, columnCount - valueColumns), createCell(value, valueColumns, 'right')];
+  return [createLine(cells, emphasis)];
+}
+
+function layoutDivider(paperColumns: number, isStrong = false): CellLine[] {
+  return layoutText((isStrong ? '=' : '-').repeat(paperColumns), paperColumns);
+}
+
+/** When the numbers leave too little room, each name gets a line of its own above its numbers. */
+function layoutItemTable({ header, items }: ItemTableRow, paperColumns: number): CellLine[] {
+  const numberColumns = (['quantity', 'rate', 'amount'] as const).map((key) => {
+    const lengths = [header, ...items].map((item) => item[key].length);
+    return { key, columnCount: Math.max(MIN_NUMBER_COLUMNS, ...lengths.map((length) => length + 1)) };
+  });
+  const nameColumns = numberColumns.reduce((rest, { columnCount }) => rest - columnCount, paperColumns);
+  const hasAsciiNames = items.every(({ name }) => isPrintableAscii(normalizeText(name)));
+  const isStacked = nameColumns < (hasAsciiNames ? MIN_ASCII_NAME_COLUMNS : MIN_BITMAP_NAME_COLUMNS);
+
+  function layoutColumns(item: ItemColumns, emphasis?: ReceiptEmphasis): CellLine {
+    const numberCells = numberColumns.map(({ key, columnCount }) =>
+      createCell(item[key], columnCount, 'right'),
+    );
+    return createLine([createCell(item.name, nameColumns), ...numberCells], emphasis);
+  }
+
+  function layoutItem(item: ItemTableRow['items'][number]): CellLine[] {
+    const detailLines = item.detail
+      ? [createLine([createCell('', 2), createCell(item.detail, paperColumns - 2)])]
+      : [];
+    if (!isStacked) return [layoutColumns(item), ...detailLines];
+    const priceCells = [
+      createCell('', 2),
+      createCell(`${item.quantity} x ${item.rate}`, paperColumns - 3 - item.amount.length),
+    ];
+    const priceLine = createLine([...priceCells, createCell(item.amount, item.amount.length + 1, 'right')]);
+    return [...layoutText(item.name, paperColumns), priceLine, ...detailLines];
+  }
+
+  const headerLines = isStacked
+    ? layoutPair({ type: 'pair', label: header.name, value: header.amount, emphasis: 'bold' }, paperColumns)
+    : [layoutColumns(header, 'bold')];
+  return [...headerLines, ...layoutDivider(paperColumns), ...items.flatMap(layoutItem)];
+}
+
+function layoutTicketItem({ quantity, name, details }: TicketItemRow, paperColumns: number): CellLine[] {
+  const quantityColumns = Math.max(2, quantity.length + 1);
+  const indentColumns = 2 * quantityColumns;
+  return [
+    createLine(
+      [createCell(quantity, quantityColumns), createCell(name, paperColumns / 2 - quantityColumns)],
+      'huge',
+    ),
+    ...details.map((detail) =>
+      createLine([createCell('', indentColumns), createCell(detail, paperColumns - indentColumns)], 'large'),
+    ),
+  ];
+}
+
+function layoutRow(row: ReceiptRow, paperColumns: number): PrintLine[] {
+  switch (row.type) {
+    case 'text':
+      return layoutText(row.text, paperColumns, row.align, row.emphasis);
+    case 'pair':
+      return layoutPair(row, paperColumns);
+    case 'itemTable':
+      return layoutItemTable(row, paperColumns);
+    case 'ticketItem':
+      return layoutTicketItem(row, paperColumns);
+    case 'divider':
+      return layoutDivider(paperColumns, row.isStrong);
+    case 'signature':
+      return layoutText(`\n${row.label}`, paperColumns, 'right');
+    case 'qrCode':
+      return [row, ...layoutText(row.caption, paperColumns, 'center')];
+    case 'ruler':
+      return [row, ...layoutText('1234567890'.repeat(5).slice(0, paperColumns), paperColumns)];
+    case 'logo':
+      return [row];
+  }
+}
+
+export function layoutReceipt(document: ReceiptDocument, widthDots: number): PrintLine[] {
+  return document.rows.flatMap((row) => layoutRow(row, widthDots / COLUMN_WIDTH_DOTS));
+}
