@@ -17,6 +17,7 @@ import { SqlJsDatabaseFiles } from '@/dev/fakes/sql-js-database-files';
 import { browserCryptography } from './browser-cryptography';
 import { browserFilePicker } from './browser-file-picker';
 import { persistDatabaseFiles } from './database-persistence';
+import { addDemoSeeding } from './demo-seeding';
 import { decodeFiles, type PhoneStorage } from './phone-storage';
 
 const SECURE_STORE_KEY = 'raseed.secure-store';
@@ -58,9 +59,8 @@ export async function loadPreviewServices(): Promise<PreviewServices> {
   const connectivity = new FakeConnectivity();
   const exportFiles = new FakeExportFiles();
   const network = new FakeNetwork(connectivity);
-  network.server = getAdapter('xhr');
 
-  return {
+  const services: PreviewServices = {
     apiBaseUrl: window.raseedApiBaseUrl ?? process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:8000',
     deviceName: 'Browser preview',
     clock,
@@ -76,4 +76,6 @@ export async function loadPreviewServices(): Promise<PreviewServices> {
     secureStore: loadSecureStore(initialStorage),
     shareSheet: new FakeShareSheet(exportFiles),
   };
+  network.server = addDemoSeeding(getAdapter('xhr'), services);
+  return services;
 }

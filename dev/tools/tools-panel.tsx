@@ -4,6 +4,7 @@ import type { PreviewControls } from '@/dev/preview/preview-controls';
 
 import { ClockTool } from './clock-tool';
 import { NetworkTool } from './network-tool';
+import { NotificationTool } from './notification-tool';
 import { SharingTool } from './sharing-tool';
 import { SignInTool } from './sign-in-tool';
 
@@ -13,6 +14,7 @@ export function ToolsPanel({ controls }: { controls: PreviewControls }): ReactEl
       <SignInTool controls={controls} />
       <NetworkTool controls={controls} />
       <ClockTool controls={controls} />
+      <NotificationTool controls={controls} />
       <SharingTool controls={controls} />
     </>
   );
