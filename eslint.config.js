@@ -60,6 +60,11 @@ module.exports = defineConfig([
   },
   { files: ['test/**/*.js'], languageOptions: { globals: { jest: 'readonly' } } },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  // Metro inlines process.env only in the app's bundle, and these files run in Node.
+  {
+    files: ['bench/**', 'dev/screenshots/**', 'scripts/**', 'test/**'],
+    rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
+  },
   // Playwright names a fixture's callback `use`, which is not React's hook.
   { files: ['test/e2e/**', 'dev/screenshots/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   restrictLayers('index.tsx', ['presentation', 'core', 'adapters']),

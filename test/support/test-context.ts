@@ -5,6 +5,13 @@ import { createTestServices, type TestServices, type TestServicesOptions } from 
 
 const FILE_NAME = 'test.db';
 
+export const TEST_IDENTITY: DeviceIdentity = {
+  phoneNumber: '9876543210',
+  accountId: '00000000-0000-4000-8000-000000000001',
+  deviceId: 'device-A',
+  billSeries: 'A',
+};
+
 export interface TestContext extends AccountContext {
   services: TestServices;
 }
@@ -21,8 +28,7 @@ function openContext(services: TestServices, identity: DeviceIdentity): TestCont
 /** A signed-in account on an empty, migrated database. */
 export function createTestContext({ billSeries = 'A', ...options }: TestContextOptions = {}): TestContext {
   return openContext(createTestServices({ seed: billSeries, ...options }), {
-    phoneNumber: '9876543210',
-    accountId: '00000000-0000-4000-8000-000000000001',
+    ...TEST_IDENTITY,
     deviceId: `device-${billSeries}`,
     billSeries,
   });

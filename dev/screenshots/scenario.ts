@@ -1,0 +1,61 @@
+import { basename, join } from 'node:path';
+
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import type { i18n } from 'i18next';
+
+import type { Language } from '@/core/locale/language';
+import { SCREEN_SIZES, type ScreenSizeName } from '@/dev/preview/screen-sizes';
+import { I18N_INSTANCES } from '@/locales';
+import { ROOT_DIRECTORY } from '@/test/e2e/support/environment';
+import { expect, test } from '@/test/e2e/support/fixtures';
+
+import { SELECTED_THEMES } from './variants';
+
+// Long enough for a sheet to slide in and for a list to measure its rows again.
+const SETTLE_MS = 450;
+
+export interface ScenarioOptions {
+  language: Language;
+  sizeNames: ScreenSizeName[];
+}
+
+interface ScenarioFixtures {
+  /** Translates `namespace:key` into the language of this run. */
+  t: i18n['t'];
+  isTablet: boolean;
+  /** Saves the current screen as screenshots/<feature>/<name>.<size>.<language>.<theme>.png in each variant. */
+  capture(name: string): Promise<void>;
+}
+
+async function checkAccessibility(page: Page, fileName: string): Promise<void> {
+  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
+  const messages = violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
+  );
+  expect.soft(messages, `accessibility violations in ${fileName}`).toEqual([]);
+}
+
+export const defineScenario = test.extend<ScenarioOptions & ScenarioFixtures>({
+  language: ['en', { option: true }],
+  sizeNames: [['phone'], { option: true }],
+  t: ({ language }, use) => use(I18N_INSTANCES[language].t),
+  isTablet: ({ sizeNames }, use) => use(sizeNames.includes('tablet')),
+  capture: ({ page, language, sizeNames }, use, { file }) =>
+    use(async (name) => {
+      const initialViewport = page.viewportSize();
+      for (const sizeName of sizeNames) {
+        await page.setViewportSize(SCREEN_SIZES[sizeName]);
+        for (const theme of SELECTED_THEMES) {
+          await page.emulateMedia({ colorScheme: theme });
+          await page.waitForTimeout(SETTLE_MS);
+          const fileName = `${name}.${sizeName}.${language}.${theme}.png`;
+          await page.screenshot({
+            path: join(ROOT_DIRECTORY, 'screenshots', basename(file, '.ts'), fileName),
+          });
+          if (process.env.SCREENSHOT_AXE) await checkAccessibility(page, fileName);
+        }
+      }
+      if (initialViewport) await page.setViewportSize(initialViewport);
+    }),
+});
