@@ -12,6 +12,7 @@ import { databaseFiles } from './database-files';
 import { filePicker } from './file-picker';
 import { linkOpener } from './link-opener';
 import { createNotifier } from './notifier';
+import { createPrintingServices } from './printing-services';
 import { exportFiles, shareSheet } from './sharing';
 
 // Readable while the phone is locked, so that a backup can finish, and never copied to another phone.
@@ -19,6 +20,7 @@ const SECURE_STORE_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOC
 
 export function createPhoneServices(): Services {
   return {
+    ...createPrintingServices(),
     apiBaseUrl: parseApiBaseUrl(process.env.EXPO_PUBLIC_API_URL, __DEV__),
     deviceName: Device.modelName ?? Platform.OS,
     clock: {

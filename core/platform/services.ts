@@ -1,6 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 
 import type { Notifier } from '@/core/notifications/notifier';
+import type { PrintingServices } from '@/core/printing/printing-services';
 
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
@@ -12,7 +13,7 @@ import type { ExportFiles, ShareSheet } from './sharing';
 import type { DatabaseFiles } from './sql-connection';
 
 /** Everything outside the process. Each entry point supplies its own implementations. */
-export interface Services {
+export interface Services extends PrintingServices {
   apiBaseUrl: string;
   deviceName: string;
   clock: Clock;

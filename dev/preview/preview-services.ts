@@ -13,6 +13,8 @@ import { FakeSecureStore } from '@/dev/fakes/fake-secure-store';
 import { FakeShareSheet } from '@/dev/fakes/fake-share-sheet';
 import { SimulatedNotifier } from '@/dev/fakes/simulated-notifier';
 import { SqlJsDatabaseFiles } from '@/dev/fakes/sql-js-database-files';
+import type { FakeBluetooth } from '@/dev/printer/fake-bluetooth';
+import { createPreviewPrinting } from '@/dev/printer/preview-printing';
 
 import { browserCryptography } from './browser-cryptography';
 import { browserFilePicker } from './browser-file-picker';
@@ -23,6 +25,7 @@ import { decodeFiles, type PhoneStorage } from './phone-storage';
 const SECURE_STORE_KEY = 'raseed.secure-store';
 
 export interface PreviewServices extends Services {
+  bluetooth: FakeBluetooth;
   clock: FakeClock;
   connectivity: FakeConnectivity;
   databaseFiles: SqlJsDatabaseFiles;
@@ -61,6 +64,7 @@ export async function loadPreviewServices(): Promise<PreviewServices> {
   const network = new FakeNetwork(connectivity);
 
   const services: PreviewServices = {
+    ...createPreviewPrinting(),
     apiBaseUrl: window.raseedApiBaseUrl ?? process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:8000',
     deviceName: 'Browser preview',
     clock,

@@ -10,6 +10,7 @@ import { SqlJsDatabaseFiles } from '@/dev/fakes/sql-js-database-files';
 
 import { FakeFilePicker } from './fake-file-picker';
 import { FakeNotifier } from './fake-notifier';
+import { createTestPrinting } from './printing-services';
 import { createSeededCryptography } from './seeded-cryptography';
 import { getSqlJs } from './sql-js';
 
@@ -30,6 +31,7 @@ export function createTestServices({ time = TEST_TIME, seed = 'A' }: TestService
   const connectivity = new FakeConnectivity();
   const network = new FakeNetwork(connectivity);
   const services = {
+    ...createTestPrinting(),
     apiBaseUrl: 'https://api.raseed.test',
     deviceName: 'Test phone',
     clock,
