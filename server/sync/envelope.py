@@ -25,6 +25,8 @@ class RecordRejectedError(Exception):
 
 
 class Envelope(NamedTuple):
+    """The field names are columns of Record."""
+
     table_name: str
     record_id: str
     updated_at: int

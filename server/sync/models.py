@@ -3,35 +3,36 @@ import uuid
 from django.db import models
 
 
+def derive_record_key(account_id: uuid.UUID, table_name: str, record_id: str) -> uuid.UUID:
+    return uuid.uuid5(account_id, f"{table_name}/{record_id}")
+
+
 class Record(models.Model):
     """The latest version of one record of the app, or its tombstone."""
 
+    # From derive_record_key. A lookup by a composite key can scan all of an account's rows when
+    # the planner underestimates their number; a lookup by one column cannot.
+    key = models.UUIDField(primary_key=True)
     # Not a foreign key: the account is deleted at once, and its records by a task.
     account_id = models.UUIDField()
     table_name = models.TextField(db_collation="C")
-    record_id = models.TextField(db_collation="C")
+    record_id = models.TextField()
     # The phone's clock, which decides conflicts.
     updated_at = models.BigIntegerField()
     # The server's clock, unique and increasing within an account, which orders pulls.
     change_time = models.BigIntegerField()
     deleted = models.BooleanField()
-    # UTF-8 JSON. jsonb would refuse NUL and lone surrogates, and with text, escaping each quote
-    # for the bulk insert's array would double a push's time.
+    # UTF-8 JSON. jsonb would refuse NUL and lone surrogates.
     data = models.BinaryField()
     data_bytes = models.PositiveIntegerField()
 
     class Meta:
-        constraints = [
-            models.UniqueConstraint(
-                fields=["account_id", "record_id", "table_name"], name="record_key_unique"
-            ),
-        ]
         # The only index ordered by change_time, so the planner cannot serve a pull by scanning
         # past other tables' records or old tombstones.
         indexes = [
             models.Index(
                 fields=["account_id", "table_name", "deleted", "change_time"],
-                include=["id", "data_bytes"],
+                include=["key", "data_bytes"],
                 name="record_pull_index",
             ),
         ]

@@ -2,7 +2,7 @@ import uuid
 from dataclasses import dataclass, field
 from typing import Any
 
-from django.db import transaction
+from django.db import connection, transaction
 
 from accounts.authentication import create_account_not_found_error
 from accounts.models import Account
@@ -15,7 +15,10 @@ from sync.envelope import (
     parse_envelope,
 )
 from sync.limits import MAX_TABLE_COUNT
-from sync.models import Record
+from sync.models import Record, derive_record_key
+
+COPY_COLUMNS = ("key", "account_id", "change_time", *Envelope._fields)
+COPY_RECORDS_SQL = f"COPY {Record._meta.db_table} ({', '.join(COPY_COLUMNS)}) FROM STDIN"
 
 
 @dataclass(frozen=True)
@@ -53,9 +56,9 @@ def push_records(account_id: uuid.UUID, records: list[Any]) -> PushResult:
             result.accepted.append(envelope.record_id)
             envelopes.append(envelope)
 
-    newer_envelopes = select_newer_envelopes(account, envelopes)
-    if newer_envelopes:
-        store_envelopes(account, newer_envelopes)
+    envelope_by_key = select_newer_envelopes(account, envelopes)
+    if envelope_by_key:
+        store_envelopes(account, envelope_by_key)
     return result
 
 
@@ -67,33 +70,31 @@ def register_table(account: Account, table_name: str) -> None:
     account.table_names.append(table_name)
 
 
-def select_newer_envelopes(account: Account, envelopes: list[Envelope]) -> list[Envelope]:
-    """Returns the newest envelope per table and id, unless the stored record is as new."""
-    stored_versions = Record.objects.filter(
-        account_id=account.id, record_id__in=[envelope.record_id for envelope in envelopes]
-    ).values_list("table_name", "record_id", "updated_at")
-    updated_at_by_key = {
-        (table_name, record_id): updated_at for table_name, record_id, updated_at in stored_versions
-    }
+def select_newer_envelopes(
+    account: Account, envelopes: list[Envelope]
+) -> dict[uuid.UUID, Envelope]:
+    """Returns the newest envelope per record key, unless the stored record is as new."""
+    keys = [derive_record_key(account.id, item.table_name, item.record_id) for item in envelopes]
+    updated_at_by_key = dict(Record.objects.filter(key__in=keys).values_list("key", "updated_at"))
     envelope_by_key = {}
-    for envelope in envelopes:
-        key = (envelope.table_name, envelope.record_id)
+    for key, envelope in zip(keys, envelopes, strict=True):
         if envelope.updated_at > updated_at_by_key.get(key, -1):
             updated_at_by_key[key] = envelope.updated_at
             envelope_by_key[key] = envelope
-    return list(envelope_by_key.values())
+    return envelope_by_key
 
 
-def store_envelopes(account: Account, envelopes: list[Envelope]) -> None:
-    first_change_time = max(get_current_epoch_ms(), account.last_change_time + 1)
-    Record.objects.bulk_create(
-        [
-            Record(account_id=account.id, change_time=change_time, **envelope._asdict())
-            for change_time, envelope in enumerate(envelopes, start=first_change_time)
-        ],
-        update_conflicts=True,
-        unique_fields=["account_id", "record_id", "table_name"],
-        update_fields=["updated_at", "change_time", "deleted", "data", "data_bytes"],
-    )
-    account.last_change_time = first_change_time + len(envelopes) - 1
+def store_envelopes(account: Account, envelope_by_key: dict[uuid.UUID, Envelope]) -> None:
+    """Replaces the records. bulk_create(update_conflicts=True) takes three times as long."""
+    Record.objects.filter(key__in=envelope_by_key).delete()
+    change_time = max(get_current_epoch_ms(), account.last_change_time)
+    with (
+        connection.wrap_database_errors,
+        connection.cursor() as cursor,
+        cursor.copy(COPY_RECORDS_SQL) as copy,
+    ):
+        for key, envelope in envelope_by_key.items():
+            change_time += 1
+            copy.write_row((key, account.id, change_time, *envelope))
+    account.last_change_time = change_time
     account.save(update_fields=["last_change_time", "table_names"])

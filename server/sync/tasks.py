@@ -22,7 +22,7 @@ def purge_account_records(account_id: str) -> None:
         return
     records = Record.objects.filter(account_id=account_id)
     while records.exists():
-        Record.objects.filter(id__in=records.values("id")[:PURGE_BATCH_SIZE]).delete()
+        Record.objects.filter(key__in=records.values("key")[:PURGE_BATCH_SIZE]).delete()
     pending_purge.delete()
 
 

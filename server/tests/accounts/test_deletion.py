@@ -1,3 +1,5 @@
+import uuid
+
 import pytest
 from django.conf import settings as django_settings
 from kombu.exceptions import OperationalError
@@ -79,7 +81,7 @@ def test_push_authenticated_before_the_deletion_stores_nothing(client):
     client.delete("/account")
 
     with pytest.raises(ApiError, match="account does not exist"):
-        push_records(client.sign_in_result["accountId"], [create_record()])
+        push_records(uuid.UUID(client.sign_in_result["accountId"]), [create_record()])
 
     assert not Record.objects.exists()
 
