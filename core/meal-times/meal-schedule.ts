@@ -3,7 +3,6 @@ import { z } from 'zod';
 import type { AccountContext } from '@/core/database/account-context';
 import type { Database } from '@/core/database/database';
 import { putRecord } from '@/core/database/records';
-import { createParsedSchema } from '@/core/input/field-schemas';
 import { formatMinuteOfDay, parseMinuteOfDay } from '@/core/time/time-of-day';
 
 import { MEAL_TIMES, mealSchedules, type MealWindow } from './meal-time-tables';
@@ -11,7 +10,7 @@ import { getDistanceToWindow, getMealWindows, MEAL_SCHEDULE_ID } from './meal-wi
 
 export const MAX_WINDOWS_PER_MEAL_TIME = 2;
 
-const minuteSchema = createParsedSchema(parseMinuteOfDay, 'settings:mealTimes.errors.time');
+const minuteSchema = z.string().transform(parseMinuteOfDay).pipe(z.int('settings:mealTimes.errors.time'));
 
 const mealWindowSchema = z
   .object({ mealTime: z.enum(MEAL_TIMES), startMinute: minuteSchema, endMinute: minuteSchema })
