@@ -11,6 +11,7 @@ import {
 } from 'react';
 import { View } from 'react-native';
 
+import { FLOATING_SHADOW } from '../dimensions';
 import { useTheme } from '../theme-context';
 import { SheetContent, type SheetContentProps } from './sheet-content';
 import { useConfirmDiscard } from './use-confirm';
@@ -85,6 +86,7 @@ export function BottomSheet({
         borderTopLeftRadius: 28,
         borderTopRightRadius: 28,
         outlineWidth: 0,
+        ...FLOATING_SHADOW,
       }}
       onDismiss={handleDismiss}
     >

@@ -65,7 +65,8 @@ export function runAfterSheetsClose(action: () => void): void {
     const unsubscribe = useOverlayStore.subscribe(({ closingSheetIds }) => {
       if (closingSheetIds.length > 0) return;
       unsubscribe();
-      action();
+      // This listener runs during the commit that removes the sheet, so the action waits for its end.
+      runAfterSheetsClose(action);
     });
   }, 0);
 }
