@@ -45,3 +45,8 @@ export function createAccountApi(services: Services, token: string): AccountApi 
     },
   };
 }
+
+/** For rules that the phone's adjustable clock must not decide. */
+export async function fetchServerTimeMs(api: AccountApi): Promise<number> {
+  return (await api.pullRecords({ limit: 1 })).serverTime;
+}

@@ -21,6 +21,7 @@ export interface SyncProgress {
   staleDates: IsoDate[];
   /** The registry signature of the app version that skipped a pulled record or table. */
   skippedBySignature: string | null;
+  malformedCount: number;
   isUpdateRequired: boolean;
   /** The phone's time at the end of the last run that succeeded. */
   lastSyncedAt: number | null;
@@ -39,6 +40,7 @@ const INITIAL_PROGRESS: SyncProgress = {
   backfillTotalCount: null,
   staleDates: [],
   skippedBySignature: null,
+  malformedCount: 0,
   isUpdateRequired: false,
   lastSyncedAt: null,
 };
@@ -58,6 +60,18 @@ export function updateSyncProgress(database: Database, changes: Partial<SyncProg
     .values({ id: ROW_ID, json })
     .onConflictDoUpdate({ target: syncProgress.id, set: { json } })
     .run();
+}
+
+/** Makes the next pulls read the whole backup again, oldest first and with every tombstone. */
+export function resetCursors(database: Database): void {
+  const { restoreStage, databaseEpoch, staleDates, lastSyncedAt } = getSyncProgress(database);
+  updateSyncProgress(database, {
+    ...INITIAL_PROGRESS,
+    restoreStage,
+    databaseEpoch,
+    staleDates,
+    lastSyncedAt,
+  });
 }
 
 export function isInitialRestorePending(database: Database): boolean {
