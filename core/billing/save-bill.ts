@@ -1,8 +1,11 @@
 import type { AccountContext } from '@/core/database/account-context';
 import { deleteRecord, putRecord } from '@/core/database/records';
+import { createKotTicket, getUnsentQuantity } from '@/core/orders/kot';
 import { getEditableOrder } from '@/core/orders/order-queries';
 import { openOrders } from '@/core/orders/order-tables';
 import { getOutlet } from '@/core/outlet/outlet';
+import { getPrintSettings } from '@/core/printing/print-settings';
+import { queueBill } from '@/core/printing/queue-print';
 import { addBillToDailyTotals } from '@/core/sales/daily-totals';
 import { getBusinessDate, getIndiaDate } from '@/core/time/india-time';
 
@@ -13,14 +16,20 @@ import { type Bill, bills } from './bill-tables';
 import { type PaymentInput, resolvePayments } from './payments';
 
 /** Numbers the order's bill and closes the order. For an order that already has a bill, returns that bill. */
-export function saveBill(context: AccountContext, orderId: string, payment: PaymentInput): Bill {
+export function saveBill(
+  context: AccountContext,
+  orderId: string,
+  payment: PaymentInput,
+  { isPrinted = false } = {},
+): Bill {
   const { database, services } = context;
   return database.runTransaction(() => {
     const existingBill = findBillForOrder(database, orderId);
     if (existingBill) return existingBill;
 
     const outlet = getOutlet(database);
-    const draft = createBillDraft(outlet, getEditableOrder(context, orderId));
+    const order = getEditableOrder(context, orderId);
+    const draft = createBillDraft(outlet, order);
     const createdAt = services.clock.getTimeMs();
     const invoiceDate = getIndiaDate(createdAt);
     const bill: Bill = {
@@ -37,6 +46,10 @@ export function saveBill(context: AccountContext, orderId: string, payment: Paym
     putRecord(context, bills, bill);
     deleteRecord(context, openOrders, orderId);
     addBillToDailyTotals(database, bill);
+    if (order.tableId === null && getPrintSettings(database).printsKotWithCounterBill) {
+      createKotTicket(context, order, 'order', getUnsentQuantity);
+    }
+    if (isPrinted) queueBill(context, bill);
     return bill;
   });
 }

@@ -1,8 +1,11 @@
 import { logActivity } from '@/core/activity/log-activity';
+import { createBillDraft } from '@/core/billing/bill-draft';
 import { calculateDiscountPaise, type Discount } from '@/core/billing/calculate-bill';
 import type { AccountContext } from '@/core/database/account-context';
 import { CommandError } from '@/core/database/command-error';
 import { getRecord } from '@/core/database/records';
+import { getOutlet } from '@/core/outlet/outlet';
+import { queueEstimate } from '@/core/printing/queue-print';
 import { diningTables } from '@/core/tables/dining-tables';
 
 import { getOpenOrder, listTableOrders } from './order-queries';
@@ -57,12 +60,15 @@ export function requestPayment(context: AccountContext, orderId: string): OpenOr
   return updateOrder(context, orderId, () => ({ status: 'awaitingPayment' }));
 }
 
-/** Records that the customer has seen an estimate of the current lines. */
+/** Prints the amount due without a bill number. The quantities that it shows become protected. */
 export function issueEstimate(context: AccountContext, orderId: string): OpenOrder {
-  return updateOrder(context, orderId, ({ lines }) => ({
-    status: 'awaitingPayment',
-    lines: lines.map((line) => ({ ...line, estimatedQuantity: line.quantity })),
-  }));
+  return updateOrder(context, orderId, (order) => {
+    queueEstimate(context, createBillDraft(getOutlet(context.database), order));
+    return {
+      status: 'awaitingPayment',
+      lines: order.lines.map((line) => ({ ...line, estimatedQuantity: line.quantity })),
+    };
+  });
 }
 
 export function moveOrder(

@@ -1,5 +1,6 @@
 import type { AccountContext } from '@/core/database/account-context';
 import { sumBy } from '@/core/money/arithmetic';
+import { queueKotTicket } from '@/core/printing/queue-print';
 
 import { allocateDailyNumber } from './daily-number';
 import { getEditableOrder } from './order-queries';
@@ -43,6 +44,7 @@ export function createKotTicket(
     lines,
   };
   context.database.orm.insert(kotTickets).values(ticket).run();
+  queueKotTicket(context, ticket);
   return ticket;
 }
 

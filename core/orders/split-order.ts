@@ -3,7 +3,7 @@ import { CommandError } from '@/core/database/command-error';
 
 import { getEditableOrder } from './order-queries';
 import type { OpenOrder, OrderLine } from './order-tables';
-import { createEmptyOrder, storeOrder, updateOrder } from './store-order';
+import { storeOrder, updateOrder } from './store-order';
 
 /** One new order that a split creates. */
 export interface SplitPart {
@@ -42,41 +42,52 @@ function fitLinesToSeats(lines: OrderLine[], seats: number[]): OrderLine[] {
 }
 
 /**
- * Moves `part` to a new order and returns that order. No KOT is sent. The packing charge stays with the
- * original order, and a percentage discount applies to both.
+ * The two orders that splitting `part` from `order` would give. The packing charge stays with the remainder,
+ * a percentage discount applies to both, and an amount discount is removed.
  */
+export function divideOrder(order: OpenOrder, part: SplitPart): { remainder: OpenOrder; moved: OpenOrder } {
+  const linePairs = order.lines.map((line) => splitLine(line, part.quantitiesByLineId[line.id] ?? 0));
+  const discount = order.discount?.type === 'percent' ? order.discount : null;
+
+  function createPart(lines: OrderLine[], ownSeats: number[]): OpenOrder {
+    const seats = ownSeats.length > 0 ? ownSeats : order.seats;
+    return { ...order, discount, seats, lines: fitLinesToSeats(lines, seats) };
+  }
+
+  const remainingSeats = order.seats.filter((seat) => !part.seats.includes(seat));
+  return {
+    remainder: createPart(
+      linePairs.map(([remainingLine]) => remainingLine),
+      remainingSeats,
+    ),
+    moved: {
+      ...createPart(
+        linePairs.map(([, movedLine]) => movedLine),
+        part.seats,
+      ),
+      packingChargePaise: 0,
+      tokenNumber: null,
+      customerName: null,
+      customerPhone: null,
+      businessCustomer: null,
+    },
+  };
+}
+
+/** Moves `part` to a new order and returns that order. No KOT is sent. */
 export function splitOrder(context: AccountContext, orderId: string, part: SplitPart): OpenOrder {
   const { cryptography } = context.services;
   return context.database.runTransaction(() => {
-    const order = getEditableOrder(context, orderId);
-    const linePairs = order.lines.map((line) => splitLine(line, part.quantitiesByLineId[line.id] ?? 0));
-    const otherSeats = order.seats.filter((seat) => !part.seats.includes(seat));
-    const remainingSeats = otherSeats.length > 0 ? otherSeats : order.seats;
-    const movedSeats = part.seats.length > 0 ? part.seats : order.seats;
-    const remainingLines = fitLinesToSeats(
-      linePairs.map(([remainder]) => remainder),
-      remainingSeats,
-    );
-    const movedLines = fitLinesToSeats(
-      linePairs.map(([, moved]) => ({ ...moved, id: cryptography.createUuid() })),
-      movedSeats,
-    );
-    if (remainingLines.length === 0 || movedLines.length === 0) {
+    const { remainder, moved } = divideOrder(getEditableOrder(context, orderId), part);
+    if (remainder.lines.length === 0 || moved.lines.length === 0) {
       throw new CommandError(
         'splitLeavesEmptyOrder',
         `a split of order ${orderId} must leave lines in both orders`,
       );
     }
-
-    updateOrder(context, orderId, () => ({ lines: remainingLines, seats: remainingSeats }));
-    return storeOrder(context, {
-      ...createEmptyOrder(context, cryptography.createUuid(), { ...order, seats: movedSeats }),
-      status: order.status,
-      mealTime: order.mealTime,
-      packingChargePaise: 0,
-      discount: order.discount?.type === 'percent' ? order.discount : null,
-      lines: movedLines,
-    });
+    storeOrder(context, remainder);
+    const lines = moved.lines.map((line) => ({ ...line, id: cryptography.createUuid() }));
+    return storeOrder(context, { ...moved, id: cryptography.createUuid(), lines });
   });
 }
 
