@@ -1,0 +1,1 @@
+export { BillReviewScreen as default } from '@/presentation/billing/bill-review-screen';

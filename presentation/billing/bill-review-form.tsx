@@ -1,0 +1,110 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { PaymentInput } from '@/core/billing/payments';
+import { issueEstimate } from '@/core/orders/edit-order';
+import type { OpenOrder } from '@/core/orders/order-tables';
+import { sendBillOnWhatsApp } from '@/core/whatsapp/send-whatsapp';
+import { useAccountContext } from '@/presentation/database/account-context';
+import { useOrderTitle } from '@/presentation/ordering/use-order-title';
+import { usePrint, useRequirePrinter } from '@/presentation/printing/use-print';
+import { Button, Screen, useCommand, useIsWide, useTheme } from '@/presentation/theme';
+
+import { BillOptions } from './bill-options';
+import { BillSummary } from './bill-summary';
+import { PaymentBalance } from './payment-balance';
+import { PaymentSection } from './payment-section';
+import { useBillDraft } from './use-bill-draft';
+import { usePaymentForm } from './use-payment-form';
+import { useSaveBill } from './use-save-bill';
+
+type Delivery = 'print' | 'whatsApp' | 'none';
+
+interface BillReviewFormProps {
+  order: OpenOrder;
+  /** Called after a save that queued no print job. */
+  onSavedUnprinted: () => void;
+}
+
+export function BillReviewForm({ order, onSavedUnprinted }: BillReviewFormProps): ReactElement {
+  const { tw } = useTheme();
+  const { t } = useTranslation(['billing', 'common']);
+  const { services } = useAccountContext();
+  const isWide = useIsWide();
+  const draft = useBillDraft(order);
+  const form = usePaymentForm(draft.totalPaise);
+  const saveBill = useSaveBill();
+  const print = usePrint();
+  const requirePrinter = useRequirePrinter();
+  const { fullTitle } = useOrderTitle()(order);
+  const whatsApp = useCommand(sendBillOnWhatsApp, { failureMessage: t('errors.shareFailed') });
+
+  const save = useCommand(async (payment: PaymentInput, delivery: Delivery) => {
+    const bill = await saveBill(order.id, payment, { isPrinted: delivery === 'print' });
+    if (!bill) return;
+    if (delivery !== 'print' || !requirePrinter()) onSavedUnprinted();
+    if (delivery === 'whatsApp') await whatsApp.run(services, { bill, cancellation: null, correction: null });
+  });
+
+  function submitPayment(delivery: Delivery): void {
+    void form.handleSubmit((payment) => save.run(payment, delivery))();
+  }
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={fullTitle}
+      footer={
+        <>
+          <PaymentBalance form={form} totalPaise={draft.totalPaise} />
+          <View style={tw`flex-row gap-2`}>
+            <Button
+              isStacked
+              size="small"
+              variant="secondary"
+              icon="printer"
+              label={t('common:actions.print')}
+              onPress={() => submitPayment('print')}
+            />
+            <Button
+              isStacked
+              size="small"
+              variant="secondary"
+              icon="message-circle"
+              label={t('whatsApp')}
+              aria-label={t('sendOnWhatsApp')}
+              onPress={() => submitPayment('whatsApp')}
+            />
+            <Button
+              label={t('common:actions.save')}
+              amountPaise={draft.totalPaise}
+              onPress={() => submitPayment('none')}
+              style={tw`flex-1`}
+            />
+          </View>
+        </>
+      }
+    >
+      <View style={tw.style(isWide ? 'flex-row gap-6' : 'gap-2')}>
+        <View style={tw.style(isWide && 'flex-1')}>
+          <BillSummary draft={draft} />
+        </View>
+        <View style={tw.style('gap-2', isWide && 'flex-1')}>
+          <BillOptions order={order} draft={draft} />
+          {order.tableId !== null && (
+            <Button
+              variant="outline"
+              size="small"
+              icon="printer"
+              label={t('printEstimate')}
+              onPress={() => print((context) => issueEstimate(context, order.id))}
+              style={tw`mb-2`}
+            />
+          )}
+          <PaymentSection form={form} draft={draft} onUpiReceived={() => submitPayment('none')} />
+        </View>
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,14 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+
+import { createPaymentSchema, type PaymentFields } from '@/core/billing/billing-schemas';
+import type { PaymentInput } from '@/core/billing/payments';
+
+export type PaymentForm = UseFormReturn<PaymentFields, unknown, PaymentInput>;
+
+export function usePaymentForm(totalPaise: number, mode: PaymentInput['mode'] = 'cash'): PaymentForm {
+  return useForm({
+    resolver: zodResolver(createPaymentSchema(totalPaise)),
+    defaultValues: { mode, received: '', cash: '', upi: '', card: '' },
+  });
+}

@@ -1,0 +1,70 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getLocalizedName } from '@/core/locale/language';
+import type { MenuItem } from '@/core/menu/menu-tables';
+import { findLineToReduce } from '@/core/orders/edit-lines';
+import { useLanguage } from '@/presentation/i18n';
+import { playLightHaptic, showToast, useTheme } from '@/presentation/theme';
+
+import { useCartStore } from './cart-store';
+import { ItemTile } from './item-tile';
+import { useLineCommands } from './use-line-commands';
+import { VariationSheet } from './variation-sheet';
+
+interface ItemGridProps {
+  items: readonly MenuItem[];
+  columnCount: number;
+  /** The grid returns to its top when this changes. */
+  filterKey: string;
+}
+
+export function ItemGrid({ items, columnCount, filterKey }: ItemGridProps): ReactElement {
+  const { tw } = useTheme();
+  const { t } = useTranslation('ordering');
+  const language = useLanguage();
+  const store = useCartStore();
+  const { addOne, changeQuantity } = useLineCommands();
+  const [variationItem, setVariationItem] = useState<MenuItem | null>(null);
+  const listRef = useRef<FlashListRef<MenuItem>>(null);
+
+  useEffect(() => listRef.current?.scrollToTop(), [filterKey]);
+
+  const handleAdd = useCallback(
+    (item: MenuItem) => {
+      if (!item.isInStock)
+        showToast(t('itemOutOfStock', { name: getLocalizedName(item.names, language) }), { tone: 'warning' });
+      else if (item.pricePaise === null) setVariationItem(item);
+      else void addOne(item.id, null);
+    },
+    [addOne, language, t],
+  );
+
+  const handleReduce = useCallback(
+    (item: MenuItem) => {
+      const { order } = store.getState();
+      const line = order && findLineToReduce(order, item.id);
+      playLightHaptic();
+      if (line) void changeQuantity(line, line.quantity - 1);
+    },
+    [changeQuantity, store],
+  );
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        data={items}
+        numColumns={columnCount}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item }) => <ItemTile item={item} onAdd={handleAdd} onReduce={handleReduce} />}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={tw`px-3 pb-3`}
+      />
+      <VariationSheet item={variationItem} onSelect={addOne} onClose={() => setVariationItem(null)} />
+    </>
+  );
+}

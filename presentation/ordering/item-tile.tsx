@@ -1,0 +1,66 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getLocalizedName } from '@/core/locale/language';
+import { formatItemPrice } from '@/core/menu/item-price';
+import type { MenuItem } from '@/core/menu/menu-tables';
+import { sumBy } from '@/core/money/arithmetic';
+import { useLanguage } from '@/presentation/i18n';
+import { Icon, PulsingCount, Text, Touchable, useTheme } from '@/presentation/theme';
+
+import { useCart } from './cart-store';
+
+interface ItemTileProps {
+  item: MenuItem;
+  onAdd: (item: MenuItem) => void;
+  onReduce: (item: MenuItem) => void;
+}
+
+export const ItemTile = memo(function ItemTile({ item, onAdd, onReduce }: ItemTileProps): ReactElement {
+  const { tw } = useTheme();
+  const { t } = useTranslation('ordering');
+  const name = getLocalizedName(item.names, useLanguage());
+  const quantity = useCart(({ order }) =>
+    sumBy(order?.lines ?? [], (line) => (line.itemId === item.id ? line.quantity : 0)),
+  );
+  const priceText = item.isInStock ? formatItemPrice(item) : t('outOfStock');
+
+  return (
+    <View style={tw`flex-1 p-1`}>
+      <Touchable
+        aria-label={`${name}, ${priceText}`}
+        onPress={() => onAdd(item)}
+        style={tw.style(
+          'min-h-20 grow justify-between rounded-2xl border px-3 py-2',
+          quantity > 0 ? 'border-primary bg-selected' : 'border-card bg-card',
+          !item.isInStock && quantity === 0 && 'border-dashed border-border bg-background',
+        )}
+      >
+        <Text
+          variant="secondary"
+          weight="semibold"
+          color={item.isInStock ? 'text' : 'muted'}
+          numberOfLines={3}
+        >
+          {name}
+        </Text>
+        <Text variant="secondary" color="muted" isNumeric style={tw.style('pt-1', quantity > 0 && 'pr-12')}>
+          {priceText}
+        </Text>
+      </Touchable>
+      {quantity > 0 && (
+        <Touchable
+          aria-label={t('removeOne', { name, quantity })}
+          onPress={() => onReduce(item)}
+          style={tw`absolute bottom-1 right-1 min-h-12 min-w-12 justify-end p-1.5`}
+        >
+          <View style={tw`min-h-7 flex-row items-center gap-1.5 rounded-full bg-primary pl-2 pr-2.5`}>
+            <Icon name="minus" size={14} color="on-primary" />
+            <PulsingCount count={quantity} variant="secondary" color="on-primary" />
+          </View>
+        </Touchable>
+      )}
+    </View>
+  );
+});
