@@ -1,7 +1,8 @@
 import type { Database } from '@/core/database/database';
 import { defineLocalSetting } from '@/core/database/local-settings';
 
-export type PaperWidthMm = 58 | 80;
+export const PAPER_WIDTHS_MM = [58, 80] as const;
+export type PaperWidthMm = (typeof PAPER_WIDTHS_MM)[number];
 
 export interface PairedPrinter {
   id: string;

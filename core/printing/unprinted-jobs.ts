@@ -2,7 +2,7 @@ import { and, count, desc, eq, inArray, ne, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/core/database/database';
 
-import { type PrintJob, printJobs } from './print-tables';
+import { type PrintFailureCode, type PrintJob, printJobs } from './print-tables';
 
 const IS_FAILED = eq(printJobs.status, 'failed');
 
@@ -16,6 +16,12 @@ export function countFailedJobs(database: Database): number {
 
 export function countActiveJobs(database: Database): number {
   return countJobs(database, ne(printJobs.status, 'failed'));
+}
+
+/** Why the newest failed job did not print. */
+export function findLastFailureCode({ orm }: Database): PrintFailureCode | null {
+  const query = orm.select({ code: printJobs.failureCode }).from(printJobs).where(IS_FAILED);
+  return query.orderBy(desc(printJobs.id)).limit(1).get()?.code ?? null;
 }
 
 /** Queued, printing and failed jobs, newest first. */

@@ -1,0 +1,1 @@
+export { UnprintedScreen as default } from '@/presentation/printing/unprinted-screen';

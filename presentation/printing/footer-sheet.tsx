@@ -1,0 +1,50 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { updateOutlet } from '@/core/outlet/outlet';
+import { receiptFooterSchema } from '@/core/printing/receipt-footer-schema';
+import { useAccountContext } from '@/presentation/database/account-context';
+import { BottomSheet, Button, type Disclosure, FormTextField, useCommand } from '@/presentation/theme';
+
+export function FooterSheet({
+  sheet,
+  receiptFooter,
+}: {
+  sheet: Disclosure;
+  receiptFooter: string | null;
+}): ReactElement {
+  const context = useAccountContext();
+  const { t } = useTranslation(['printing', 'common']);
+  const values = { receiptFooter: receiptFooter ?? '' };
+  const { control, handleSubmit, formState, reset } = useForm({
+    resolver: zodResolver(receiptFooterSchema),
+    values,
+  });
+
+  const save = useCommand((fields: { receiptFooter: string | null }) => {
+    updateOutlet(context, fields);
+    sheet.close();
+  });
+
+  return (
+    <BottomSheet
+      isOpen={sheet.isOpen}
+      onClose={sheet.close}
+      onDismissed={() => reset(values)}
+      hasUnsavedEdits={formState.isDirty}
+      title={t('settings.footer')}
+      footer={<Button label={t('common:actions.save')} onPress={handleSubmit(save.run)} />}
+    >
+      <FormTextField
+        control={control}
+        name="receiptFooter"
+        label={t('settings.footerField')}
+        hint={t('settings.footerHint')}
+        multiline
+        autoFocus
+      />
+    </BottomSheet>
+  );
+}
