@@ -1,12 +1,15 @@
-import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { RootProviders } from '@/presentation/root/root-providers';
+import { RootNavigator } from '@/presentation/session/root-navigator';
+import { SessionProvider } from '@/presentation/session/session-provider';
 
 export default function RootLayout(): ReactElement {
   return (
     <RootProviders>
-      <Stack screenOptions={{ headerShown: false }} />
+      <SessionProvider>
+        <RootNavigator />
+      </SessionProvider>
     </RootProviders>
   );
 }
