@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { DailySummaryHost } from '@/presentation/notifications/daily-summary-host';
 import { PinPromptHost } from '@/presentation/pin';
+import { PrintQueueHost } from '@/presentation/printing/print-queue-host';
 import { AccountNavigator } from '@/presentation/session/account-navigator';
 import { SignedInProvider } from '@/presentation/session/signed-in-provider';
 
@@ -11,6 +12,7 @@ export default function AccountLayout(): ReactElement {
       <AccountNavigator />
       <PinPromptHost />
       <DailySummaryHost />
+      <PrintQueueHost />
     </SignedInProvider>
   );
 }

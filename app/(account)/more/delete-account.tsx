@@ -1,0 +1,1 @@
+export { DeleteAccountScreen as default } from '@/presentation/backup/delete-account-screen';

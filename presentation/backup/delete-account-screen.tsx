@@ -1,0 +1,51 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getOutlet } from '@/core/outlet/outlet';
+import { isPinResetRecent } from '@/core/pin/pin-reset';
+import { useAccountContext } from '@/presentation/database/account-context';
+import { useLiveQuery } from '@/presentation/database/use-live-query';
+import { usePinPrompt } from '@/presentation/pin';
+import { Banner, Button, Screen, showFailure } from '@/presentation/theme';
+
+import { DeletionConfirmation } from './deletion-confirmation';
+import { HistoryNotice } from './history-notice';
+import { NoteCard } from './note-card';
+
+export function DeleteAccountScreen(): ReactElement {
+  const { t } = useTranslation('backup');
+  const { database, services } = useAccountContext();
+  const { billPrefix } = useLiveQuery(getOutlet);
+  const requestPin = usePinPrompt();
+  const [isPinVerified, setIsPinVerified] = useState(false);
+
+  async function startDeletion(): Promise<void> {
+    // This only saves typing. The deletion checks again with the server's time.
+    if (isPinResetRecent(database, services.clock.getTimeMs()))
+      showFailure(t('deletion.errors.pinResetRecent'));
+    else setIsPinVerified(await requestPin('accountDeletion'));
+  }
+
+  if (isPinVerified) return <DeletionConfirmation onBack={() => setIsPinVerified(false)} />;
+
+  return (
+    <Screen
+      title={t('deletion.title')}
+      footer={<Button label={t('deletion.title')} variant="destructive" onPress={startDeletion} />}
+    >
+      <Banner tone="error" title={t('deletion.warningTitle')} message={t('deletion.warningMessage')} />
+      <NoteCard
+        icon="file-spreadsheet"
+        title={t('deletion.recordsTitle')}
+        text={t('deletion.recordsMessage')}
+      >
+        <HistoryNotice />
+      </NoteCard>
+      <NoteCard
+        icon="hash"
+        title={t('deletion.numbersTitle')}
+        text={t('deletion.numbersMessage', { prefix: billPrefix })}
+      />
+    </Screen>
+  );
+}
