@@ -5,7 +5,7 @@ import { addItem } from '@/core/orders/add-item';
 import type { OpenOrder } from '@/core/orders/order-tables';
 import type { OutletDetailsInput } from '@/core/outlet/outlet-schema';
 import type { DiningTable } from '@/core/tables/dining-tables';
-import { listTables } from '@/core/tables/table-commands';
+import { deleteTable, listTables } from '@/core/tables/table-commands';
 
 import { ITEMS } from './small-outlet';
 
@@ -41,6 +41,10 @@ export function occupyFirstTable(
   const location = { orderType: 'dine', tableId: table.id, tableLabel: table.label, seats } as const;
   const orderId = context.services.cryptography.createUuid();
   return { table, order: addItem(context, orderId, location, { itemId: ITEMS.idli.id }) };
+}
+
+export function deleteAllTables(context: AccountContext): void {
+  for (const table of listTables(context.database)) deleteTable(context, table.id);
 }
 
 const TABLE_ORDER = { tableLabel: 'T4', tokenNumber: null };

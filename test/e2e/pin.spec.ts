@@ -1,0 +1,49 @@
+import { verifyOwnerPin } from '@/core/pin/owner-pin';
+import { OWNER_PIN } from '@/test/support/small-outlet';
+
+import { expect, test } from './support/fixtures';
+import { enterPin } from './support/form-actions';
+
+test('Forgot PIN verifies a code from the server, sets the PIN and tells Home', async ({ page, phone }) => {
+  await phone.openSignedIn({ path: '/more' });
+  // The reset is dated by the server, whose clock is the real one.
+  await phone.setTime(Date.now());
+  await page.getByRole('switch', { name: 'Lock with PIN' }).click();
+  await page.getByRole('button', { name: 'Forgot PIN?' }).click();
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await page.getByRole('textbox').waitFor({ state: 'attached' });
+  await page.getByRole('textbox').fill(await phone.getSignInCode());
+
+  await enterPin(page, '24682468');
+
+  await expect(page.getByText('New PIN saved')).toBeVisible();
+  expect(await phone.runQuery((context) => verifyOwnerPin(context, '2468'))).toEqual({ status: 'correct' });
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await expect(page.getByText('The owner PIN was reset')).toBeVisible();
+});
+
+test('Forgot PIN offers no new PIN after a wrong code', async ({ page, phone }) => {
+  phone.allowNetworkErrors();
+  await phone.openSignedIn({ path: '/more/forgot-pin' });
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await page.getByRole('textbox').waitFor({ state: 'attached' });
+
+  await page.getByRole('textbox').fill((await phone.getSignInCode()) === '000000' ? '111111' : '000000');
+
+  await expect(page.getByRole('alert')).toContainText('code');
+  await expect(page.getByText('Choose a 4-digit PIN')).toBeHidden();
+});
+
+test('the lock outlasts a restart with a later clock', async ({ page, phone }) => {
+  await phone.openSignedIn({ path: '/more/outlet' });
+  await enterPin(page, '000000000000');
+  await expect(page.getByText('Too many wrong PINs')).toBeVisible();
+
+  await phone.setTime('2026-10-15T13:00:00+05:30');
+  await page.reload();
+
+  await expect(page.getByText('Too many wrong PINs')).toBeVisible();
+  await phone.advanceTime(60_000);
+  await enterPin(page, OWNER_PIN);
+  await expect(page.getByLabel('Outlet name')).toBeVisible();
+});
