@@ -1,15 +1,19 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { EmptyState, GUTTER, Screen } from '@/presentation/theme';
+import { HistoryNotice, useIsHistoryIncomplete } from '@/presentation/backup';
+import { EmptyState, GUTTER, Screen, useTheme } from '@/presentation/theme';
 
 import { ActivityRow } from './activity-row';
 import { useActivityEntries } from './use-activity-entries';
 
 export function ActivityScreen(): ReactElement {
+  const { tw } = useTheme();
   const { t } = useTranslation('activity');
   const { entries, loadNextPage } = useActivityEntries();
+  const isIncomplete = useIsHistoryIncomplete();
   const isEmpty = entries.length === 0;
 
   return (
@@ -19,6 +23,11 @@ export function ActivityScreen(): ReactElement {
       isScrollable={isEmpty}
       isPadded={false}
     >
+      {isIncomplete && (
+        <View style={tw`px-4 pt-2`}>
+          <HistoryNotice />
+        </View>
+      )}
       {isEmpty ? (
         <EmptyState icon="history" title={t('empty.title')} message={t('empty.message')} />
       ) : (

@@ -1,11 +1,10 @@
 import { useRouter } from 'expo-router';
-import { type ReactElement, useEffect, useReducer } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findPinResetTime } from '@/core/pin/owner-pin';
 import { isPinResetRecent } from '@/core/pin/pin-reset';
-import { MINUTE_MS } from '@/core/time/india-time';
-import { useAccountContext } from '@/presentation/database/account-context';
+import { useCurrentMinute } from '@/presentation/database/use-current-minute';
 import { useLiveQuery } from '@/presentation/database/use-live-query';
 import { useDateFormat } from '@/presentation/i18n';
 import { Banner } from '@/presentation/theme';
@@ -15,18 +14,10 @@ export function PinResetBanner(): ReactElement | null {
   const { t } = useTranslation('pin');
   const router = useRouter();
   const { formatDateTime } = useDateFormat();
-  const { database, services } = useAccountContext();
   const resetAt = useLiveQuery(findPinResetTime);
-  const [, renderAgain] = useReducer((renderCount: number) => renderCount + 1, 0);
-  const isVisible = resetAt !== null && isPinResetRecent(database, services.clock.getTimeMs());
+  const isRecent = useLiveQuery(isPinResetRecent, useCurrentMinute());
 
-  useEffect(() => {
-    if (resetAt === null) return;
-    const timer = setInterval(renderAgain, MINUTE_MS);
-    return () => clearInterval(timer);
-  }, [resetAt]);
-
-  if (!isVisible) return null;
+  if (resetAt === null || !isRecent) return null;
   return (
     <Banner
       tone="warning"

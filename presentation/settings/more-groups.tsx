@@ -7,14 +7,18 @@ import { listTables } from '@/core/tables/table-commands';
 import { useAccountContext } from '@/presentation/database/account-context';
 import { useLiveQuery } from '@/presentation/database/use-live-query';
 import { LANGUAGE_OPTIONS, useLanguage } from '@/presentation/i18n';
+import { useCurrentMealTime } from '@/presentation/ordering/use-current-meal-time';
 import { usePinPrompt } from '@/presentation/pin';
+import { usePrinterName } from '@/presentation/printing/use-printer-name';
 import { ListGroup, SwitchRow, useCommand } from '@/presentation/theme';
 
 import { LinkRow } from './link-row';
 
 export function OutletGroup(): ReactElement {
-  const { t } = useTranslation(['settings', 'tables']);
+  const { t } = useTranslation(['settings', 'tables', 'common']);
   const tableCount = useLiveQuery(listTables).length;
+  const mealTime = t(`common:mealTimes.${useCurrentMealTime()}`);
+  const printerName = usePrinterName();
   return (
     <ListGroup title={t('more.groups.outlet')}>
       <LinkRow
@@ -23,7 +27,13 @@ export function OutletGroup(): ReactElement {
         label={t('tables:title')}
         value={t('tables:tableCount', { count: tableCount })}
       />
-      <LinkRow href="/more/meal-times" icon="clock" label={t('mealTimes.title')} />
+      <LinkRow
+        href="/more/meal-times"
+        icon="clock"
+        label={t('mealTimes.title')}
+        value={t('more.currentMealTime', { mealTime })}
+      />
+      <LinkRow href="/more/printer" icon="printer" label={t('more.printer')} value={printerName} />
     </ListGroup>
   );
 }

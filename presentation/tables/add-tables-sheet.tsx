@@ -9,9 +9,8 @@ import { createTables, MAX_SEAT_COUNT, type TableBatch } from '@/core/tables/tab
 import { createTableLabels } from '@/core/tables/table-labels';
 import { MAX_BATCH_TABLE_COUNT, tableBatchSchema } from '@/core/tables/table-schema';
 import { useAccountContext } from '@/presentation/database/account-context';
+import { FormSheet } from '@/presentation/ordering/form-sheet';
 import {
-  BottomSheet,
-  Button,
   type Disclosure,
   FormTextField,
   showToast,
@@ -54,10 +53,11 @@ export function AddTablesSheet({
 }): ReactElement {
   const { t } = useTranslation('tables');
   const context = useAccountContext();
-  const { control, handleSubmit, reset } = useForm({
+  const form = useForm({
     resolver: zodResolver(tableBatchSchema),
     defaultValues: DEFAULT_BATCH,
   });
+  const { control } = form;
   const [labelPrefix, tableCount] = useWatch({ control, name: ['labelPrefix', 'tableCount'] });
   const addTables = useCommand((batch: TableBatch) => {
     // The button stays on screen while the sheet slides out, where a second tap would add the batch again.
@@ -68,12 +68,12 @@ export function AddTablesSheet({
   });
 
   return (
-    <BottomSheet
-      isOpen={sheet.isOpen}
-      onClose={sheet.close}
-      onDismissed={() => reset()}
+    <FormSheet
+      sheet={sheet}
+      form={form}
       title={t('add.title')}
-      footer={<Button label={t('add.submit', { count: tableCount })} onPress={handleSubmit(addTables.run)} />}
+      submitLabel={t('add.submit', { count: tableCount })}
+      onSubmit={addTables.run}
     >
       <FormTextField
         control={control}
@@ -91,6 +91,6 @@ export function AddTablesSheet({
       />
       <CountField control={control} name="seatCount" label={t('add.seatCount')} max={MAX_SEAT_COUNT} />
       <LabelPreview labels={createTableLabels(tables, labelPrefix.trim(), tableCount)} />
-    </BottomSheet>
+    </FormSheet>
   );
 }

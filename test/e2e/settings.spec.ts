@@ -17,7 +17,10 @@ test('Outlet details saves its fields, and More shows the new name', async ({ pa
   await page.getByRole('button', { name: 'Save' }).click();
 
   await expect(page.getByRole('button', { name: 'Sample Mess' })).toBeVisible();
-  expect(await phone.runQuery(({ database }) => getOutlet(database))).toMatchObject({ packingChargePaise: 1000, dayEndMinute: 120 });
+  expect(await phone.runQuery(({ database }) => getOutlet(database))).toMatchObject({
+    packingChargePaise: 1000,
+    dayEndMinute: 120,
+  });
 });
 
 test('adds a batch of tables, renames one and deletes another', async ({ page, phone }) => {
@@ -42,7 +45,10 @@ test('adds a batch of tables, renames one and deletes another', async ({ page, p
 test('an overlap of meal times blocks Save until either side is moved', async ({ page, phone }) => {
   async function setHour(mealTime: string, label: string, hour: string) {
     await page.getByRole('group', { name: mealTime }).getByRole('button', { name: label }).click();
-    await page.getByRole('radiogroup', { name: 'Hour' }).getByRole('radio', { name: hour, exact: true }).click();
+    await page
+      .getByRole('radiogroup', { name: 'Hour' })
+      .getByRole('radio', { name: hour, exact: true })
+      .click();
     await page.getByRole('button', { name: 'Done' }).click();
   }
   await phone.openSignedIn({ path: '/more/meal-times' });
@@ -55,7 +61,11 @@ test('an overlap of meal times blocks Save until either side is moved', async ({
   await expect(page.getByText('Overlaps with')).toHaveCount(0);
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByText('Meal times saved')).toBeVisible();
-  expect(await phone.runQuery(({ database }) => getMealWindows(database))).toMatchObject([{ endMinute: 630 }, { startMinute: 630 }, { mealTime: 'dinner' }]);
+  expect(await phone.runQuery(({ database }) => getMealWindows(database))).toMatchObject([
+    { endMinute: 630 },
+    { startMinute: 630 },
+    { mealTime: 'dinner' },
+  ]);
 });
 
 test('the language changes at once and survives a restart', async ({ page, phone }) => {

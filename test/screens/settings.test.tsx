@@ -57,7 +57,15 @@ test("another table's name gets a message and keeps its text", async () => {
 test('the activity log shows the subject and the amount of each action', async () => {
   await renderApp({ path: '/more/activity', arrange: logEveryActivityKind });
 
-  for (const text of ['Table T4 · 10%', '₹20.50', 'Table T4 · 2 × Vada', 'Token 17', 'INV2627-0042 · Wrong table', 'INV2627-0040 · Cash to Cash + UPI', 'Idli · Was ₹35']) {
+  for (const text of [
+    'Table T4 · 10%',
+    '₹20.50',
+    'Table T4 · 2 × Vada',
+    'Token 17',
+    'INV2627-0042 · Wrong table',
+    'INV2627-0040 · Cash to Cash + UPI',
+    'Idli · Was ₹35',
+  ]) {
     expect(await screen.findByText(text)).toBeOnTheScreen();
   }
 });

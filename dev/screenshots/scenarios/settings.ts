@@ -1,6 +1,11 @@
 import { MINUTE_MS } from '@/core/time/india-time';
 import { enterPin } from '@/test/e2e/support/form-actions';
-import { deleteAllTables, logEveryActivityKind, logPayouts, occupyFirstTable } from '@/test/support/settings-factories';
+import {
+  deleteAllTables,
+  logEveryActivityKind,
+  logPayouts,
+  occupyFirstTable,
+} from '@/test/support/settings-factories';
 import { OWNER_PIN } from '@/test/support/small-outlet';
 
 import { defineScenario } from '../scenario';
@@ -43,7 +48,10 @@ defineScenario('meal times', async ({ page, phone, t, capture }) => {
   await page.getByText(t('settings:mealTimes.hint')).waitFor();
   await capture('meal-times');
 
-  await page.getByRole('button', { name: t('settings:mealTimes.end') }).first().click();
+  await page
+    .getByRole('button', { name: t('settings:mealTimes.end') })
+    .first()
+    .click();
   await page.getByRole('radio', { name: t('common:dates.pm') }).click();
   await page.getByRole('button', { name: t('common:actions.done') }).click();
   await page.getByRole('button', { name: t('common:actions.save') }).click();

@@ -17,7 +17,10 @@ defineScenario('setup', async ({ page, phone, t, capture }) => {
   await page.getByLabel(t('settings:fields.name')).fill('Sample Bhavan');
   await page.getByLabel(t('settings:fields.address')).fill('12 Market Road\nMadurai 625001');
   await page.getByLabel(t('settings:fields.fssaiNumber')).fill('');
-  await phone.pickFile(() => page.getByRole('button', { name: t('settings:logo.add') }).click(), createLogoFile());
+  await phone.pickFile(
+    () => page.getByRole('button', { name: t('settings:logo.add') }).click(),
+    createLogoFile(),
+  );
   await capture('outlet-filled');
 
   await continueButton.click();

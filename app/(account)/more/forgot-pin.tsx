@@ -1,0 +1,1 @@
+export { ForgotPinScreen as default } from '@/presentation/pin/forgot-pin-screen';

@@ -1,0 +1,52 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatMobileNumber } from '@/core/input/parse-input';
+import { resetOwnerPin } from '@/core/pin/pin-reset';
+import { CodeEntry } from '@/presentation/auth/code-entry';
+import { useAccountContext } from '@/presentation/database/account-context';
+import { Screen, showToast, Text, useGoBack, useTheme } from '@/presentation/theme';
+
+import { ForgotPinRequest } from './forgot-pin-request';
+import { NewPinEntry } from './new-pin-entry';
+import { publishPinLock } from './use-pin-lock';
+
+export function ForgotPinScreen(): ReactElement {
+  const { tw } = useTheme();
+  const { t } = useTranslation(['pin', 'auth']);
+  const goBack = useGoBack();
+  const context = useAccountContext();
+  const [isCodeSent, setIsCodeSent] = useState(false);
+  const [verifiedAt, setVerifiedAt] = useState<number | null>(null);
+  const { phoneNumber } = context.identity;
+
+  async function savePin(pin: string, serverTimeMs: number): Promise<void> {
+    await resetOwnerPin(context, pin, serverTimeMs);
+    publishPinLock(context);
+    showToast(t('forgot.done'), { tone: 'success' });
+    goBack();
+  }
+
+  if (!isCodeSent) return <ForgotPinRequest onCodeSent={() => setIsCodeSent(true)} />;
+  return (
+    <Screen title={t('forgot.title')}>
+      {verifiedAt === null ? (
+        <>
+          <View style={tw`gap-1`}>
+            <Text role="heading" aria-level={2} variant="title">
+              {t('auth:code.title')}
+            </Text>
+            <Text weight="regular" color="muted">
+              {t('auth:code.sentTo')}
+            </Text>
+            <Text weight="semibold" isNumeric>{`+91 ${formatMobileNumber(phoneNumber)}`}</Text>
+          </View>
+          <CodeEntry phoneNumber={phoneNumber} onVerified={setVerifiedAt} />
+        </>
+      ) : (
+        <NewPinEntry onSubmit={(pin) => savePin(pin, verifiedAt)} />
+      )}
+    </Screen>
+  );
+}
