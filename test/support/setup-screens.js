@@ -12,7 +12,7 @@ jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native
 // FlashList renders no rows until it has measured itself.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ width: 390, height: 2000 }),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 60 }),
 }));
