@@ -1,11 +1,12 @@
 import type { ReceiptEmphasis } from '@/core/receipts/receipt-document';
 
-import { isPrintableAscii } from './escpos';
+import { encodeTextLine, isPrintableAscii } from './escpos';
 
 export interface Cell {
   text: string;
   /** In characters of the printer's font at the line's emphasis. */
   columnCount: number;
+  /** A centred cell is the only cell of its line. */
   align: 'left' | 'center' | 'right';
 }
 
@@ -40,19 +41,15 @@ function wrapText(text: string, columnCount: number): string[] {
 }
 
 function padText(text: string, { columnCount, align }: Cell): string {
-  const freeCount = columnCount - text.length;
-  const indentCount = { left: 0, center: Math.floor(freeCount / 2), right: freeCount }[align];
-  return (' '.repeat(indentCount) + text).padEnd(columnCount);
+  return align === 'right' ? text.padStart(columnCount) : text.padEnd(columnCount);
 }
 
-/** The text-mode lines of a `line` that `canPrintAsText`. */
-export function formatTextLines({ cells }: CellLine): string[] {
+/** The text-mode bytes of a line that `canPrintAsText`. */
+export function encodeCellLine({ cells, emphasis }: CellLine): Uint8Array[] {
   const wrappedCells = cells.map((cell) => ({ cell, lines: wrapText(cell.text, cell.columnCount) }));
   const lineCount = Math.max(...wrappedCells.map(({ lines }) => lines.length));
-  return Array.from({ length: lineCount }, (_, index) =>
-    wrappedCells
-      .map(({ cell, lines }) => padText(lines[index] ?? '', cell))
-      .join('')
-      .trimEnd(),
-  );
+  return Array.from({ length: lineCount }, (_, index) => {
+    const text = wrappedCells.map(({ cell, lines }) => padText(lines[index] ?? '', cell)).join('');
+    return encodeTextLine(text.trimEnd(), emphasis, cells[0]?.align === 'center');
+  });
 }

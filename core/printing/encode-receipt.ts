@@ -2,9 +2,9 @@ import type { ReceiptDocument } from '@/core/receipts/receipt-document';
 import { yieldToEventLoop } from '@/core/time/yield-to-event-loop';
 
 import type { Bitmap } from './bitmap';
-import { canPrintAsText, formatTextLines } from './cell-line';
+import { canPrintAsText, encodeCellLine } from './cell-line';
 import { encodeRaster } from './encode-raster';
-import { concatenateBytes, encodeTextLine, JOB_END, JOB_START } from './escpos';
+import { concatenateBytes, JOB_END, JOB_START } from './escpos';
 import { layoutReceipt, type PrintLine } from './layout-receipt';
 import { PAPER_WIDTH_DOTS } from './paper';
 import type { PrintSettings } from './print-settings';
@@ -46,7 +46,7 @@ export async function encodeReceipt(document: ReceiptDocument, options: EncodeOp
   let bitmapCount = 0;
   for (const line of layoutReceipt(document, PAPER_WIDTH_DOTS[options.paperWidthMm])) {
     if (line.type === 'cells' && canPrintAsText(line)) {
-      parts.push(...formatTextLines(line).map((text) => encodeTextLine(text, line.emphasis)));
+      parts.push(...encodeCellLine(line));
       continue;
     }
     const bitmap = await rasterizePrintLine(line, options);

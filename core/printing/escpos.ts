@@ -36,13 +36,15 @@ export function isPrintableAscii(text: string): boolean {
   return /^[\x20-\x7e]*$/.test(text);
 }
 
-export function encodeTextLine(text: string, emphasis: ReceiptEmphasis): Uint8Array {
+export function encodeTextLine(text: string, emphasis: ReceiptEmphasis, isCentered: boolean): Uint8Array {
   if (!isPrintableAscii(text)) {
     throw new RangeError(`text must hold only bytes 0x20 to 0x7E, got ${JSON.stringify(text)}`);
   }
-  const line = [...Array.from(text, (character) => character.charCodeAt(0)), LF];
-  if (emphasis === 'regular') return Uint8Array.from(line);
-  return Uint8Array.of(ESC, 0x21, PRINT_MODES[emphasis], ...line, ESC, 0x21, PRINT_MODES.regular);
+  let line = [...Array.from(text, (character) => character.charCodeAt(0)), LF];
+  if (emphasis !== 'regular')
+    line = [ESC, 0x21, PRINT_MODES[emphasis], ...line, ESC, 0x21, PRINT_MODES.regular];
+  if (isCentered) line = [ESC, 0x61, 1, ...line, ESC, 0x61, 0];
+  return Uint8Array.from(line);
 }
 
 /** Completes the band that an interrupted job left open with NUL bytes, and cuts off the partial receipt. */

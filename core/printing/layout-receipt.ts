@@ -14,7 +14,7 @@ import { COLUMN_WIDTH_DOTS } from './paper';
 
 export type PrintLine = CellLine | Extract<ReceiptRow, { type: 'logo' | 'qrCode' | 'ruler' }>;
 
-const MIN_LABEL_COLUMNS = 6;
+const MIN_LABEL_COLUMNS = 10;
 const MIN_ASCII_NAME_COLUMNS = 12;
 // Tamil and Hindi names are wider, and their words cannot be split as readably.
 const MIN_BITMAP_NAME_COLUMNS = 18;
@@ -40,11 +40,15 @@ function layoutText(
     .map((paragraph) => createLine([createCell(paragraph, columnCount, align)], emphasis));
 }
 
-function layoutPair({ label, value, emphasis = 'regular' }: PairRow, paperColumns: number): CellLine[] {
+function layoutPair(row: PairRow, paperColumns: number): CellLine[] {
+  const { label, value, emphasis = 'regular' } = row;
   const columnCount = paperColumns / getWidthScale(emphasis);
   const valueText = normalizeText(value);
+  if (emphasis === 'huge' && label.length + valueText.length >= columnCount) {
+    return layoutPair({ ...row, emphasis: 'large' }, paperColumns);
+  }
   const valueColumns = isPrintableAscii(valueText) ? valueText.length + 1 : columnCount / 2;
-  if (columnCount - valueColumns < MIN_LABEL_COLUMNS) {
+  if (columnCount - valueColumns < Math.min(label.length || 1, MIN_LABEL_COLUMNS)) {
     return [
       ...layoutText(label, paperColumns, 'left', emphasis),
       ...layoutText(value, paperColumns, 'right', emphasis),

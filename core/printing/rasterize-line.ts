@@ -11,6 +11,8 @@ import { RECEIPT_FONT_FAMILIES, type SkiaRuntime } from './skia-runtime';
 const TEXT_ALIGNS: Record<Cell['align'], TextAlign> = { left: 0, right: 1, center: 2 };
 const FONT_SIZES: Record<ReceiptEmphasis, number> = { regular: 21, bold: 21, large: 28, huge: 36 };
 const LINE_HEIGHT = 1.45;
+// Devanagari letters are smaller than Tamil and Latin ones of the same font size.
+const DEVANAGARI_SCALE = 1.15;
 const MIN_FONT_SCALE = 0.7;
 // Stacked vowel signs can extend past the line's box.
 const OVERFLOW_ROWS = 8;
@@ -22,13 +24,14 @@ function createParagraph(
   emphasis: ReceiptEmphasis,
   fontScale = 1,
 ): SkParagraph {
+  const scriptScale = /[\u0900-\u097f]/.test(cell.text) ? DEVANAGARI_SCALE : 1;
   const paragraph = skia.ParagraphBuilder.Make({ textAlign: TEXT_ALIGNS[cell.align] }, fontProvider)
     .pushStyle({
       color: skia.Color('black'),
       fontFamilies: [...RECEIPT_FONT_FAMILIES],
-      fontSize: Math.floor(FONT_SIZES[emphasis] * fontScale),
+      fontSize: Math.floor(FONT_SIZES[emphasis] * scriptScale * fontScale),
       fontStyle: { weight: emphasis === 'regular' ? 500 : 700 },
-      heightMultiplier: LINE_HEIGHT,
+      heightMultiplier: LINE_HEIGHT / scriptScale,
       halfLeading: true,
     })
     .addText(cell.text)

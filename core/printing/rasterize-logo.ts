@@ -7,7 +7,8 @@ import type { SkiaApi } from './skia-runtime';
 const MAX_LOGO_HEIGHT = 160;
 const MAX_LOGO_WIDTH_FRACTION = 0.75;
 const BOTTOM_MARGIN_ROWS = 10;
-// Lighter pixels count as white, so that the off-white background of a photo does not print as speckles.
+// Luminance is stretched between these, so that off-white and near-black areas print without speckles.
+const BLACK_LUMINANCE = 40;
 const WHITE_LUMINANCE = 235;
 const FILTER_MODE_LINEAR: FilterMode.Linear = 1;
 const MIPMAP_MODE_LINEAR: MipmapMode.Linear = 2;
@@ -18,7 +19,10 @@ function getLuminances(pixels: Uint8Array): Float32Array {
     const offset = 4 * index;
     const luminance =
       0.299 * (pixels[offset] ?? 0) + 0.587 * (pixels[offset + 1] ?? 0) + 0.114 * (pixels[offset + 2] ?? 0);
-    return luminance > WHITE_LUMINANCE ? 255 : luminance;
+    return Math.min(
+      255,
+      Math.max(0, (255 * (luminance - BLACK_LUMINANCE)) / (WHITE_LUMINANCE - BLACK_LUMINANCE)),
+    );
   });
 }
 

@@ -28,7 +28,7 @@ function createBodyRows(draft: BillDraft, timeMs: number): OptionalRow[] {
   const { destination, seats, token } = getDestinationLabels(draft, draft.outlet.printLanguage);
   return [
     createPairRow(t('date'), formatReceiptTime(timeMs)),
-    token === null ? createPairRow(destination, seats ?? '') : createPairRow(destination, token, 'large'),
+    token === null ? createPairRow(destination, seats ?? '') : createPairRow(destination, token, 'huge'),
     ...createCustomerRows(draft),
     DIVIDER,
     createItemTable(draft),
@@ -73,6 +73,5 @@ export function createEstimateReceipt(draft: BillDraft, createdAt: number): Rece
     DIVIDER,
     ...createBodyRows(draft, createdAt),
     createUpiQrCodeRow(draft, draft.totalPaise, getDestinationLabels(draft, 'en').destination),
-    createCenteredRow(t('collectBill')),
   ]);
 }

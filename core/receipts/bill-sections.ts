@@ -1,6 +1,6 @@
 import type { BillDraft } from '@/core/billing/bill-draft';
 import { type BillDetail, getCurrentPayments } from '@/core/billing/bill-queries';
-import { getLineAmountPaise, type TaxGroup } from '@/core/billing/calculate-bill';
+import { getLineAmountPaise, type PricedLine, type TaxGroup } from '@/core/billing/calculate-bill';
 import { RESTAURANT_SERVICE_SAC } from '@/core/billing/gst-rates';
 import { createUpiUri, getChangePaise } from '@/core/billing/payments';
 import { formatAmount } from '@/core/money/format-money';
@@ -32,12 +32,19 @@ export function createCustomerRows(draft: BillDraft): OptionalRow[] {
   return lines.map((line) => (line ? createTextRow(line) : null));
 }
 
+function findCommonGstRate(lines: PricedLine[]): number | undefined {
+  const countLines = (gstRate: number): number => lines.filter((line) => line.gstRate === gstRate).length;
+  return [...new Set(lines.map((line) => line.gstRate))].sort((a, b) => countLines(b) - countLines(a))[0];
+}
+
+/** A line states its GST rate or HSN code only where it differs from the rest of the bill. */
 export function createItemTable({ lines, outlet, taxGroups }: BillDraft): ItemTableRow {
   const t = getTranslator(outlet.printLanguage, 'receipt');
+  const commonGstRate = findCommonGstRate(lines);
   const items = lines.map((line) => {
     const details = [
       outlet.gstin !== null && line.hsnCode !== RESTAURANT_SERVICE_SAC && `HSN ${line.hsnCode}`,
-      taxGroups.length > 1 && `GST ${line.gstRate}%`,
+      taxGroups.length > 1 && line.gstRate !== commonGstRate && `GST ${line.gstRate}%`,
     ];
     return {
       name: getLineName(line, outlet.printLanguage),
@@ -56,7 +63,7 @@ function createTaxRows(draft: BillDraft, group: TaxGroup): ReceiptRow[] {
   const { gstRate } = group;
   const label = getTranslator(outlet.printLanguage, 'receipt')('taxableValue');
   const taxableRow = createAmountRow(
-    taxGroups.length > 1 ? `${label} (${gstRate}%)` : label,
+    taxGroups.length > 1 ? `${label} ${gstRate}%` : label,
     group.taxablePaise,
   );
   if (gstRate === 0) return [taxableRow];

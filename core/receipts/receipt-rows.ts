@@ -34,7 +34,7 @@ export function createAmountRow(label: string, paise: number, emphasis?: Receipt
 }
 
 export function createTotalRow(label: string, paise: number): PairRow {
-  return createPairRow(label, `₹${formatAmount(paise)}`, 'large');
+  return createPairRow(label, `₹${formatAmount(paise)}`, 'huge');
 }
 
 /** "14/10/2026 1:05 PM": ASCII in every language, so that it prints in text mode. */

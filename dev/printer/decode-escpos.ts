@@ -1,8 +1,14 @@
 import type { Bitmap } from '@/core/printing/bitmap';
 
-export type PaperElement =
-  /** `printMode` is the parameter of `ESC !`. */
-  { type: 'text'; text: string; printMode: number } | { type: 'band'; bitmap: Bitmap };
+export interface TextElement {
+  type: 'text';
+  text: string;
+  /** The parameter of `ESC !`. */
+  printMode: number;
+  isCentered: boolean;
+}
+
+export type PaperElement = TextElement | { type: 'band'; bitmap: Bitmap };
 
 export interface DecodedPaper {
   /** One entry for each cut, and a last one for paper that is printed but not cut. */
@@ -24,13 +30,14 @@ export function decodeEscPos(bytes: Uint8Array): DecodedPaper {
   let slip: PaperElement[] = [];
   let text = '';
   let printMode = 0;
+  let isCentered = false;
 
   for (let offset = 0; offset < bytes.length;) {
     const byte = view.getUint8(offset);
     if (!COMMAND_PREFIXES.includes(byte)) {
       if (byte >= 0x20) text += String.fromCharCode(byte);
       if (byte === 0x0a) {
-        slip.push({ type: 'text', text, printMode });
+        slip.push({ type: 'text', text, printMode, isCentered });
         text = '';
       }
       offset += 1;
@@ -44,7 +51,8 @@ export function decodeEscPos(bytes: Uint8Array): DecodedPaper {
 
     if (command === 0x1004) statusRequestOffsets.push(offset);
     if (command === 0x1b21) printMode = view.getUint8(start + 2);
-    if (command === 0x1b40) [text, printMode] = ['', 0];
+    if (command === 0x1b61) isCentered = view.getUint8(start + 2) === 1;
+    if (command === 0x1b40) [text, printMode, isCentered] = ['', 0, false];
     if (command === 0x1d56) {
       slips.push(slip);
       slip = [];

@@ -6,7 +6,7 @@ import { concatenateBytes } from '@/core/printing/escpos';
 import { COLUMN_WIDTH_DOTS } from '@/core/printing/paper';
 import type { SkiaApi } from '@/core/printing/skia-runtime';
 
-import type { PaperElement } from './decode-escpos';
+import type { PaperElement, TextElement } from './decode-escpos';
 
 // Noto Sans Mono advances 12 dots at this size, and is stretched to the 12 × 24 cell of a printer's font.
 const FONT_SIZE = 20;
@@ -27,18 +27,25 @@ export function createPaperRenderer(skia: SkiaApi, monospaceFontBytes: Uint8Arra
 }
 
 /** A line that is longer than the paper wraps, as on a printer. */
-function drawText({ skia, font }: PaperRenderer, text: string, printMode: number, widthDots: number): Bitmap {
+function drawText(
+  { skia, font }: PaperRenderer,
+  { text, printMode, isCentered }: TextElement,
+  widthDots: number,
+): Bitmap {
   const scaleX = printMode & 0x20 ? 2 : 1;
   const scaleY = printMode & 0x10 ? 2 : 1;
   const strikeOffsets = printMode & 0x08 ? [0, 1] : [0];
-  const lines = text.match(new RegExp(`.{1,${widthDots / COLUMN_WIDTH_DOTS / scaleX}}`, 'g')) ?? [''];
+  const lines = text.match(new RegExp(`.{1,${widthDots / COLUMN_WIDTH_DOTS / scaleX}}`, 'g')) ?? [' '];
   const lineHeight = CELL_HEIGHT * scaleY + LINE_GAP;
   const paint = skia.Paint();
   const pixels = drawPixels(skia, widthDots, lines.length * lineHeight, (canvas) => {
     canvas.scale(scaleX, scaleY * FONT_STRETCH);
     lines.forEach((line, index) => {
       const baseline = (index * lineHeight + CELL_BASELINE * scaleY) / (scaleY * FONT_STRETCH);
-      for (const offset of strikeOffsets) canvas.drawText(line, offset, baseline, paint, font);
+      const left = isCentered ? (widthDots / scaleX - line.length * COLUMN_WIDTH_DOTS) / 2 : 0;
+      const positions = Array.from(line, (_, column) => skia.Point(column * COLUMN_WIDTH_DOTS, 0));
+      for (const offset of strikeOffsets)
+        canvas.drawGlyphs(font.getGlyphIDs(line), positions, left + offset, baseline, font, paint);
     });
   });
   return packAlphaChannel(pixels, widthDots);
@@ -56,9 +63,7 @@ function resizeBand({ width, height, data }: Bitmap, widthDots: number): Bitmap 
 
 export function drawSlip(renderer: PaperRenderer, slip: PaperElement[], widthDots: number): Bitmap {
   const bitmaps = slip.map((element) =>
-    element.type === 'band'
-      ? resizeBand(element.bitmap, widthDots)
-      : drawText(renderer, element.text, element.printMode, widthDots),
+    element.type === 'band' ? resizeBand(element.bitmap, widthDots) : drawText(renderer, element, widthDots),
   );
   const data = concatenateBytes(bitmaps.map((bitmap) => bitmap.data));
   return { width: widthDots, height: data.length / getBytesPerRow(widthDots), data };
