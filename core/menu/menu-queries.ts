@@ -4,6 +4,7 @@ import type { Database } from '@/core/database/database';
 import { findRecord } from '@/core/database/records';
 
 import { categories, type Category, type MenuItem, menuItems } from './menu-tables';
+import { getNameKey } from './name-key';
 
 export interface Menu {
   categories: Category[];
@@ -78,4 +79,23 @@ export function getNextItemSortOrder({ orm }: Database, categoryId: string): num
     .where(eq(menuItems.categoryId, categoryId))
     .get();
   return (row?.sortOrder ?? -1) + 1;
+}
+
+function hasOtherRecordNamed(records: (Category | MenuItem)[], name: string, ownId?: string): boolean {
+  const namesakes = records.filter(({ names }) => getNameKey(names.en) === getNameKey(name));
+  // Two phones can each create the same name. Both records must stay editable.
+  return !namesakes.some(({ id }) => id === ownId) && namesakes.some(({ isArchived }) => !isArchived);
+}
+
+export function isCategoryNameTaken(database: Database, name: string, ownId?: string): boolean {
+  return hasOtherRecordNamed(listCategories(database), name, ownId);
+}
+
+export function isItemNameTaken(
+  database: Database,
+  categoryId: string,
+  name: string,
+  ownId?: string,
+): boolean {
+  return hasOtherRecordNamed(listCategoryItems(database, categoryId), name, ownId);
 }

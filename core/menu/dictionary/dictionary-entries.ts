@@ -13,6 +13,8 @@ export interface DictionaryEntry {
   hi: string;
 }
 
+export const CATEGORY_ENTRIES: DictionaryEntry[] = categories;
+
 /** Model-written. When two entries share a spelling key, the earlier one has it. */
 export const DICTIONARY_ENTRIES: DictionaryEntry[] = [
   ...tiffin,
@@ -21,5 +23,5 @@ export const DICTIONARY_ENTRIES: DictionaryEntry[] = [
   ...drinks,
   ...ingredients,
   ...qualifiers,
-  ...categories,
+  ...CATEGORY_ENTRIES,
 ];

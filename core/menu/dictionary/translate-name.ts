@@ -28,7 +28,7 @@ function indexEntries(): Map<string, DictionaryEntry> {
   return index;
 }
 
-function findEntry(phrase: string): DictionaryEntry | undefined {
+export function findDictionaryEntry(phrase: string): DictionaryEntry | undefined {
   const index = (entriesByKey ??= indexEntries());
   const singularKeys = /\w{3}s$/i.test(phrase) ? listLookupKeys(phrase.slice(0, -1)) : [];
   return [...listLookupKeys(phrase), ...singularKeys].map((key) => index.get(key)).find(Boolean);
@@ -45,7 +45,7 @@ function findLongestPhrase(
     const isPhrase =
       endIndex < parts.length &&
       phraseParts.every((part, index) => index % 2 === 0 || PHRASE_SEPARATOR_PATTERN.test(part));
-    const entry = isPhrase ? findEntry(phraseParts.join('')) : undefined;
+    const entry = isPhrase ? findDictionaryEntry(phraseParts.join('')) : undefined;
     if (entry) return { entry, endIndex };
   }
   return undefined;

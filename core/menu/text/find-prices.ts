@@ -1,0 +1,70 @@
+import { amountSchema } from '@/core/input/field-schemas';
+
+import { startsWithUnit } from './variation-labels';
+
+export interface PriceMatch {
+  /** The text between the previous price, or the start of the line, and this one. */
+  precedingText: string;
+  /** Null when the number is not a plausible price. */
+  pricePaise: number | null;
+  hasCurrency: boolean;
+}
+
+const CURRENCY_WORD = '(?:rupees?|rs|inr|ரூபாய்|ரூ|रुपये|रुपए|रु|रू)(?![\\p{L}\\p{M}])\\.?';
+const NUMBER_PATTERN = new RegExp(
+  `((?:₹|(?<![\\p{L}\\p{M}])${CURRENCY_WORD})[ .:]*)?(\\d+(?:[.,]\\d+)*)( ?/[-=]| ?(?:₹|${CURRENCY_WORD})(?![ .]*\\d))?`,
+  'giu',
+);
+const NUMBERED_DISH_PATTERN =
+  /(?:chicken|mutton|beef|fish|prawns?|egg|gobi|paneer|mushroom|corn|aloo|soya|சிக்கன்|மீன்|கோபி|பனீர்|காளான்|चिकन|फिश|गोभी|पनीर|मशरूम) ?$/i;
+const DISH_NUMBERS = ['65', '555', '777', '999'];
+/** A larger number without a currency sign is more likely a postal code or a phone number. */
+const MAX_UNMARKED_PRICE_PAISE = 9999_99;
+
+/** Whether `text` ends like "Chicken 65", where the number belongs to the name. */
+export function endsWithDishNumber(text: string): boolean {
+  const [, name = '', digits = ''] = /^(\D*)(\d+)$/.exec(text) ?? [];
+  return DISH_NUMBERS.includes(digits) && NUMBERED_DISH_PATTERN.test(name);
+}
+
+function isPartOfName(before: string, digits: string, after: string): boolean {
+  const isInsideWord = /[\p{L}\p{M}]$/u.test(before) || /^[\p{L}"”%]/u.test(after);
+  const isCountInBrackets = before.endsWith('(') && /^\).*\d/.test(after);
+  const isFraction = digits.length === 1 && /^\/\d(?!\d)/.test(after);
+  const isDenominator = digits.length === 1 && /(?:^|\D)\d\/$/.test(before);
+  const isLeadingCount = before === '' && /^ \p{L}.*\d/u.test(after);
+  // "Combo 2 - 150"
+  const isSerialNumber = digits.length === 1 && /^ ?(?:[-–—:=] |₹|rs)/i.test(after);
+  return (
+    isInsideWord ||
+    isCountInBrackets ||
+    isFraction ||
+    isDenominator ||
+    isLeadingCount ||
+    isSerialNumber ||
+    (DISH_NUMBERS.includes(digits) && NUMBERED_DISH_PATTERN.test(before))
+  );
+}
+
+/** Finds the numbers in `text` that are prices, as opposed to quantities and parts of a name. */
+export function findPrices(text: string): { prices: PriceMatch[]; trailingText: string } {
+  const prices: PriceMatch[] = [];
+  let endIndex = 0;
+  for (const match of text.matchAll(NUMBER_PATTERN)) {
+    const [matchedText, currencyPrefix, digits = '', currencySuffix] = match;
+    const hasCurrency = Boolean(currencyPrefix || currencySuffix);
+    const after = text.slice(match.index + matchedText.length);
+    // In "Pizza S 99 M 149 L 199", L is a size and not litres.
+    const isQuantity = startsWithUnit(after) && !(digits.length > 1 && /^ l /i.test(after));
+    if (!hasCurrency && (isQuantity || isPartOfName(text.slice(0, match.index), digits, after))) continue;
+
+    const pricePaise = amountSchema.safeParse(digits).data ?? null;
+    prices.push({
+      precedingText: text.slice(endIndex, match.index),
+      pricePaise: hasCurrency || (pricePaise ?? 0) <= MAX_UNMARKED_PRICE_PAISE ? pricePaise : null,
+      hasCurrency,
+    });
+    endIndex = match.index + matchedText.length;
+  }
+  return { prices, trailingText: text.slice(endIndex) };
+}
