@@ -1,0 +1,14 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { EditItemScreen } from '@/presentation/menu/item-screens';
+import { PinGate } from '@/presentation/pin';
+
+export default function MenuItemRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <PinGate area="menu">
+      <EditItemScreen key={id} itemId={id} />
+    </PinGate>
+  );
+}

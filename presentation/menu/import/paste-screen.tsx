@@ -1,0 +1,29 @@
+import { type ReactElement, useMemo, useState } from 'react';
+
+import type { LineError } from '@/core/menu/import/imported-menu';
+import { parseMenuText, splitLines } from '@/core/menu/parse-menu-text';
+
+import { FixLineSheet } from './fix-line-sheet';
+import { ImportReview } from './import-review';
+import { PasteEditor } from './paste-editor';
+
+export function PasteScreen(): ReactElement {
+  const [text, setText] = useState('');
+  const [isReviewing, setIsReviewing] = useState(false);
+  const [selectedError, setSelectedError] = useState<LineError | null>(null);
+  const menu = useMemo(() => (isReviewing ? parseMenuText(text) : null), [isReviewing, text]);
+
+  function replaceLine(lineNumber: number, lineText: string): void {
+    const lines = splitLines(text);
+    lines[lineNumber - 1] = lineText;
+    setText(lines.join('\n'));
+  }
+
+  if (!menu) return <PasteEditor text={text} onChangeText={setText} onReview={() => setIsReviewing(true)} />;
+  return (
+    <>
+      <ImportReview menu={menu} onBack={() => setIsReviewing(false)} onFixLine={setSelectedError} />
+      <FixLineSheet error={selectedError} onClose={() => setSelectedError(null)} onReplace={replaceLine} />
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { findMenuItem, listActiveCategories } from '@/core/menu/menu-queries';
+import { getOutlet } from '@/core/outlet/outlet';
+import { useAccountContext } from '@/presentation/database/account-context';
+import { useLiveQuery } from '@/presentation/database/use-live-query';
+import { EmptyState, Screen, useGoBack } from '@/presentation/theme';
+
+import { ItemForm } from './item-form/item-form';
+import { createNewItemValues, createStoredItemValues } from './item-form/item-form-values';
+
+export function NewItemScreen({ categoryId, name }: { categoryId?: string; name?: string }): ReactElement {
+  const categories = useLiveQuery(listActiveCategories);
+  const { defaultGstRate } = useLiveQuery(getOutlet);
+  const category = categories.find(({ id }) => id === categoryId) ?? categories[0];
+  return (
+    <ItemForm
+      initialValues={createNewItemValues({
+        name,
+        categoryId: category?.id ?? '',
+        gstRate: String(defaultGstRate),
+      })}
+    />
+  );
+}
+
+export function EditItemScreen({ itemId }: { itemId: string }): ReactElement {
+  const { t } = useTranslation(['menu', 'common']);
+  const { database } = useAccountContext();
+  const goBack = useGoBack();
+  const categories = useLiveQuery(listActiveCategories);
+  // Read once, so that neither a pull nor the item's deletion replaces the form while it is on screen.
+  const [item] = useState(() => findMenuItem(database, itemId));
+
+  if (!item) {
+    return (
+      <Screen title={t('item.edit')}>
+        <EmptyState
+          icon="search-x"
+          tone="neutral"
+          title={t('item.missingTitle')}
+          message={t('item.missingMessage')}
+          action={{ label: t('common:actions.back'), onPress: goBack }}
+        />
+      </Screen>
+    );
+  }
+  const hasCategory = categories.some(({ id }) => id === item.categoryId);
+  return <ItemForm item={item} initialValues={createStoredItemValues(item, hasCategory)} />;
+}
