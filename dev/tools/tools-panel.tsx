@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { PreviewControls } from '@/dev/preview/preview-controls';
+import { PrinterTool } from '@/dev/printer/printer-tool';
 
 import { ClockTool } from './clock-tool';
 import { NetworkTool } from './network-tool';
@@ -14,6 +15,7 @@ export function ToolsPanel({ controls }: { controls: PreviewControls }): ReactEl
       <SignInTool controls={controls} />
       <NetworkTool controls={controls} />
       <ClockTool controls={controls} />
+      <PrinterTool controls={controls} />
       <NotificationTool controls={controls} />
       <SharingTool controls={controls} />
     </>
