@@ -1,7 +1,7 @@
 // Each schema takes a form's text. Its messages are translation keys.
 import { z } from 'zod';
 
-import { allowBlank, amountSchema } from '@/core/input/field-schemas';
+import { allowBlank, amountSchema, noteSchema } from '@/core/input/field-schemas';
 import { parseAmountPaise, parseScaledDecimal } from '@/core/input/parse-input';
 import { sumBy } from '@/core/money/arithmetic';
 
@@ -81,3 +81,5 @@ export function createPaymentSchema(totalPaise: number): z.ZodType<PaymentInput,
 export function getUnassignedPaise(fields: Partial<PaymentFields>, totalPaise: number): number {
   return totalPaise - sumBy(PAYMENT_MODES, (mode) => parseAmountPaise(fields[mode] ?? '') ?? 0);
 }
+
+export const cancellationSchema = z.object({ reason: noteSchema, isWasted: z.boolean() });

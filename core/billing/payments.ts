@@ -1,5 +1,5 @@
-import { formatAmount } from '@/core/money/format-money';
 import { sumBy } from '@/core/money/arithmetic';
+import { formatAmount } from '@/core/money/format-money';
 
 import type { Bill, Payment } from './bill-tables';
 
@@ -58,4 +58,8 @@ export function createUpiUri(request: {
   const payeeAddress = encodeURIComponent(request.upiId).replace('%40', '@');
   const amount = formatAmount(request.amountPaise).replace(/,/g, '');
   return `upi://pay?pa=${payeeAddress}&pn=${encodeURIComponent(request.payeeName)}&am=${amount}&cu=INR&tn=${encodeURIComponent(request.note)}`;
+}
+
+export function getPaymentMode(payments: Payment[]): PaymentInput['mode'] {
+  return payments.length > 1 ? 'split' : (payments[0]?.mode ?? 'cash');
 }

@@ -5,8 +5,6 @@ import { View } from 'react-native';
 import type { Bill } from '@/core/billing/bill-tables';
 import { getChangePaise } from '@/core/billing/payments';
 import { formatRupees } from '@/core/money/format-money';
-import { sendBillOnWhatsApp } from '@/core/whatsapp/send-whatsapp';
-import { useServices } from '@/presentation/database/services-context';
 import { useOrderTitle } from '@/presentation/ordering/use-order-title';
 import {
   AmountRow,
@@ -20,6 +18,8 @@ import {
   useTheme,
 } from '@/presentation/theme';
 
+import { BillShareButtons } from './bill-share-buttons';
+
 interface SavedBillViewProps {
   bill: Bill;
   onPrint: () => void;
@@ -29,37 +29,19 @@ interface SavedBillViewProps {
 export function SavedBillView({ bill, onPrint, onDone }: SavedBillViewProps): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation(['billing', 'common', 'receipt']);
-  const services = useServices();
   const { fullTitle } = useOrderTitle()(bill);
   const changePaise = getChangePaise(bill);
-  const whatsApp = useCommand(
-    () => sendBillOnWhatsApp(services, { bill, cancellation: null, correction: null }),
-    { failureMessage: t('errors.shareFailed') },
-  );
+  const whatsApp = useCommand({ failureMessage: t('errors.shareFailed') });
 
   return (
     <Screen
       footer={
         <>
-          <View style={tw`flex-row gap-2`}>
-            <Button
-              size="small"
-              variant="secondary"
-              icon="printer"
-              label={t('common:actions.print')}
-              onPress={onPrint}
-              style={tw`flex-1`}
-            />
-            <Button
-              size="small"
-              variant="secondary"
-              icon="message-circle"
-              label={t('whatsApp')}
-              aria-label={t('sendOnWhatsApp')}
-              onPress={whatsApp.run}
-              style={tw`flex-1`}
-            />
-          </View>
+          <BillShareButtons
+            detail={{ bill, cancellation: null, correction: null }}
+            printLabel={t('common:actions.print')}
+            onPrint={onPrint}
+          />
           <Button
             label={bill.tableLabel === null ? t('saved.nextCustomer') : t('common:actions.done')}
             onPress={onDone}

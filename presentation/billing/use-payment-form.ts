@@ -9,6 +9,6 @@ export type PaymentForm = UseFormReturn<PaymentFields, unknown, PaymentInput>;
 export function usePaymentForm(totalPaise: number, mode: PaymentInput['mode'] = 'cash'): PaymentForm {
   return useForm({
     resolver: zodResolver(createPaymentSchema(totalPaise)),
-    defaultValues: { mode, received: '', cash: '', upi: '', card: '' },
+    values: { mode, received: '', cash: '', upi: '', card: '' },
   });
 }

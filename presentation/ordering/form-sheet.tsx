@@ -11,6 +11,7 @@ interface FormSheetProps<Input extends FieldValues, Output> extends PropsWithChi
   title: string;
   subtitle?: string;
   submitLabel?: string;
+  isDestructive?: boolean;
   onSubmit: (values: Output) => unknown;
   onRemove?: () => void;
 }
@@ -20,6 +21,7 @@ export function FormSheet<Input extends FieldValues, Output>({
   sheet,
   form,
   submitLabel,
+  isDestructive = false,
   onSubmit,
   onRemove,
   ...sheetProps
@@ -40,6 +42,7 @@ export function FormSheet<Input extends FieldValues, Output>({
             <Button variant="destructive" label={t('actions.remove')} onPress={onRemove} style={tw`flex-1`} />
           )}
           <Button
+            variant={isDestructive ? 'destructive' : 'primary'}
             label={submitLabel ?? t('actions.done')}
             onPress={form.handleSubmit((values) => onSubmit(values))}
             style={tw`flex-1`}

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getLocalizedName } from '@/core/locale/language';
+import { MEAL_TIMES } from '@/core/meal-times/meal-time-tables';
+import { formatRupees } from '@/core/money/format-money';
+import type { Dashboard } from '@/core/sales/dashboard';
+import { useLanguage } from '@/presentation/i18n';
+import { Card, type RankedBarRow, RankedBars, SectionTitle, useTheme } from '@/presentation/theme';
+
+function BarSection({ title, rows }: { title: string; rows: RankedBarRow[] }): ReactElement {
+  const { tw } = useTheme();
+  return (
+    <View style={tw`gap-2`}>
+      <SectionTitle title={title} />
+      <Card aria-label={title}>
+        <RankedBars rows={rows} />
+      </Card>
+    </View>
+  );
+}
+
+export function SalesBreakdown({ dashboard }: { dashboard: Dashboard }): ReactElement | null {
+  const { t } = useTranslation(['home', 'common']);
+  const language = useLanguage();
+  if (dashboard.billCount === 0) return null;
+
+  const mealTimeRows = MEAL_TIMES.map((key) => {
+    const { amountPaise = 0, count = 0 } = dashboard.mealTimes.find((row) => row.key === key) ?? {};
+    return {
+      key,
+      label: t(`common:mealTimes.${key}`),
+      caption: t('common:counts.bills', { count }),
+      value: amountPaise,
+      valueText: formatRupees(amountPaise),
+    };
+  });
+  const itemRows = dashboard.topItems.map(({ key, names, count, amountPaise }) => ({
+    key,
+    label: names ? getLocalizedName(names, language) : '',
+    caption: formatRupees(Math.round(amountPaise / 100) * 100),
+    value: count,
+    valueText: t('sold', { quantity: count }),
+  }));
+
+  return (
+    <>
+      <BarSection title={t('byMealTime')} rows={mealTimeRows} />
+      <BarSection title={t('topItems')} rows={itemRows} />
+    </>
+  );
+}

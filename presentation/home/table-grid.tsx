@@ -1,0 +1,71 @@
+import { useRouter } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { listTableStates, type TableState } from '@/core/orders/table-status';
+import { useCurrentMinute } from '@/presentation/database/use-current-minute';
+import { useLiveQuery } from '@/presentation/database/use-live-query';
+import { SeatsSheet } from '@/presentation/ordering/seats-sheet';
+import { useOrderNavigation } from '@/presentation/ordering/use-order-navigation';
+import { ListGroup, ListRow, SectionTitle, Text, useTheme } from '@/presentation/theme';
+
+import { TableTile } from './table-tile';
+
+function getColumnCount(windowWidth: number): number {
+  if (windowWidth >= 1100) return 6;
+  return windowWidth >= 520 ? 4 : 3;
+}
+
+export function TableGrid(): ReactElement {
+  const { tw } = useTheme();
+  const { t } = useTranslation('home');
+  const router = useRouter();
+  const { openOrder } = useOrderNavigation();
+  const states = useLiveQuery(listTableStates);
+  const timeMs = useCurrentMinute();
+  const columnCount = getColumnCount(useWindowDimensions().width);
+  const [sheetTableId, setSheetTableId] = useState<string | null>(null);
+
+  function openTable({ table, orders: [order, ...otherOrders], freeSeats }: TableState): void {
+    if (order && otherOrders.length === 0 && freeSeats.length === 0) openOrder(order);
+    else setSheetTableId(table.id);
+  }
+
+  if (states.length === 0) {
+    return (
+      <ListGroup>
+        <ListRow icon="armchair" label={t('noTables')} onPress={() => router.navigate('/more/tables')} />
+      </ListGroup>
+    );
+  }
+  return (
+    <View style={tw`gap-2`}>
+      <View style={tw`flex-row items-center gap-2`}>
+        <View style={tw`flex-1`}>
+          <SectionTitle title={t('tables')} />
+        </View>
+        <Text variant="secondary" color="muted">
+          {t('freeTables', {
+            freeCount: states.filter(({ status }) => status === 'free').length,
+            tableCount: states.length,
+          })}
+        </Text>
+      </View>
+      <View style={tw`-m-1 flex-row flex-wrap`}>
+        {states.map((state) => (
+          <View
+            key={state.table.id}
+            style={[tw`p-1`, { width: `${Math.floor(10_000 / columnCount) / 100}%` }]}
+          >
+            <TableTile state={state} timeMs={timeMs} onPress={() => openTable(state)} />
+          </View>
+        ))}
+      </View>
+      <SeatsSheet
+        tableState={states.find(({ table }) => table.id === sheetTableId)}
+        onClose={() => setSheetTableId(null)}
+      />
+    </View>
+  );
+}
