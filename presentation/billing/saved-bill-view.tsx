@@ -31,7 +31,6 @@ export function SavedBillView({ bill, onPrint, onDone }: SavedBillViewProps): Re
   const { t } = useTranslation(['billing', 'common', 'receipt']);
   const { fullTitle } = useOrderTitle()(bill);
   const changePaise = getChangePaise(bill);
-  const whatsApp = useCommand({ failureMessage: t('errors.shareFailed') });
 
   return (
     <Screen
