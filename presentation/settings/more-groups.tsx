@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { isDailySummaryEnabled } from '@/core/notifications/summary-scheduler';
 import { getOutlet, updateOutlet } from '@/core/outlet/outlet';
 import { listTables } from '@/core/tables/table-commands';
+import { useBackupSummary } from '@/presentation/backup';
 import { useAccountContext } from '@/presentation/database/account-context';
 import { useLiveQuery } from '@/presentation/database/use-live-query';
 import { LANGUAGE_OPTIONS, useLanguage } from '@/presentation/i18n';
@@ -64,11 +65,13 @@ export function PinGroup(): ReactElement {
 }
 
 export function AppGroup(): ReactElement {
-  const { t } = useTranslation(['settings', 'common']);
+  const { t } = useTranslation(['settings', 'backup', 'common']);
   const language = useLanguage();
+  const backupSummary = useBackupSummary();
   const isSummaryEnabled = useLiveQuery(isDailySummaryEnabled);
   return (
     <ListGroup title={t('more.groups.app')}>
+      <LinkRow href="/more/backup" icon="cloud-upload" label={t('backup:title')} value={backupSummary} />
       <LinkRow
         href="/more/language"
         icon="languages"
@@ -81,6 +84,8 @@ export function AppGroup(): ReactElement {
         label={t('more.notifications')}
         value={t(isSummaryEnabled ? 'common:states.on' : 'common:states.off')}
       />
+      <LinkRow href="/more/privacy" icon="shield-check" label={t('backup:privacy.title')} />
+      <LinkRow href="/more/delete-account" icon="trash-2" label={t('backup:deletion.title')} isDestructive />
     </ListGroup>
   );
 }
