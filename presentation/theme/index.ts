@@ -8,6 +8,7 @@ export { AmountRow } from './components/amount-row';
 export { Banner } from './components/banner';
 export { type ButtonProps, Button } from './components/button';
 export { Card } from './components/card';
+export { ChangeIndicator } from './components/change-indicator';
 export { CheckboxRow } from './components/checkbox-row';
 export { Chip, ChipRow } from './components/chip';
 export { Divider } from './components/divider';

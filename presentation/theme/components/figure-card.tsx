@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { useTheme } from '../theme-context';
 import type { TextVariant } from '../typography';
 import { Card } from './card';
-import { Icon } from './icon';
+import { ChangeIndicator } from './change-indicator';
 import { Text } from './text';
 
 interface FigureCardProps {
@@ -14,6 +13,7 @@ interface FigureCardProps {
   caption?: string;
   /** The change against the previous period; null when there is nothing to compare with. */
   changePercent?: number | null;
+  isIncreaseAdverse?: boolean;
   onPress?: () => void;
   style?: StyleProp<ViewStyle>;
   testID?: string;
@@ -25,36 +25,12 @@ function getValueVariant(value: string): TextVariant {
   return value.length <= 11 ? 'subtitle' : 'body';
 }
 
-function ChangeIndicator({ changePercent }: { changePercent: number }): ReactElement {
-  const { tw } = useTheme();
-  const { t } = useTranslation('common');
-  const percent = Math.round(Math.abs(changePercent));
-  const direction = percent === 0 ? 'unchanged' : changePercent > 0 ? 'up' : 'down';
-  const { icon, color } = DIRECTION_STYLES[direction];
-  return (
-    <View
-      accessible
-      role="img"
-      aria-label={t(`change.${direction}`, { percent })}
-      style={tw`flex-row items-center gap-1`}
-    >
-      <Icon name={icon} size={14} color={color} />
-      <Text variant="label" weight="semibold" color={color} isNumeric>{`${percent}%`}</Text>
-    </View>
-  );
-}
-
-const DIRECTION_STYLES = {
-  up: { icon: 'trending-up', color: 'success' },
-  down: { icon: 'trending-down', color: 'error' },
-  unchanged: { icon: 'move-right', color: 'muted' },
-} as const;
-
 export function FigureCard({
   label,
   value,
   caption,
   changePercent = null,
+  isIncreaseAdverse,
   style,
   ...cardProps
 }: FigureCardProps): ReactElement {
@@ -75,7 +51,9 @@ export function FigureCard({
       </Text>
       {(changePercent !== null || Boolean(caption)) && (
         <View style={tw`flex-row flex-wrap items-center gap-x-2`}>
-          {changePercent !== null && <ChangeIndicator changePercent={changePercent} />}
+          {changePercent !== null && (
+            <ChangeIndicator changePercent={changePercent} isIncreaseAdverse={isIncreaseAdverse} />
+          )}
           {caption ? (
             <Text variant="label" color="muted" style={tw`shrink`}>
               {caption}
