@@ -1,3 +1,5 @@
+import type { AxiosResponse } from 'axios';
+
 import { exportPhoneStorage, type PhoneStorage } from './phone-storage';
 import type { PreviewServices } from './preview-services';
 import { DEFAULT_PREVIEW_SETTINGS, PREVIEW_SETTINGS_KEY, type PreviewSettings } from './preview-settings';
@@ -9,7 +11,7 @@ export interface PreviewControls {
   updateSettings(changes: Partial<PreviewSettings>): void;
   /** Changes only the wall clock, as a user can. `time` is epoch milliseconds or an ISO 8601 string. */
   setTime(time: number | string): void;
-  /** Moves both the wall clock and the monotonic clock. */
+  /** Lets time pass: moves the wall clock, the monotonic clock and the server's clock. */
   advanceTime(durationMs: number): void;
   getLastSignInCode(): Promise<{ phone: string; code: string } | null>;
   exportPhoneStorage(): PhoneStorage;
@@ -25,23 +27,34 @@ declare global {
   }
 }
 
-/** Returns a function that gives the phone number of the last request for a sign-in code. */
-function trackCodeRequests({ network }: PreviewServices): () => string | null {
+function observeResponses(
+  { network }: PreviewServices,
+  observer: (response: AxiosResponse<string>) => void,
+): void {
   const { server } = network;
-  let phone: string | null = null;
-  network.server =
-    server &&
-    (async (config) => {
-      const response = await server(config);
-      if (config.url?.endsWith('/auth/otp/request')) phone = JSON.parse(config.data).phone;
-      return response;
-    });
-  return () => phone;
+  if (!server) throw new Error('services.network.server must be set');
+  network.server = async (config) => {
+    const response = await server(config);
+    observer(response);
+    return response;
+  };
+}
+
+function shiftServerTime(json: string, offsetMs: number): string {
+  const body = JSON.parse(json);
+  return JSON.stringify({ ...body, serverTime: body.serverTime + offsetMs });
 }
 
 export function createPreviewControls(services: PreviewServices): PreviewControls {
-  const getLastPhone = trackCodeRequests(services);
   let settings = DEFAULT_PREVIEW_SETTINGS;
+  let lastCodePhone: string | null = null;
+
+  observeResponses(services, (response) => {
+    const { url, data } = response.config;
+    if (url === '/auth/otp/request') lastCodePhone = JSON.parse(data).phone;
+    if (response.data.includes('"serverTime":'))
+      response.data = shiftServerTime(response.data, settings.serverClockOffsetMs);
+  });
 
   function updateSettings(changes: Partial<PreviewSettings>): void {
     settings = { ...settings, ...changes };
@@ -61,10 +74,13 @@ export function createPreviewControls(services: PreviewServices): PreviewControl
     setTime: (time) => updateSettings({ clockOffsetMs: new Date(time).getTime() - Date.now() }),
     advanceTime(durationMs) {
       services.clock.advanceTime(durationMs);
-      updateSettings({ clockOffsetMs: settings.clockOffsetMs + durationMs });
+      updateSettings({
+        clockOffsetMs: settings.clockOffsetMs + durationMs,
+        serverClockOffsetMs: settings.serverClockOffsetMs + durationMs,
+      });
     },
     async getLastSignInCode() {
-      const phone = getLastPhone();
+      const phone = lastCodePhone;
       if (!phone) return null;
       const response = await fetch(`${services.apiBaseUrl}/dev/otp/${phone}`);
       return { phone, code: (await response.json()).code };

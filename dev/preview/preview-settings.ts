@@ -9,6 +9,8 @@ export interface PreviewSettings {
   serverFault: ServerFault;
   /** The fake clock's lead over the browser's. */
   clockOffsetMs: number;
+  /** Added to the `serverTime` of each response, so that time can pass for the phone and the server alike. */
+  serverClockOffsetMs: number;
 }
 
 export const DEFAULT_PREVIEW_SETTINGS: PreviewSettings = {
@@ -16,4 +18,5 @@ export const DEFAULT_PREVIEW_SETTINGS: PreviewSettings = {
   isWhatsAppInstalled: true,
   serverFault: 'none',
   clockOffsetMs: 0,
+  serverClockOffsetMs: 0,
 };

@@ -28,7 +28,9 @@ export function ClockTool({ controls }: { controls: PreviewControls }): ReactEle
           {label}
         </button>
       ))}
-      <button onClick={() => controls.updateSettings({ clockOffsetMs: 0 })}>Now</button>
+      <button onClick={() => controls.updateSettings({ clockOffsetMs: 0, serverClockOffsetMs: 0 })}>
+        Now
+      </button>
     </ToolSection>
   );
 }

@@ -16,7 +16,7 @@ import { createPhoneNumber, getSignInCode, registerDevice } from './server-accou
 
 const NETWORK_ERROR_PATTERN = /^Failed to load resource: /;
 
-/** One browser context, which stands for one phone. Its clock starts at TEST_TIME and runs. */
+/** One browser context, which stands for one phone. Its clock and its server's start at TEST_TIME and run. */
 export class Phone {
   readonly page: Page;
   /** A number that no other test uses. Assign another phone's to share its account. */
@@ -44,7 +44,8 @@ export class Phone {
         if (location.protocol !== 'http:') return;
         window.raseedApiBaseUrl = apiBaseUrl;
         if (!localStorage.getItem(key)) {
-          localStorage.setItem(key, JSON.stringify({ clockOffsetMs: timeMs - Date.now() }));
+          const clockOffsetMs = timeMs - Date.now();
+          localStorage.setItem(key, JSON.stringify({ clockOffsetMs, serverClockOffsetMs: clockOffsetMs }));
         }
       },
       { key: PREVIEW_SETTINGS_KEY, apiBaseUrl: API_URL, timeMs: Date.parse(TEST_TIME) },
