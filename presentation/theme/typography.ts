@@ -16,6 +16,7 @@ export type TextVariant = 'display' | 'headline' | 'title' | 'subtitle' | 'body'
 interface TextMetrics {
   fontSize: number;
   lineHeight: number;
+  letterSpacing: number;
 }
 
 export const FONT_SOURCES = {
@@ -93,11 +94,21 @@ const TYPE_SCALES: Record<Language, Record<TextVariant, [number, number]>> = {
   },
 };
 
+// Plus Jakarta Sans is set tightly. Spacing would break the joined letters of the Indic scripts.
+const LATIN_LETTER_SPACING: Partial<Record<TextVariant, number>> = { body: 0.1, secondary: 0.2, label: 0.3 };
+
+/** The language whose script `text` needs, or null for Latin text, which every font here covers. */
+export function findScriptLanguage(text: string): Language | null {
+  if (/[\u0b80-\u0bff]/.test(text)) return 'ta';
+  return /[\u0900-\u097f]/.test(text) ? 'hi' : null;
+}
+
 export function getTextStyle(
   language: Language,
   variant: TextVariant,
   weight: FontWeight = DEFAULT_WEIGHTS[variant],
 ): TextMetrics & { fontFamily: string } {
   const [fontSize, lineHeight] = TYPE_SCALES[language][variant];
-  return { fontFamily: FONT_FAMILIES[language][weight], fontSize, lineHeight };
+  const letterSpacing = language === 'en' ? (LATIN_LETTER_SPACING[variant] ?? 0) : 0;
+  return { fontFamily: FONT_FAMILIES[language][weight], fontSize, lineHeight, letterSpacing };
 }

@@ -48,3 +48,13 @@ test('keeps the language after a restart', async () => {
 
   expect(screen.getByText('சேமி')).toBeOnTheScreen();
 });
+
+test.each([
+  ['17 பில்கள் · ₹3,394', 'NotoSansTamil_500Medium'],
+  ['मसाला डोसा', 'NotoSansDevanagari_500Medium'],
+  ['₹3,394', 'PlusJakartaSans_500Medium'],
+])('sets "%s" in %s under the English interface', async (text, fontFamily) => {
+  await renderComponents({ index: () => <Text isNumeric>{text}</Text> });
+
+  expect(screen.getByText(text)).toHaveStyle({ fontFamily });
+});

@@ -5,7 +5,13 @@ import { useLanguage } from '@/presentation/i18n';
 
 import type { ColorRole } from '../colors';
 import { useTheme } from '../theme-context';
-import { type FontWeight, getTextStyle, MAX_FONT_SCALE, type TextVariant } from '../typography';
+import {
+  findScriptLanguage,
+  type FontWeight,
+  getTextStyle,
+  MAX_FONT_SCALE,
+  type TextVariant,
+} from '../typography';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -28,15 +34,21 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const { colors } = useTheme();
-  const language = useLanguage();
+  const interfaceLanguage = useLanguage();
+  // A name can be typed in any script, so the content selects the font before the interface does.
+  const content = [textProps.children]
+    .flat()
+    .filter((child) => typeof child === 'string')
+    .join('');
+  const language = findScriptLanguage(content) ?? (isNumeric ? 'en' : interfaceLanguage);
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
-        getTextStyle(isNumeric ? 'en' : language, variant, weight),
+        getTextStyle(language, variant, weight),
         { color: colors[color], textAlign: align },
-        isNumeric && NUMERIC_STYLE,
+        isNumeric && language === 'en' && NUMERIC_STYLE,
         style,
       ]}
     />

@@ -17,7 +17,7 @@ interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
 export function SearchField({ style, placeholder, ...textInputProps }: SearchFieldProps): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation('common');
-  const { inputStyle, inputProps } = useInputStyle();
+  const { inputStyle, inputProps } = useInputStyle(textInputProps.value);
   const label = placeholder ?? t('actions.search');
   const hasText = textInputProps.value !== '';
   return (

@@ -28,7 +28,7 @@ export function TextField({
   ...textInputProps
 }: TextFieldProps): ReactElement {
   const { tw } = useTheme();
-  const { inputStyle, inputProps } = useInputStyle();
+  const { inputStyle, inputProps } = useInputStyle(textInputProps.value);
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const { value, multiline, editable = true } = textInputProps;

@@ -3,13 +3,14 @@ import type { TextInputProps, TextStyle } from 'react-native';
 import { useLanguage } from '@/presentation/i18n';
 
 import { useTheme } from '../theme-context';
-import { getTextStyle, MAX_FONT_SCALE } from '../typography';
+import { findScriptLanguage, getTextStyle, MAX_FONT_SCALE } from '../typography';
 
 /** The typeface and colours that every TextInput shares. */
-export function useInputStyle(): { inputStyle: TextStyle; inputProps: TextInputProps } {
+export function useInputStyle(value = ''): { inputStyle: TextStyle; inputProps: TextInputProps } {
   const { colors, isDark } = useTheme();
+  const language = useLanguage();
   // lineHeight is omitted: on iOS it moves the text of a single-line input off centre.
-  const { fontFamily, fontSize } = getTextStyle(useLanguage(), 'body');
+  const { fontFamily, fontSize } = getTextStyle(findScriptLanguage(value) ?? language, 'body');
   return {
     inputStyle: {
       flex: 1,
