@@ -14,7 +14,6 @@ import { SELECTED_THEMES } from './variants';
 
 // Long enough for a sheet to slide in and for a list to measure its rows again.
 const SETTLE_MS = 450;
-const HIDE_FAST_REFRESH_INDICATOR = '.__expo_fast_refresh { display: none !important; }';
 
 export interface ScenarioOptions {
   language: Language;
@@ -52,7 +51,6 @@ export const defineScenario = test.extend<ScenarioOptions & ScenarioFixtures>({
           await page.waitForTimeout(SETTLE_MS);
           const fileName = `${name}.${sizeName}.${language}.${theme}.png`;
           await page.screenshot({
-            style: HIDE_FAST_REFRESH_INDICATOR,
             path: join(ROOT_DIRECTORY, 'screenshots', basename(file, '.ts'), fileName),
           });
           if (process.env.SCREENSHOT_AXE) await checkAccessibility(page, fileName);
