@@ -6,7 +6,7 @@ export interface Bitmap {
 }
 
 export function getBytesPerRow(width: number): number {
-  return Math.ceil(width / 8);
+  return (width + 7) >> 3;
 }
 
 export function createBitmap(width: number, height: number): Bitmap {

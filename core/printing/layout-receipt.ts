@@ -10,7 +10,7 @@ import type {
 
 import { type Cell, type CellLine, getWidthScale, normalizeText } from './cell-line';
 import { isPrintableAscii } from './escpos';
-import { COLUMN_WIDTH_DOTS } from './paper';
+import { COLUMN_WIDTH_DOTS, PAPER_WIDTH_DOTS } from './paper';
 
 export type PrintLine = CellLine | Extract<ReceiptRow, { type: 'logo' | 'qrCode' | 'ruler' }>;
 
@@ -18,7 +18,6 @@ const MIN_LABEL_COLUMNS = 10;
 const MIN_ASCII_NAME_COLUMNS = 12;
 // Tamil and Hindi names are wider, and their words cannot be split as readably.
 const MIN_BITMAP_NAME_COLUMNS = 18;
-const MIN_NUMBER_COLUMNS = 4;
 
 function createCell(text: string, columnCount: number, align: Cell['align'] = 'left'): Cell {
   return { text: normalizeText(text), columnCount, align };
@@ -64,9 +63,10 @@ function layoutDivider(paperColumns: number, isStrong = false): CellLine[] {
 
 /** When the numbers leave too little room, each name gets a line of its own above its numbers. */
 function layoutItemTable({ header, items }: ItemTableRow, paperColumns: number): CellLine[] {
+  const gapColumns = paperColumns > PAPER_WIDTH_DOTS[58] / COLUMN_WIDTH_DOTS ? 3 : 1;
   const numberColumns = (['quantity', 'rate', 'amount'] as const).map((key) => {
     const lengths = [header, ...items].map((item) => item[key].length);
-    return { key, columnCount: Math.max(MIN_NUMBER_COLUMNS, ...lengths.map((length) => length + 1)) };
+    return { key, columnCount: gapColumns + Math.max(...lengths) };
   });
   const nameColumns = numberColumns.reduce((rest, { columnCount }) => rest - columnCount, paperColumns);
   const hasAsciiNames = items.every(({ name }) => isPrintableAscii(normalizeText(name)));

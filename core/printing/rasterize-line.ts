@@ -16,6 +16,8 @@ const DEVANAGARI_SCALE = 1.15;
 const MIN_FONT_SCALE = 0.7;
 // Stacked vowel signs can extend past the line's box.
 const OVERFLOW_ROWS = 8;
+// A text-mode line has all of its spacing below it. This evens the gaps where the two kinds of line meet.
+const UPWARD_SHIFT_ROWS = 2;
 
 // Canvas.drawText does no shaping and puts Tamil vowel signs in the wrong order.
 function createParagraph(
@@ -79,7 +81,7 @@ export function rasterizeLine(
     baseline + Math.ceil(descent) + OVERFLOW_ROWS,
     (canvas) => {
       for (const placement of placements) {
-        placement.paragraph.paint(canvas, placement.left, baseline - placement.ascent);
+        placement.paragraph.paint(canvas, placement.left, baseline - placement.ascent - UPWARD_SHIFT_ROWS);
         placement.paragraph.dispose();
       }
     },

@@ -2,20 +2,21 @@ import { createBillDraft } from '@/core/billing/bill-draft';
 import { formatBillNumber } from '@/core/billing/bill-number';
 import type { BillDetail } from '@/core/billing/bill-queries';
 import { RESTAURANT_SERVICE_SAC } from '@/core/billing/gst-rates';
-import type { LocalizedName } from '@/core/locale/language';
 import type { OrderLine } from '@/core/orders/order-tables';
 import type { Outlet } from '@/core/outlet/outlet-tables';
 import { getFinancialYear, getIndiaDate } from '@/core/time/india-time';
 
 const SAMPLE_ID = 'sample';
 
-const SAMPLE_ITEMS: { names: LocalizedName; unitPricePaise: number; quantity: number }[] = [
+export type SampleItem = Pick<OrderLine, 'names' | 'unitPricePaise' | 'quantity'>;
+
+const SAMPLE_ITEMS: SampleItem[] = [
   { names: { en: 'Masala Dosa', ta: 'மசால் தோசை', hi: 'मसाला डोसा' }, unitPricePaise: 80_00, quantity: 1 },
   { names: { en: 'Tea', ta: 'டீ', hi: 'चाय' }, unitPricePaise: 15_00, quantity: 2 },
 ];
 
-function createSampleLines(gstRate: number): OrderLine[] {
-  return SAMPLE_ITEMS.map((item) => ({
+function createSampleLines(items: SampleItem[], gstRate: number): OrderLine[] {
+  return items.map((item) => ({
     ...item,
     id: item.names.en,
     itemId: item.names.en,
@@ -33,7 +34,7 @@ function createSampleLines(gstRate: number): OrderLine[] {
 }
 
 /** A parcel paid by UPI, for the receipt preview. It is never stored, and no real bill has its sequence 0. */
-export function createSampleBill(outlet: Outlet, createdAt: number): BillDetail {
+export function createSampleBill(outlet: Outlet, createdAt: number, items = SAMPLE_ITEMS): BillDetail {
   const draft = createBillDraft(outlet, {
     id: SAMPLE_ID,
     deviceId: SAMPLE_ID,
@@ -50,7 +51,7 @@ export function createSampleBill(outlet: Outlet, createdAt: number): BillDetail 
     openedAt: createdAt,
     packingChargePaise: outlet.packingChargePaise,
     discount: null,
-    lines: createSampleLines(outlet.defaultGstRate),
+    lines: createSampleLines(items, outlet.defaultGstRate),
   });
   const invoiceDate = getIndiaDate(createdAt);
   const numberParts = { series: '', financialYear: getFinancialYear(invoiceDate), sequence: 0 };

@@ -1,6 +1,5 @@
-import { PNG } from 'pngjs';
-
 import { findBillDetail } from '@/core/billing/bill-queries';
+import { saveBill } from '@/core/billing/save-bill';
 import { findLogoBase64 } from '@/core/outlet/outlet';
 import { encodeReceipt } from '@/core/printing/encode-receipt';
 import { PrintQueue } from '@/core/printing/print-queue';
@@ -8,10 +7,10 @@ import { updatePrintSettings } from '@/core/printing/print-settings';
 import { countActiveJobs } from '@/core/printing/unprinted-jobs';
 import { createBillReceipt } from '@/core/receipts/bill-receipt';
 import { decodeEscPos } from '@/dev/printer/decode-escpos';
-import { convertToRgba, createPaperRenderer, drawSlip } from '@/dev/printer/draw-slip';
 import { FakePrinter } from '@/dev/printer/fake-printer';
 
-import { loadSkia, readFontBytes } from './printing-services';
+import { createItem, createOrder, createOutletContext } from './billing-factories';
+import { loadSkia } from './printing-services';
 
 export function pairFakePrinter({ database }, settings = {}) {
   const { id, name } = new FakePrinter();
@@ -24,8 +23,24 @@ export function startPrintQueue(context) {
   return { queue: new PrintQueue(context, (failure) => failures.push(failure)), failures };
 }
 
+/** An outlet whose queue is running, with the fake printer paired. */
+export function startPrintingOutlet(outletFields = {}, settings = {}) {
+  const context = createOutletContext(outletFields);
+  pairFakePrinter(context, settings);
+  return { context, printer: context.services.bluetooth.printer, ...startPrintQueue(context) };
+}
+
+export function savePrintedBill(context) {
+  return saveBill(
+    context,
+    createOrder(context, [[createItem(context), 2]]).id,
+    { mode: 'cash' },
+    { isPrinted: true },
+  );
+}
+
 export async function waitUntil(isDone) {
-  while (!isDone()) await new Promise((resolve) => setTimeout(resolve, 0));
+  while (!isDone()) await new Promise((resolve) => setImmediate(resolve));
 }
 
 export function waitUntilQueueIsIdle({ database }) {
@@ -46,15 +61,4 @@ export async function printDocument({ database }, document, settings = {}) {
     ...settings,
   });
   return decodeEscPos(bytes).slips.flat();
-}
-
-export async function drawSlipBitmap(slip, widthDots = 384) {
-  const fontBytes = await readFontBytes('noto-sans-mono/500Medium/NotoSansMono_500Medium');
-  return drawSlip(createPaperRenderer((await loadSkia()).skia, fontBytes), slip, widthDots);
-}
-
-export function encodePng(bitmap) {
-  const png = new PNG({ width: bitmap.width, height: bitmap.height });
-  png.data = Buffer.from(convertToRgba(bitmap));
-  return PNG.sync.write(png, { colorType: 0 });
 }
