@@ -21,6 +21,8 @@ export type PinArea = 'staff' | 'outlet' | 'reports' | 'inventory' | 'menu';
 
 export const UNLOCK_MS = 5 * MINUTE_MS;
 
+const MAX_CLOCK_DRIFT_MS = 2000;
+
 /** Both clocks at the moment of an unlock. It is never stored, so a restart ends the unlock. */
 export interface UnlockTime {
   timeMs: number;
@@ -35,11 +37,12 @@ export function createUnlockTime(clock: Clock): UnlockTime {
   return { timeMs: clock.getTimeMs(), monotonicTimeMs: clock.getMonotonicTimeMs() };
 }
 
-/** The user can set the wall clock, and the monotonic clock stops in deep sleep, so either one ends it. */
+/**
+ * The user can set the wall clock, and Android's monotonic clock stops in deep sleep. Once they disagree the
+ * elapsed time is unknown, so the unlock ends.
+ */
 export function getRemainingUnlockMs(clock: Clock, unlockTime: UnlockTime): number {
-  const elapsedMs = Math.max(
-    clock.getMonotonicTimeMs() - unlockTime.monotonicTimeMs,
-    Math.abs(clock.getTimeMs() - unlockTime.timeMs),
-  );
-  return Math.max(0, UNLOCK_MS - elapsedMs);
+  const elapsedMs = clock.getMonotonicTimeMs() - unlockTime.monotonicTimeMs;
+  const driftMs = Math.abs(clock.getTimeMs() - unlockTime.timeMs - elapsedMs);
+  return driftMs > MAX_CLOCK_DRIFT_MS ? 0 : Math.max(0, UNLOCK_MS - elapsedMs);
 }

@@ -6,6 +6,7 @@ import { ProfileFields } from '@/presentation/settings/profile-fields';
 
 import { useSetupForms } from './setup-forms';
 import { SetupStep } from './setup-step';
+import { SignedInNumber } from './signed-in-number';
 
 export function OutletStep(): ReactElement {
   const router = useRouter();
@@ -14,6 +15,7 @@ export function OutletStep(): ReactElement {
     <FormProvider {...profileForm}>
       <SetupStep step="outlet" onContinue={profileForm.handleSubmit(() => router.navigate('/setup/tax'))}>
         <ProfileFields />
+        <SignedInNumber />
       </SetupStep>
     </FormProvider>
   );

@@ -69,3 +69,11 @@ test('the activity log shows the subject and the amount of each action', async (
     expect(await screen.findByText(text)).toBeOnTheScreen();
   }
 });
+
+test('Setup leads back to Sign-in for another number', async () => {
+  const { user } = await renderApp({ outlet: 'none' });
+
+  await user.press(await screen.findByRole('button', { name: 'Use another number' }));
+
+  expect(await screen.findByLabelText('Mobile number')).toBeOnTheScreen();
+});

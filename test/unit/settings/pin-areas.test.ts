@@ -18,8 +18,11 @@ test.each([
 
 test('an unlock lasts five minutes', () => {
   const { clock } = createTestContext().services;
+  const unlockTime = createUnlockTime(clock);
 
-  expect(getRemainingUnlockMs(clock, createUnlockTime(clock))).toBe(5 * MINUTE_MS);
+  clock.advanceTime(4 * MINUTE_MS);
+
+  expect(getRemainingUnlockMs(clock, unlockTime)).toBe(MINUTE_MS);
 });
 
 test('setting the clock back does not extend an unlock', () => {
@@ -37,6 +40,16 @@ test('deep sleep, which stops the monotonic clock, does not extend an unlock', (
   const unlockTime = createUnlockTime(clock);
 
   clock.setTime(unlockTime.timeMs + 5 * MINUTE_MS);
+
+  expect(getRemainingUnlockMs(clock, unlockTime)).toBe(0);
+});
+
+test('deep sleep followed by setting the clock back does not extend an unlock', () => {
+  const { clock } = createTestContext().services;
+  const unlockTime = createUnlockTime(clock);
+  clock.setTime(unlockTime.timeMs + 60 * MINUTE_MS);
+
+  clock.setTime(unlockTime.timeMs + 2 * MINUTE_MS);
 
   expect(getRemainingUnlockMs(clock, unlockTime)).toBe(0);
 });
