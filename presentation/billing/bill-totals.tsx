@@ -28,7 +28,7 @@ export function BillTotals({
               {row.text}
             </Text>
           );
-        if (!row || row.type !== 'pair' || row.emphasis === 'large') return null;
+        if (!row || row.type !== 'pair' || row.label === t('total')) return null;
         return (
           <View key={index} accessible style={tw`flex-row gap-4`}>
             <Text variant="secondary" color="muted" style={tw`flex-1`}>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,19 +6,11 @@ import type { Bill } from '@/core/billing/bill-tables';
 import { getChangePaise } from '@/core/billing/payments';
 import { formatRupees } from '@/core/money/format-money';
 import { useOrderTitle } from '@/presentation/ordering/use-order-title';
-import {
-  AmountRow,
-  Button,
-  Card,
-  Divider,
-  Icon,
-  Screen,
-  Text,
-  useCommand,
-  useTheme,
-} from '@/presentation/theme';
+import { AmountRow, Button, Card, Divider, Icon, Screen, Text, useTheme } from '@/presentation/theme';
 
 import { BillShareButtons } from './bill-share-buttons';
+
+const DOUBLE_TAP_INTERVAL_MS = 400;
 
 interface SavedBillViewProps {
   bill: Bill;
@@ -31,11 +23,18 @@ export function SavedBillView({ bill, onPrint, onDone }: SavedBillViewProps): Re
   const { t } = useTranslation(['billing', 'common', 'receipt']);
   const { fullTitle } = useOrderTitle()(bill);
   const changePaise = getChangePaise(bill);
+  // These buttons appear where Save was, so the second tap of a double tap must not reach them.
+  const [acceptsTaps, setAcceptsTaps] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setAcceptsTaps(true), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <Screen
       footer={
-        <>
+        <View style={[tw`gap-2`, { pointerEvents: acceptsTaps ? 'auto' : 'none' }]}>
           <BillShareButtons
             detail={{ bill, cancellation: null, correction: null }}
             printLabel={t('common:actions.print')}
@@ -45,7 +44,7 @@ export function SavedBillView({ bill, onPrint, onDone }: SavedBillViewProps): Re
             label={bill.tableLabel === null ? t('saved.nextCustomer') : t('common:actions.done')}
             onPress={onDone}
           />
-        </>
+        </View>
       }
     >
       <View style={tw`w-full max-w-md grow justify-center gap-6 self-center py-4`}>

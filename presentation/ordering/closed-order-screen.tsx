@@ -10,7 +10,7 @@ export function ClosedOrderScreen(): ReactElement {
   return (
     <Screen title={t('cart.title')}>
       <EmptyState
-        icon="receipt"
+        icon="receipt-indian-rupee"
         tone="neutral"
         title={t('closedTitle')}
         message={t('common:commandErrors.orderClosed')}

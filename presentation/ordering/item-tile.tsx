@@ -37,12 +37,7 @@ export const ItemTile = memo(function ItemTile({ item, onAdd, onReduce }: ItemTi
           !item.isInStock && quantity === 0 && 'border-dashed border-border bg-background',
         )}
       >
-        <Text
-          variant="secondary"
-          weight="semibold"
-          color={item.isInStock ? 'text' : 'muted'}
-          numberOfLines={3}
-        >
+        <Text weight="semibold" color={item.isInStock ? 'text' : 'muted'} numberOfLines={3}>
           {name}
         </Text>
         <Text variant="secondary" color="muted" isNumeric style={tw.style('pt-1', quantity > 0 && 'pr-12')}>

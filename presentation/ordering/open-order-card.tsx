@@ -42,7 +42,7 @@ export function OpenOrderCard({ order, onPress }: { order: OpenOrder; onPress: (
           <StatusLabel tone="info" icon="smartphone" label={t('otherPhone.label')} />
         )}
         {order.status === 'awaitingPayment' && (
-          <StatusLabel tone="warning" icon="receipt" label={t('awaitingPayment')} />
+          <StatusLabel tone="warning" icon="receipt-indian-rupee" label={t('awaitingPayment')} />
         )}
       </View>
     </Card>

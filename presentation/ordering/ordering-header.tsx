@@ -64,7 +64,7 @@ export function OrderingHeader(): ReactElement {
       <ScreenHeader
         hasBackButton
         title={title}
-        subtitle={detail}
+        subtitle={detail ?? t('newOrder')}
         actions={
           <>
             {isCounter && (

@@ -30,7 +30,7 @@ defineScenario('counter', async ({ page, phone, t, language, capture, isTablet }
     await getTile(page, language, name).click();
   await capture('counter-order');
 
-  await page.getByRole('searchbox').fill('zzz');
+  await page.getByRole('searchbox').fill('burger');
   await capture('no-results');
   await page.getByRole('searchbox').fill('biriyani');
   await getTile(page, language, 'Veg Biryani').click();

@@ -1,0 +1,56 @@
+import { screen } from '@testing-library/react-native';
+
+import { findBillDetail } from '@/core/billing/bill-queries';
+import { createBill } from '@/test/support/billing-factories';
+import { renderApp } from '@/test/support/render-app';
+import { enterPin, pressButton } from '@/test/support/screen-actions';
+import { ITEMS } from '@/test/support/small-outlet';
+
+function renderBill() {
+  return renderApp({
+    arrange: (context) => createBill(context, [[ITEMS.idli, 2]]),
+    path: (bill) => `/bill/${bill.id}`,
+  });
+}
+
+test('refuses a cancellation without a reason', async () => {
+  const { user } = await renderBill();
+
+  for (const name of ['More options', 'Cancel bill', 'Cancel bill']) await pressButton(user, name);
+
+  expect(await screen.findByText('Fill this in')).toBeOnTheScreen();
+});
+
+test('cancels a bill with a reason and the PIN', async () => {
+  const { user } = await renderBill();
+
+  for (const name of ['More options', 'Cancel bill', 'Customer left', 'Cancel bill'])
+    await pressButton(user, name);
+  await enterPin(user);
+
+  expect(await screen.findByText('Reason: Customer left')).toBeOnTheScreen();
+});
+
+test('corrects the payment mode with the PIN', async () => {
+  const { user, context, result: bill } = await renderBill();
+  for (const name of ['More options', 'Change payment mode']) await pressButton(user, name);
+
+  await user.press(await screen.findByRole('radio', { name: 'UPI' }));
+  await pressButton(user, 'Save');
+  await enterPin(user);
+
+  expect(await screen.findByText('Paid by UPI')).toBeOnTheScreen();
+  expect(findBillDetail(context.database, bill.id).bill).toEqual(bill);
+});
+
+test('lists the bills of the chosen day only', async () => {
+  const { user } = await renderApp({
+    arrange: (context) => createBill(context, [[ITEMS.idli, 2]]),
+    path: '/orders',
+  });
+  expect(await screen.findByText('INV2627-0001')).toBeOnTheScreen();
+
+  await pressButton(user, 'Previous day');
+
+  expect(await screen.findByText('No bills on this day')).toBeOnTheScreen();
+});
