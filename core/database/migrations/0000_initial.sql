@@ -89,6 +89,48 @@ CREATE TABLE `record_versions` (
 );
 --> statement-breakpoint
 CREATE INDEX `record_versions_dirty` ON `record_versions` (`updated_at`) WHERE is_dirty = 1;--> statement-breakpoint
+CREATE TABLE `recipes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`lines` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `stock_adjustments` (
+	`id` text PRIMARY KEY NOT NULL,
+	`stock_item_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`occurred_at` integer NOT NULL,
+	`quantity_milli` integer NOT NULL,
+	`note` text
+);
+--> statement-breakpoint
+CREATE INDEX `stock_adjustments_occurred_at` ON `stock_adjustments` (`occurred_at`);--> statement-breakpoint
+CREATE TABLE `stock_days` (
+	`stock_item_id` text NOT NULL,
+	`date` text NOT NULL,
+	`quantity_milli` integer NOT NULL,
+	`average_cost_paise` real,
+	`movements` text NOT NULL,
+	PRIMARY KEY(`stock_item_id`, `date`)
+);
+--> statement-breakpoint
+CREATE INDEX `stock_days_date` ON `stock_days` (`date`);--> statement-breakpoint
+CREATE TABLE `stock_items` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`unit` text NOT NULL,
+	`low_stock_milli` integer
+);
+--> statement-breakpoint
+CREATE TABLE `stock_purchases` (
+	`id` text PRIMARY KEY NOT NULL,
+	`stock_item_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`occurred_at` integer NOT NULL,
+	`quantity_milli` integer NOT NULL,
+	`unit_cost_paise` real NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `stock_purchases_occurred_at` ON `stock_purchases` (`occurred_at`);--> statement-breakpoint
 CREATE TABLE `meal_schedules` (
 	`id` text PRIMARY KEY NOT NULL,
 	`windows` text NOT NULL

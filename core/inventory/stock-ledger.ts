@@ -1,0 +1,97 @@
+import { and, eq, gte, inArray, sql } from 'drizzle-orm';
+
+import type { Database } from '@/core/database/database';
+import type { IsoDate } from '@/core/time/india-time';
+
+import { collectMovements } from './collect-movements';
+import { type StockBalance, type StockDay, stockDays, type StockMovement } from './inventory-tables';
+import { applyMovement, EMPTY_BALANCE, normalizeMovements } from './movements';
+
+export type DayMovements = Pick<StockDay, 'stockItemId' | 'date' | 'movements'>;
+
+// Keeps one statement below SQLite's limit of 32,766 parameters.
+const ROWS_PER_INSERT = 500;
+
+const REPLACE_EXISTING_ROW = {
+  quantityMilli: sql`excluded.quantity_milli`,
+  averageCostPaise: sql`excluded.average_cost_paise`,
+  movements: sql`excluded.movements`,
+};
+
+/** Each stock item's balance at the start of `date`. One with no earlier movement is absent. */
+export function getOpeningBalances(
+  { orm }: Database,
+  stockItemIds: string[],
+  date: IsoDate,
+): Map<string, StockBalance> {
+  const { stockItemId, quantityMilli, averageCostPaise } = stockDays;
+  const rows = orm
+    .select({ stockItemId, quantityMilli, averageCostPaise })
+    .from(stockDays)
+    .where(
+      sql`rowid in (
+        select (select rowid from ${stockDays} where stock_item_id = ids.value and date < ${date}
+                order by date desc limit 1)
+        from json_each(${JSON.stringify(stockItemIds)}) as ids)`,
+    )
+    .all();
+  return new Map(rows.map(({ stockItemId: id, ...balance }) => [id, balance]));
+}
+
+/** Stores `days` with their closing balances. The days of each stock item are consecutive, from the first date. */
+export function storeDays(database: Database, days: DayMovements[]): void {
+  if (!days[0]) return;
+  const { orm } = database;
+  const balances = getOpeningBalances(
+    database,
+    [...new Set(days.map((day) => day.stockItemId))],
+    days[0].date,
+  );
+
+  const rows: StockDay[] = [];
+  for (const { stockItemId, date, movements: unsortedMovements } of days) {
+    const movements = normalizeMovements(unsortedMovements);
+    const balance = movements.reduce(applyMovement, balances.get(stockItemId) ?? EMPTY_BALANCE);
+    balances.set(stockItemId, balance);
+    if (movements.length > 0) rows.push({ stockItemId, date, movements, ...balance });
+    else
+      orm
+        .delete(stockDays)
+        .where(and(eq(stockDays.stockItemId, stockItemId), eq(stockDays.date, date)))
+        .run();
+  }
+
+  for (let offset = 0; offset < rows.length; offset += ROWS_PER_INSERT) {
+    orm
+      .insert(stockDays)
+      .values(rows.slice(offset, offset + ROWS_PER_INSERT))
+      .onConflictDoUpdate({ target: [stockDays.stockItemId, stockDays.date], set: REPLACE_EXISTING_ROW })
+      .run();
+  }
+}
+
+/** Replaces the movements of `stockItemIds` on `date`, and carries the new balances through their later days. */
+export function updateDay(
+  database: Database,
+  date: IsoDate,
+  stockItemIds: string[],
+  getMovements: (stockItemId: string, storedMovements: StockMovement[]) => StockMovement[],
+): void {
+  const storedDays = database.orm
+    .select()
+    .from(stockDays)
+    .where(and(inArray(stockDays.stockItemId, stockItemIds), gte(stockDays.date, date)))
+    .orderBy(stockDays.stockItemId, stockDays.date)
+    .all();
+  const updatedDays = stockItemIds.map((stockItemId) => {
+    const storedDay = storedDays.find((day) => day.stockItemId === stockItemId && day.date === date);
+    return { stockItemId, date, movements: getMovements(stockItemId, storedDay?.movements ?? []) };
+  });
+  storeDays(database, [...updatedDays, ...storedDays.filter((day) => day.date !== date)]);
+}
+
+/** Reads the day's records again, because a movement other than a sale can split a summed run of sales. */
+export function rebuildDay(database: Database, date: IsoDate, stockItemIds: string[]): void {
+  const movementsById = collectMovements(database, date);
+  updateDay(database, date, stockItemIds, (stockItemId) => movementsById.get(stockItemId) ?? []);
+}

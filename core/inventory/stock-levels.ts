@@ -1,0 +1,70 @@
+import { eq, inArray, type SQL, sql } from 'drizzle-orm';
+
+import type { Database } from '@/core/database/database';
+import { sumBy } from '@/core/money/arithmetic';
+
+import { type StockBalance, stockDays, type StockItem, stockItems } from './inventory-tables';
+import { calculateValuePaise } from './quantity';
+
+export type StockLevel = StockItem & StockBalance;
+export type StockStatus = 'normal' | 'low' | 'negative';
+
+function selectStockLevels({ orm }: Database, condition?: SQL): StockLevel[] {
+  const { id, name, unit, lowStockMilli } = stockItems;
+  return orm
+    .select({
+      id,
+      name,
+      unit,
+      lowStockMilli,
+      quantityMilli: sql<number>`coalesce(${stockDays.quantityMilli}, 0)`,
+      averageCostPaise: stockDays.averageCostPaise,
+    })
+    .from(stockItems)
+    .leftJoin(
+      stockDays,
+      sql`${stockDays}.rowid = (
+        select rowid from ${stockDays} as latest where latest.stock_item_id = ${id}
+        order by latest.date desc limit 1)`,
+    )
+    .where(condition)
+    .orderBy(sql`${name} collate nocase`, id)
+    .all();
+}
+
+/** Every stock item with its current balance, by name. */
+export function listStockLevels(database: Database): StockLevel[] {
+  return selectStockLevels(database);
+}
+
+export function findStockLevel(database: Database, stockItemId: string): StockLevel | undefined {
+  return selectStockLevels(database, eq(stockItems.id, stockItemId))[0];
+}
+
+export function indexStockLevels(levels: StockLevel[]): Map<string, StockLevel> {
+  return new Map(levels.map((level) => [level.id, level]));
+}
+
+/** A deleted stock item is absent. */
+export function getStockLevelsById(database: Database, stockItemIds: string[]): Map<string, StockLevel> {
+  return indexStockLevels(selectStockLevels(database, inArray(stockItems.id, stockItemIds)));
+}
+
+export function getStockStatus({ quantityMilli, lowStockMilli }: StockLevel): StockStatus {
+  if (quantityMilli < 0) return 'negative';
+  return lowStockMilli !== null && quantityMilli <= lowStockMilli ? 'low' : 'normal';
+}
+
+/** Includes negative stock. */
+export function countLowStockItems(database: Database): number {
+  return listStockLevels(database).filter((level) => getStockStatus(level) !== 'normal').length;
+}
+
+/** Negative stock has no value. */
+export function getStockValuePaise({ quantityMilli, averageCostPaise }: StockBalance): number {
+  return Math.round(calculateValuePaise(Math.max(quantityMilli, 0), averageCostPaise));
+}
+
+export function sumStockValuePaise(levels: StockBalance[]): number {
+  return sumBy(levels, getStockValuePaise);
+}
