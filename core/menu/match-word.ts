@@ -17,13 +17,17 @@ export function createSearchWord(text: string): SearchWord {
   return { text, spellingKey, phoneticKey: getPhoneticKey(spellingKey) };
 }
 
+/** The longer `query` is, the more edits it may have. */
+function countEdits(query: string, word: string): number {
+  if (query.length < MIN_INEXACT_LENGTH) return Infinity;
+  return getPrefixEditDistance(query, word, query.length < 4 ? 0 : query.length < 7 ? 1 : 2);
+}
+
 function getFuzzyCost(query: SearchWord, word: SearchWord): number {
-  const { length } = query.text;
-  const maxDistance = length < 4 ? 0 : length < 7 ? 1 : 2;
   const distance = Math.min(
-    getPrefixEditDistance(query.phoneticKey, word.phoneticKey, maxDistance),
+    countEdits(query.phoneticKey, word.phoneticKey),
     // A typing error can hide a pair of letters from the spelling rules.
-    getPrefixEditDistance(query.text, word.text, maxDistance) + 0.25,
+    countEdits(query.text, word.text) + 0.25,
   );
   const lengthDifference = Math.abs(word.phoneticKey.length - query.phoneticKey.length);
   const firstLetterCost = word.text[0] === query.text[0] ? 0 : 1;
@@ -35,7 +39,8 @@ export function getWordMatchCost(query: SearchWord, word: SearchWord): number {
   if (word.text === query.text) return MATCH_COSTS.exact;
   if (word.spellingKey === query.spellingKey) return MATCH_COSTS.sameSpelling;
   if (word.text.startsWith(query.text)) return MATCH_COSTS.prefix;
-  if (query.text.length < MIN_INEXACT_LENGTH || query.spellingKey === '') return Infinity;
+  // Repeated letters collapse, so the key of "zzz" has one letter and would match too much.
+  if (query.text.length < MIN_INEXACT_LENGTH || query.spellingKey.length < 2) return Infinity;
   if (word.spellingKey.startsWith(query.spellingKey)) return MATCH_COSTS.spellingPrefix;
   if (word.text.includes(query.text)) return MATCH_COSTS.infix;
   return getFuzzyCost(query, word);

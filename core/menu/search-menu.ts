@@ -105,7 +105,7 @@ export function searchMenu<Item>(index: MenuSearchIndex<Item>, text: string): re
   if (![...costs.values()].some((cost) => cost < MATCH_COSTS.fuzzy)) {
     for (const query of listRespacedQueries(index.words, texts)) {
       for (const [itemIndex, cost] of matchAllWords(index.words, query)) {
-        keepLowerCost(costs, itemIndex, cost + MATCH_COSTS.spellingPrefix);
+        if (cost < MATCH_COSTS.fuzzy) keepLowerCost(costs, itemIndex, cost + MATCH_COSTS.spellingPrefix);
       }
     }
   }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -9,48 +9,46 @@ import { isCategoryNameTaken } from '@/core/menu/menu-queries';
 import { categoryFormSchema } from '@/core/menu/menu-schemas';
 import type { Category } from '@/core/menu/menu-tables';
 import { useAccountContext } from '@/presentation/database/account-context';
-import { BottomSheet, Button, useCommand } from '@/presentation/theme';
+import { FormSheet } from '@/presentation/ordering/form-sheet';
+import { type Disclosure, useCommand } from '@/presentation/theme';
 
 import { createNamesFormValues, NameField, TranslationFields } from './name-fields';
 
 interface CategorySheetProps {
-  isOpen: boolean;
-  onClose: () => void;
+  sheet: Disclosure;
   /** Omitted to add a category. */
   category?: Category;
   onSaved?: (categoryId: string) => void;
 }
 
-export function CategorySheet({ isOpen, onClose, category, onSaved }: CategorySheetProps): ReactElement {
+export function CategorySheet({ sheet, category, onSaved }: CategorySheetProps): ReactElement {
   const { t } = useTranslation(['menu', 'common']);
   const context = useAccountContext();
   const form = useForm({
     resolver: zodResolver(categoryFormSchema),
-    defaultValues: { names: createNamesFormValues() },
+    values: { names: createNamesFormValues(category?.names) },
   });
-  const { reset, setError, handleSubmit, formState } = form;
-
-  useEffect(() => {
-    if (isOpen) reset({ names: createNamesFormValues(category?.names) });
-  }, [isOpen, category, reset]);
 
   const save = useCommand(({ names }: { names: LocalizedName }) => {
     if (isCategoryNameTaken(context.database, names.en, category?.id)) {
-      return setError('names.en', { message: 'menu:validation.duplicateCategory' }, { shouldFocus: true });
+      return form.setError(
+        'names.en',
+        { message: 'menu:validation.duplicateCategory' },
+        { shouldFocus: true },
+      );
     }
     const categoryId = saveCategory(context, { id: category?.id, names });
-    onClose();
+    sheet.close();
     onSaved?.(categoryId);
   });
-  const submit = handleSubmit(save.run);
 
   return (
-    <BottomSheet
-      isOpen={isOpen}
-      onClose={onClose}
+    <FormSheet
+      sheet={sheet}
+      form={form}
       title={t(category ? 'category.edit' : 'category.new')}
-      hasUnsavedEdits={formState.isDirty}
-      footer={<Button label={t('common:actions.save')} onPress={submit} />}
+      submitLabel={t('common:actions.save')}
+      onSubmit={save.run}
     >
       <FormProvider {...form}>
         <NameField
@@ -58,10 +56,10 @@ export function CategorySheet({ isOpen, onClose, category, onSaved }: CategorySh
           label={t('category.name')}
           hint={t('category.nameHint')}
           autoFocus
-          onSubmitEditing={() => submit()}
+          onSubmitEditing={() => form.handleSubmit(save.run)()}
         />
         <TranslationFields path="names" />
       </FormProvider>
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -5,12 +5,12 @@ import { listActiveMenu } from '@/core/menu/menu-queries';
 import type { Category } from '@/core/menu/menu-tables';
 import { useLiveQuery } from '@/presentation/database/use-live-query';
 import { useAreaUnlock } from '@/presentation/pin';
-import { EmptyState, Fab, Screen, useDisclosure } from '@/presentation/theme';
+import { EmptyState, Fab, IconButton, Screen, useDisclosure } from '@/presentation/theme';
 
 import { CategorySheet } from './category-sheet';
 import { CategoryActionsSheet } from './list/category-actions-sheet';
 import { MenuBrowser } from './list/menu-browser';
-import { MenuHeaderActions } from './list/menu-header-actions';
+import { MenuOptionsSheet } from './list/menu-options-sheet';
 import { useOpenMenuEditor } from './use-open-menu-editor';
 
 /** Anyone can browse the menu and mark stock. Each way into editing asks for the PIN if the menu is locked. */
@@ -20,6 +20,7 @@ export function MenuScreen(): ReactElement {
   const requestUnlock = useAreaUnlock('menu');
   const openEditor = useOpenMenuEditor();
   const categorySheet = useDisclosure();
+  const optionsSheet = useDisclosure();
   const actionsSheet = useDisclosure();
   const [editedCategory, setEditedCategory] = useState<Category>();
   const [filterCategoryId, setFilterCategoryId] = useState<string>();
@@ -38,7 +39,18 @@ export function MenuScreen(): ReactElement {
         isTab
         title={t('common:tabs.menu')}
         subtitle={isEmpty ? undefined : t('common:counts.items', { count: menu.items.length })}
-        actions={<MenuHeaderActions canReorder={menu.categories.length > 1} />}
+        actions={
+          <>
+            {menu.categories.length > 1 && (
+              <IconButton
+                icon="arrow-up-down"
+                label={t('reorder.categories')}
+                onPress={() => openEditor('/menu-reorder')}
+              />
+            )}
+            <IconButton icon="ellipsis-vertical" label={t('options')} onPress={optionsSheet.open} />
+          </>
+        }
         isScrollable={isEmpty}
         isPadded={false}
         fab={
@@ -76,9 +88,9 @@ export function MenuScreen(): ReactElement {
           />
         )}
       </Screen>
+      <MenuOptionsSheet sheet={optionsSheet} />
       <CategorySheet
-        isOpen={categorySheet.isOpen}
-        onClose={categorySheet.close}
+        sheet={categorySheet}
         category={editedCategory}
         onSaved={editedCategory ? undefined : setFilterCategoryId}
       />

@@ -38,6 +38,7 @@ export type LineErrorCode =
   | 'invalidMealTimes'
   | 'invalidStock'
   | 'extraCells'
+  | 'totalRow'
   | 'missingHeader';
 
 export interface LineError {

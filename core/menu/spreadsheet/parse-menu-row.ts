@@ -27,6 +27,7 @@ export function parseMenuRow(
   header: SheetHeader,
   inherited: InheritedNames,
 ): ImportedItem | LineErrorCode {
+  if (/^(?:grand |sub ?)?total:?$/i.test(getCell(cells, header, 'name'))) return 'totalRow';
   const columns = Object.keys(MENU_COLUMNS) as MenuColumn[];
   const texts = Object.fromEntries(columns.map((column) => [column, getCell(cells, header, column)]));
   const { data: row, error } = rowSchema.safeParse({ ...texts, category: inherited.categoryName ?? '' });

@@ -37,13 +37,19 @@ export const priceCellSchema = z
   .transform((text) => text.replace(/^[-–—]$/, '').replace(/(?<=\d) ?(?:₹|rs\.?|inr)$/i, ''))
   .pipe(allowBlank(amountSchema));
 
+/** A spreadsheet formats the code as a number: "2,201" or "2201.0". */
+const hsnCellSchema = z
+.string()
+.transform((text) => text.replace(/,|\.0+$/g, ''))
+.pipe(allowBlank(hsnCodeSchema));
+
 export const rowSchema = z.object({
   category: allowBlank(nameSchema),
   name: allowBlank(nameSchema),
   variation: allowBlank(nameSchema),
   price: priceCellSchema,
   gstRate: allowBlank(createParsedSchema(parseGstRate, 'invalid')),
-  hsnCode: allowBlank(hsnCodeSchema),
+  hsnCode: hsnCellSchema,
   tamilName: allowBlank(nameSchema),
   hindiName: allowBlank(nameSchema),
   mealTimes: allowBlank(createParsedSchema(parseMealTimes, 'invalid')),

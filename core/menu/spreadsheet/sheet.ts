@@ -1,3 +1,5 @@
+import { normalizeText } from '../name-key';
+
 export interface SheetRow {
   rowNumber: number;
   /** One line of trimmed text per column. An empty cell is ''. */
@@ -17,7 +19,7 @@ export function createSheet(name: string | null, rows: SheetRow[]): Sheet {
     rows: rows
       .map(({ rowNumber, cells }) => ({
         rowNumber,
-        cells: cells.map((cell) => cell.replace(/\s+/g, ' ').trim()),
+        cells: cells.map(normalizeText),
       }))
       .filter(({ cells }) => cells.some(Boolean)),
   };

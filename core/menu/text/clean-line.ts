@@ -1,5 +1,6 @@
 import { normalizeDigits } from '@/core/input/parse-input';
 
+import { normalizeText } from '../name-key';
 import { startsWithUnit } from './variation-labels';
 
 export interface CleanLine {
@@ -28,7 +29,7 @@ export function trimPunctuation(text: string): string {
 }
 
 export function cleanLine(line: string): CleanLine {
-  const message = normalizeDigits(line).trim().replace(MESSAGE_PREFIX_PATTERN, '');
+  const message = normalizeText(normalizeDigits(line)).replace(MESSAGE_PREFIX_PATTERN, '');
   const text = message
     .replace(KEYCAP_PATTERN, '• ')
     .replace(DECORATION_PATTERN, ' ')

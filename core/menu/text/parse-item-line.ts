@@ -1,6 +1,6 @@
 import { trimPunctuation } from './clean-line';
 import { endsWithDishNumber, findPrices } from './find-prices';
-import { isVariationLabel, splitLabelList, splitTrailingLabel } from './variation-labels';
+import { isPortionLabel, isVariationLabel, splitLabelList, splitTrailingLabel } from './variation-labels';
 import type { ImportedItem, LineErrorCode } from '../import/imported-menu';
 
 export type LineItem = Pick<ImportedItem, 'name' | 'pricePaise' | 'variations'>;
@@ -36,10 +36,11 @@ function parsePriceList(prices: LabelledPrice[], headingLabels: string[]): LineI
 /** "Biryani Half 120 Full 200", or with any labels after a colon: "Dosa: Plain 40, Ghee 60". */
 function parseVariations([first, ...others]: [LabelledPrice, ...LabelledPrice[]]): LineItem | LineErrorCode {
   const [, name, label] = /^([^:]+): ?(.+)$/.exec(first.label) ?? [];
-  const hasKnownLabels = others.every((price) => isVariationLabel(price.label));
+  const laterPrices = others.map((price) => ({ ...price, label: price.label.replace(/^\((.+)\)$/, '$1') }));
+  const hasKnownLabels = laterPrices.every((price) => isVariationLabel(price.label));
   const parts = name && label ? { name, label } : hasKnownLabels ? splitTrailingLabel(first.label) : null;
   if (!parts || others.some((price) => price.label === '')) return 'severalPrices';
-  const variations = [{ ...first, label: parts.label }, ...others];
+  const variations = [{ ...first, label: parts.label }, ...laterPrices];
   return { name: trimPunctuation(parts.name), pricePaise: null, variations };
 }
 
@@ -61,7 +62,7 @@ export function parseItemLine(text: string, headingLabels: string[]): LineItem |
   }
   const nameSuffix = parseNameSuffix(trailingText);
   if (nameSuffix === null) return 'textAfterPrice';
-  if (first.label === '') return 'missingName';
+  if (first.label === '' || (others.length > 0 && isPortionLabel(first.label))) return 'missingName';
   if (others.length === 0)
     return { name: first.label + nameSuffix, pricePaise: first.pricePaise, variations: [] };
 

@@ -32,8 +32,7 @@ export function CategoryField(): ReactElement {
         <IconButton icon="plus" variant="tonal" label={t('category.add')} onPress={sheet.open} />
       </View>
       <CategorySheet
-        isOpen={sheet.isOpen}
-        onClose={sheet.close}
+        sheet={sheet}
         onSaved={(categoryId) =>
           setValue('categoryId', categoryId, { shouldDirty: true, shouldValidate: true })
         }
