@@ -3,19 +3,13 @@ import { saveBill } from '@/core/billing/save-bill';
 import { findLogoBase64 } from '@/core/outlet/outlet';
 import { encodeReceipt } from '@/core/printing/encode-receipt';
 import { PrintQueue } from '@/core/printing/print-queue';
-import { updatePrintSettings } from '@/core/printing/print-settings';
 import { countActiveJobs } from '@/core/printing/unprinted-jobs';
 import { createBillReceipt } from '@/core/receipts/bill-receipt';
 import { decodeEscPos } from '@/dev/printer/decode-escpos';
-import { FakePrinter } from '@/dev/printer/fake-printer';
 
 import { createItem, createOrder, createOutletContext } from './billing-factories';
+import { pairFakePrinter } from './pair-fake-printer';
 import { loadSkia } from './printing-services';
-
-export function pairFakePrinter({ database }, settings = {}) {
-  const { id, name } = new FakePrinter();
-  updatePrintSettings(database, { printer: { id, name }, ...settings });
-}
 
 /** Returns the queue and the failures that it has reported. */
 export function startPrintQueue(context) {

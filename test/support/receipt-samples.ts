@@ -20,16 +20,18 @@ const DISHES = [
 ] as const;
 
 /** An outlet with every optional receipt field, and the `createOrder` entries of four dishes. */
-export function createSampleOutlet(printLanguage, outletFields = {}) {
-  const context = createOutletContext({
-    ...ADDRESSES[printLanguage],
-    printLanguage,
-    contactPhone: '9000000000',
-    fssaiNumber: '10000000000000',
-    upiId: 'sample@upi',
-    printsUpiQrCode: true,
-    ...outletFields,
-  });
+export function createSampleOutlet(printLanguage) {
+  const context = createOutletContext(
+    {
+      ...ADDRESSES[printLanguage],
+      printLanguage,
+      contactPhone: '9000000000',
+      fssaiNumber: '10000000000000',
+      upiId: 'sample@upi',
+      printsUpiQrCode: true,
+    },
+    { billSeries: '' },
+  );
   updateOutlet(context, {
     logoId: createLogo(context, readFileSync(join(__dirname, 'sample-logo.png'), 'base64')),
   });
