@@ -2,6 +2,7 @@ import { logActivity } from '@/core/activity/log-activity';
 import type { AccountContext } from '@/core/database/account-context';
 import { CommandError } from '@/core/database/command-error';
 import { putRecord } from '@/core/database/records';
+import { returnBillStock } from '@/core/inventory/bill-stock';
 import { reopenBill } from '@/core/orders/reopen-bill';
 import { rebuildDailyTotals } from '@/core/sales/daily-totals';
 
@@ -23,7 +24,8 @@ export function cancelBill(
   { reason, isWasted }: { reason: string; isWasted: boolean },
 ): void {
   context.database.runTransaction(() => {
-    const { billNumber, businessDate, totalPaise } = getPaidBillDetail(context, billId).bill;
+    const { bill } = getPaidBillDetail(context, billId);
+    const { billNumber, businessDate, totalPaise } = bill;
     const cancelledAt = context.services.clock.getTimeMs();
 
     putRecord(context, billCancellations, {
@@ -34,6 +36,7 @@ export function cancelBill(
       reason,
       isWasted,
     });
+    if (!isWasted) returnBillStock(context.database, bill, cancelledAt);
     logActivity(context, { kind: 'billCancellation', billNumber, amountPaise: totalPaise, reason });
     rebuildDailyTotals(context.database, businessDate);
   });

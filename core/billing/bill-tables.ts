@@ -1,9 +1,9 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import type { Discount, LineAmounts, TaxGroup, TaxMode } from './calculate-bill';
 import type { MealTime } from '../meal-times/meal-time-tables';
 import type { BusinessCustomer, ItemSnapshot, OrderType } from '../orders/order-tables';
 import type { Outlet } from '../outlet/outlet-tables';
-import type { Discount, LineAmounts, TaxGroup, TaxMode } from './calculate-bill';
 
 export const PAYMENT_MODES = ['cash', 'upi', 'card'] as const;
 export type PaymentMode = (typeof PAYMENT_MODES)[number];
@@ -112,6 +112,7 @@ export const billCancellations = sqliteTable(
   (table) => [
     index('bill_cancellations_bill').on(table.billId),
     index('bill_cancellations_business_date').on(table.businessDate),
+    index('bill_cancellations_cancelled_at').on(table.cancelledAt),
   ],
 );
 

@@ -1,5 +1,6 @@
 import type { AccountContext } from '@/core/database/account-context';
 import { deleteRecord, putRecord } from '@/core/database/records';
+import { addStockUsage, deductBillStock } from '@/core/inventory/bill-stock';
 import { createKotTicket, getUnsentQuantity } from '@/core/orders/kot';
 import { getEditableOrder } from '@/core/orders/order-queries';
 import { openOrders } from '@/core/orders/order-tables';
@@ -40,12 +41,13 @@ export function saveBill(
       createdAt,
       invoiceDate,
       businessDate: getBusinessDate(createdAt, outlet.dayEndMinute),
-      lines: draft.lines.map((line) => ({ ...line, stockUsed: [], foodCostPaise: null })),
+      lines: addStockUsage(database, draft.lines),
     };
 
     putRecord(context, bills, bill);
     deleteRecord(context, openOrders, orderId);
     addBillToDailyTotals(database, bill);
+    deductBillStock(database, bill);
     if (order.tableId === null && getPrintSettings(database).printsKotWithCounterBill) {
       createKotTicket(context, order, 'order', getUnsentQuantity);
     }

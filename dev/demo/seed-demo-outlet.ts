@@ -7,6 +7,7 @@ import { addDays, getIndiaDate } from '@/core/time/india-time';
 
 import { seedDemoMenu } from './demo-menu';
 import { seedDemoBills, seedDemoOpenOrders } from './demo-sales';
+import { seedDemoStock, seedDemoStockDay } from './demo-stock';
 import { createDemoRandom } from './demo-support';
 
 export const DEMO_PIN = '1234';
@@ -29,6 +30,7 @@ export async function seedDemoOutlet(context: AccountContext, { dayCount = 60 } 
       receiptFooter: 'Thank you. Visit again!',
     });
     seedDemoMenu(context);
+    seedDemoStock(context);
     createTables(context, { labelPrefix: 'T', tableCount: 8, seatCount: 4 });
     createTables(context, { labelPrefix: 'T', tableCount: 4, seatCount: 6 });
 
@@ -37,9 +39,12 @@ export async function seedDemoOutlet(context: AccountContext, { dayCount = 60 } 
       tables: listTables(database),
       random: createDemoRandom(2627),
     };
+    const stockRandom = createDemoRandom(55);
     const today = getIndiaDate(services.clock.getTimeMs());
     for (let daysAgo = dayCount - 1; daysAgo >= 0; daysAgo -= 1) {
-      seedDemoBills(context, outlet, addDays(today, -daysAgo));
+      const date = addDays(today, -daysAgo);
+      seedDemoStockDay(context, stockRandom, date);
+      seedDemoBills(context, outlet, date);
     }
     seedDemoOpenOrders(context, outlet);
   });

@@ -16,6 +16,7 @@ function LastBill({ bill }: { bill: Bill }): ReactElement {
   const router = useRouter();
   const upiSheet = useDisclosure();
   const upiPaise = bill.payments.find(({ mode }) => mode === 'upi')?.amountPaise;
+  const title = t('lastBill', { billNumber: bill.billNumber });
   const details = [
     formatRupees(bill.totalPaise),
     ...bill.payments.map(({ mode }) => t(`common:paymentModes.${mode}`)),
@@ -25,6 +26,7 @@ function LastBill({ bill }: { bill: Bill }): ReactElement {
   return (
     <View style={tw`flex-row items-center`}>
       <Touchable
+        aria-label={`${title}, ${details.join(', ')}`}
         onPress={() => router.navigate(`/bill/${bill.id}`)}
         style={tw`min-h-12 flex-1 flex-row items-center gap-3`}
       >
@@ -33,7 +35,7 @@ function LastBill({ bill }: { bill: Bill }): ReactElement {
         </View>
         <View aria-live="polite" style={tw`flex-1`}>
           <Text variant="secondary" weight="semibold" numberOfLines={1}>
-            {t('lastBill', { billNumber: bill.billNumber })}
+            {title}
           </Text>
           <Text variant="label" color="muted" numberOfLines={1}>
             {details.join(' · ')}

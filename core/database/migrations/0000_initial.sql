@@ -16,6 +16,7 @@ CREATE TABLE `bill_cancellations` (
 --> statement-breakpoint
 CREATE INDEX `bill_cancellations_bill` ON `bill_cancellations` (`bill_id`);--> statement-breakpoint
 CREATE INDEX `bill_cancellations_business_date` ON `bill_cancellations` (`business_date`);--> statement-breakpoint
+CREATE INDEX `bill_cancellations_cancelled_at` ON `bill_cancellations` (`cancelled_at`);--> statement-breakpoint
 CREATE TABLE `bill_counters` (
 	`id` text PRIMARY KEY NOT NULL,
 	`series` text NOT NULL,
