@@ -30,10 +30,11 @@ function getTestDatabaseUrl(): string {
 
 const djangoServer = {
   command: [
+    'mkdir -p test-results',
     'poetry -C server run python -m dev.create_database',
     'poetry -C server run python manage.py migrate',
     'poetry -C server run python manage.py flush --no-input',
-    `poetry -C server run python manage.py runserver 127.0.0.1:${E2E_SERVER_PORT} --noreload`,
+    `poetry -C server run python manage.py runserver 127.0.0.1:${E2E_SERVER_PORT} --noreload 2> test-results/server.log`,
   ].join(' && '),
   cwd: ROOT_DIRECTORY,
   env: { DATABASE_URL: getTestDatabaseUrl(), DJANGO_SETTINGS_MODULE: 'dev.settings' },

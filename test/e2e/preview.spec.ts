@@ -1,0 +1,37 @@
+import { getOutlet, updateOutlet } from '@/core/outlet/outlet';
+import { getDatabaseFileName } from '@/core/session/account-database';
+
+import { expect, test } from './support/fixtures';
+
+test('keeps a commit that directly precedes a reload', async ({ page, phone }) => {
+  await phone.openSignedIn();
+
+  await page.evaluate(async (fileName) => {
+    const connection = await window.raseedPreview.services.databaseFiles.openFile(fileName);
+    for (const sql of ['BEGIN', "UPDATE outlets SET name = 'Renamed'", 'COMMIT']) connection.executeSql(sql);
+  }, getDatabaseFileName(phone.phoneNumber));
+  await phone.open();
+
+  expect(await phone.runQuery(({ database }) => getOutlet(database).name)).toBe('Renamed');
+});
+
+test('starts the app on the result of a command that ran in Node', async ({ phone }) => {
+  await phone.openSignedIn({ outlet: 'demo' });
+
+  await phone.runCommand((context) => updateOutlet(context, { name: 'Renamed' }));
+
+  expect(await phone.runQuery(({ database }) => getOutlet(database).name)).toBe('Renamed');
+});
+
+test('shows the code that the server sent in the tools panel', async ({ page, phone }) => {
+  await page.setViewportSize({ width: 1280, height: 900 });
+  await page.goto('/?tools');
+  const app = page.frameLocator('iframe');
+  await app.getByLabel('Mobile number').fill(phone.phoneNumber);
+  await app.getByRole('button', { name: 'Send code' }).click();
+  await app.getByLabel('6-digit code').waitFor({ state: 'attached' });
+
+  await page.getByRole('button', { name: 'Show the last code' }).click();
+
+  await expect(page.getByText(`${phone.phoneNumber} received ${await phone.getSignInCode()}`)).toBeVisible();
+});
