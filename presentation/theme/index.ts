@@ -26,7 +26,7 @@ export { NumberPad } from './components/number-pad';
 export { ProgressBar } from './components/progress-bar';
 export { PulsingCount } from './components/pulsing-count';
 export { RadioRow, RadioGroup } from './components/radio-group';
-export { type RankedBarRow, RankedBars } from './components/ranked-bars';
+export { RankedBar, type RankedBarRow, RankedBars } from './components/ranked-bars';
 export { SectionTitle } from './components/section-title';
 export { SegmentedControl } from './components/segmented-control';
 export { StatusLabel } from './components/status-label';

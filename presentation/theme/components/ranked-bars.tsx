@@ -15,12 +15,11 @@ export interface RankedBarRow {
   onPress?: () => void;
 }
 
-function RankedBar({ row, progress }: { row: RankedBarRow; progress: number }): ReactElement {
+export function RankedBar({ row, progress }: { row: RankedBarRow; progress: number }): ReactElement {
   const { tw } = useTheme();
   const { onPress } = row;
   const content = (
     <>
-      {' '}
       <View style={tw`flex-row items-end gap-3`}>
         <View style={tw`flex-1 flex-row flex-wrap items-baseline gap-x-2`}>
           <Text variant="secondary" weight="medium" style={tw`shrink`}>
