@@ -27,5 +27,12 @@ module.exports = {
         '/node_modules/@react-native/babel-preset/',
       ],
     },
+    {
+      ...sharedConfig,
+      displayName: 'simulation',
+      roots: ['<rootDir>/test'],
+      testMatch: ['**/simulation/**/*.test.ts'],
+      testEnvironment: 'node',
+    },
   ],
 };
