@@ -8,7 +8,8 @@
 export const CELL_TYPES = ['text', 'number', 'amount', 'plainAmount', 'date', 'time'] as const;
 export type CellType = (typeof CELL_TYPES)[number];
 
-const ROW_STYLES = ['regular', 'heading', 'total', 'excluded'] as const;
+/** The cells of a heading row or a label row are text, aligned as their type is. */
+const ROW_STYLES = ['regular', 'heading', 'label', 'title', 'total', 'excluded'] as const;
 export type RowStyle = (typeof ROW_STYLES)[number];
 
 export const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
@@ -28,6 +29,8 @@ const NUMBER_FORMAT_IDS: Record<CellType, number> = {
 const STYLE_ATTRIBUTES: Record<RowStyle, string> = {
   regular: 'fontId="0" fillId="0" borderId="0"',
   heading: 'fontId="1" fillId="2" borderId="0"',
+  label: 'fontId="0" fillId="3" borderId="0"',
+  title: 'fontId="2" fillId="0" borderId="0"',
   total: 'fontId="2" fillId="3" borderId="1"',
   excluded: 'fontId="3" fillId="0" borderId="0"',
 };

@@ -113,13 +113,14 @@ export class Worksheet {
     }
     this.rowCount += 1;
     const rowNumber = String(this.rowCount);
+    const isTextRow = style === 'heading' || style === 'label';
 
     let xml = `<row r="${rowNumber}"${style === 'heading' ? HEADING_ROW_ATTRIBUTES : ''}>`;
     for (let index = 0; index < values.length; index += 1) {
       const value = values[index] ?? null;
       if (value === null && style === 'regular') continue;
       const { type } = types[index] as { type: CellType };
-      const content = this.createCellContent(value, style === 'heading' ? 'text' : type);
+      const content = this.createCellContent(value, isTextRow ? 'text' : type);
       xml += `<c r="${this.columnNames[index]}${rowNumber}" s="${getStyleIndex(style, type)}"${content}`;
     }
     this.pendingXml += `${xml}</row>`;

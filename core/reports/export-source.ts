@@ -1,0 +1,75 @@
+import { between, count, eq, max, min } from 'drizzle-orm';
+
+import { type BillDetail, listBillDetails } from '@/core/billing/bill-queries';
+import { bills } from '@/core/billing/bill-tables';
+import { CommandError } from '@/core/database/command-error';
+import type { Database } from '@/core/database/database';
+import type { ProgressCallback } from '@/core/export/zip-stream';
+import { getStateName } from '@/core/outlet/gst-states';
+import { isHistoryIncomplete } from '@/core/sync/sync-progress';
+import type { DateRange, IsoDate } from '@/core/time/india-time';
+
+export type BillDateField = 'businessDate' | 'invoiceDate';
+
+export const EXPORT_ERROR_CODES = ['historyIncomplete', 'noBills', 'noGstBills'] as const;
+export type ExportErrorCode = (typeof EXPORT_ERROR_CODES)[number];
+
+export function assertHistoryComplete(database: Database): void {
+  if (isHistoryIncomplete(database)) {
+    throw new CommandError<ExportErrorCode>('historyIncomplete', 'restoreStage must be "complete" to export');
+  }
+}
+
+/** From the first bill's date to the last bill's. Null without bills. */
+export function findBillDateRange({ orm }: Database, dateField: BillDateField): DateRange | null {
+  // SQLite answers a lone min() or max() from the index, but scans for both together.
+  const startDate = orm
+    .select({ date: min(bills[dateField]) })
+    .from(bills)
+    .get()?.date;
+  const endDate = orm
+    .select({ date: max(bills[dateField]) })
+    .from(bills)
+    .get()?.date;
+  return startDate && endDate ? { startDate, endDate } : null;
+}
+
+/** The dates in `range` that have bills, oldest first. Cancelled bills count. */
+export function countBillsByDate(
+  { orm }: Database,
+  dateField: BillDateField,
+  { startDate, endDate }: DateRange,
+): { date: IsoDate; billCount: number }[] {
+  return orm
+    .select({ date: bills[dateField], billCount: count() })
+    .from(bills)
+    .where(between(bills[dateField], startDate, endDate))
+    .groupBy(bills[dateField])
+    .orderBy(bills[dateField])
+    .all();
+}
+
+/** Passes each bill of `range` to `visit`, oldest first. One day's bills are in memory at a time. */
+export async function visitBills(
+  database: Database,
+  dateField: BillDateField,
+  range: DateRange,
+  visit: (detail: BillDetail) => void,
+  onProgress: ProgressCallback,
+): Promise<void> {
+  const days = countBillsByDate(database, dateField, range);
+  for (const [index, { date }] of days.entries()) {
+    await onProgress(index / days.length);
+    for (const detail of listBillDetails(database, eq(bills[dateField], date))) visit(detail);
+  }
+}
+
+/** "33-Tamil Nadu", as in the GSTR-1 template's list, which spells Lakshadweep without its second "a". */
+export function formatPlaceOfSupply(stateCode: string): string {
+  return `${stateCode}-${getStateName(stateCode).replace('Lakshadweep', 'Lakshdweep')}`;
+}
+
+/** "2026-10-14" or "2026-10-01_to_2026-10-31", for a file name. */
+export function formatRangeName({ startDate, endDate }: DateRange): string {
+  return startDate === endDate ? startDate : `${startDate}_to_${endDate}`;
+}
