@@ -2,6 +2,7 @@ import { and, count, eq, isNotNull, lt, sql } from 'drizzle-orm';
 
 import { billCancellations, bills } from '@/core/billing/bill-tables';
 import type { Database } from '@/core/database/database';
+import { multiplyByRatio } from '@/core/money/arithmetic';
 import { getSalesTotal, listSales } from '@/core/sales/sales-queries';
 import { addDays, type DateRange, getTimeMsAt, type IsoDate } from '@/core/time/india-time';
 
@@ -86,8 +87,8 @@ export function getComparison(
 }
 
 /** Rounded to the rupee, as bills are. */
-export function getAverageBillPaise({ salesPaise, billCount }: SalesFigures): number {
-  return billCount === 0 ? 0 : Math.round(salesPaise / billCount / 100) * 100;
+export function getAverageBillPaise({ salesPaise, billCount }: Pick<SalesFigures, 'salesPaise' | 'billCount'>): number {
+  return billCount === 0 ? 0 : multiplyByRatio(salesPaise, 1, billCount * 100) * 100;
 }
 
 /** Null when there is nothing to compare with. */

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { BillSummary } from '@/core/billing/bill-summaries';
+import { getPaymentMode } from '@/core/billing/payments';
 import { formatRupees } from '@/core/money/format-money';
 import { useDateFormat } from '@/presentation/i18n';
 import { Icon, Text, Touchable, useTheme } from '@/presentation/theme';
@@ -35,7 +36,6 @@ export function BillRow({
     bill.tableLabel ?? t(`common:orderTypes.${bill.orderType}`) + token,
     bill.customerName,
   ];
-  const paymentMode = bill.payments.length > 1 ? 'split' : (bill.payments[0]?.mode ?? 'cash');
 
   return (
     <Touchable
@@ -73,7 +73,7 @@ export function BillRow({
             {details.filter(Boolean).join(' · ')}
           </Text>
           <Text variant="secondary" color="muted">
-            {t(`common:paymentModes.${paymentMode}`)}
+            {t(`common:paymentModes.${getPaymentMode(bill.payments)}`)}
           </Text>
         </View>
         {isCancelled && (

@@ -1,0 +1,1 @@
+export { FigureBillsScreen as default } from '@/presentation/reports/figure-bills-screen';

@@ -1,0 +1,1 @@
+export { ItemSalesScreen as default } from '@/presentation/reports/item-sales-screen';
