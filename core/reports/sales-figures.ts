@@ -87,7 +87,10 @@ export function getComparison(
 }
 
 /** Rounded to the rupee, as bills are. */
-export function getAverageBillPaise({ salesPaise, billCount }: Pick<SalesFigures, 'salesPaise' | 'billCount'>): number {
+export function getAverageBillPaise({
+  salesPaise,
+  billCount,
+}: Pick<SalesFigures, 'salesPaise' | 'billCount'>): number {
   return billCount === 0 ? 0 : multiplyByRatio(salesPaise, 1, billCount * 100) * 100;
 }
 

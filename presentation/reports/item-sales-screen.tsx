@@ -12,15 +12,7 @@ import { HistoryNotice } from '@/presentation/backup';
 import { useLiveQuery } from '@/presentation/database/use-live-query';
 import { useDateFormat } from '@/presentation/i18n';
 import { PinGate } from '@/presentation/pin';
-import {
-  Chip,
-  ChipRow,
-  EmptyState,
-  NotFoundScreen,
-  RankedBar,
-  Screen,
-  useTheme,
-} from '@/presentation/theme';
+import { Chip, ChipRow, EmptyState, NotFoundScreen, RankedBar, Screen, useTheme } from '@/presentation/theme';
 
 import { ITEM_DIMENSIONS, type ItemDimension, ItemDimensionControl } from './item-dimension-control';
 import { useItemBar } from './use-item-bar';
@@ -65,7 +57,9 @@ function ItemSalesList({
         data={rows}
         keyExtractor={(row) => row.key}
         renderItem={({ item }) => (
-          <View style={tw`py-2.5`}><RankedBar row={createBar(item)} progress={item[measure] / maxValue} /></View>
+          <View style={tw`py-2.5`}>
+            <RankedBar row={createBar(item)} progress={item[measure] / maxValue} />
+          </View>
         )}
         contentContainerStyle={tw`px-4 pb-4`}
         ListEmptyComponent={<EmptyState icon="chart-column" title={t('empty.title')} />}

@@ -1,4 +1,3 @@
-
 import type { ExportedFile } from '@/core/export/export-file';
 import { exportGstReturn } from '@/core/reports/gst-return/export-gst-return';
 import { exportSales } from '@/core/reports/sales-export/export-sales';
