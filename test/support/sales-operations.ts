@@ -41,7 +41,9 @@ const sale = fc.record({
   businessCustomer: fc.constantFrom(...BUSINESS_CUSTOMERS),
   discount: fc.option(
     fc.oneof(
-      fc.integer({ min: 1, max: 10_000 }).map((hundredths) => ({ type: 'percent', percent: hundredths / 100 })),
+      fc
+        .integer({ min: 1, max: 10_000 })
+        .map((hundredths) => ({ type: 'percent', percent: hundredths / 100 })),
       fc.integer({ min: 1, max: 1000 }).map((amountPaise) => ({ type: 'amount', amountPaise })),
     ),
     { freq: 2 },
@@ -53,7 +55,12 @@ const sale = fc.record({
 export const salesOperations = fc.array(
   fc.oneof(
     { weight: 6, arbitrary: sale },
-    fc.record({ kind: fc.constant('cancel'), phoneIndex, billIndex: fc.nat(), reason: fc.constantFrom('Left', 'Mistake') }),
+    fc.record({
+      kind: fc.constant('cancel'),
+      phoneIndex,
+      billIndex: fc.nat(),
+      reason: fc.constantFrom('Left', 'Mistake'),
+    }),
     fc.record({ kind: fc.constant('correct'), phoneIndex, billIndex: fc.nat(), paymentMode }),
     fc.record({ kind: fc.constant('setPricing'), phoneIndex, pricesIncludeGst: fc.boolean() }),
     { weight: 2, arbitrary: fc.record({ kind: fc.constant('sync'), phoneIndex }) },
@@ -75,17 +82,26 @@ function createPayment(mode, totalPaise) {
 }
 
 function runSale(context, products, { lines, orderType, businessCustomer, discount, isSplit, paymentMode }) {
-  const entries = lines.map(([index, quantity]) => [products[index].item, quantity, products[index].variationId]);
+  const entries = lines.map(([index, quantity]) => [
+    products[index].item,
+    quantity,
+    products[index].variationId,
+  ]);
   const order = createOrder(context, entries, getCounterLocation(orderType));
   const orderIds = [order.id];
   if (isSplit && order.lines.length > 1) {
     const [{ id, quantity }] = order.lines;
-    orderIds.push(splitOrder(context, order.id, { quantitiesByLineId: { [id]: Math.ceil(quantity / 2) }, seats: [] }).id);
+    orderIds.push(
+      splitOrder(context, order.id, { quantitiesByLineId: { [id]: Math.ceil(quantity / 2) }, seats: [] }).id,
+    );
   }
   for (const orderId of orderIds) {
     setCustomer(context, orderId, { businessCustomer });
     setDiscount(context, orderId, discount);
-    const { totalPaise } = createBillDraft(getOutlet(context.database), getOpenOrder(context.database, orderId));
+    const { totalPaise } = createBillDraft(
+      getOutlet(context.database),
+      getOpenOrder(context.database, orderId),
+    );
     saveBill(context, orderId, createPayment(paymentMode, totalPaise));
   }
 }
@@ -117,7 +133,14 @@ export async function runSalesOperations(operations) {
   await firstPhone.runSync();
   const phones = [firstPhone, await restorePhone(server, 'B')];
 
-  runSale(firstPhone.context, products, { lines: [[0, 1]], orderType: 'dine', businessCustomer: null, discount: null, isSplit: false, paymentMode: 'cash' });
+  runSale(firstPhone.context, products, {
+    lines: [[0, 1]],
+    orderType: 'dine',
+    businessCustomer: null,
+    discount: null,
+    isSplit: false,
+    paymentMode: 'cash',
+  });
   await firstPhone.runSync();
   await phones[1].runSync();
 
@@ -125,8 +148,10 @@ export async function runSalesOperations(operations) {
     const phone = phones[operation.phoneIndex];
     if (operation.kind === 'sale') runSale(phone.context, products, operation);
     else if (operation.kind === 'sync') await phone.runSync();
-    else if (operation.kind === 'setPricing') updateOutlet(phone.context, { pricesIncludeGst: operation.pricesIncludeGst });
-    else if (operation.kind === 'wait') for (const { services } of phones) services.clock.advanceTime(operation.minuteCount * MINUTE_MS);
+    else if (operation.kind === 'setPricing')
+      updateOutlet(phone.context, { pricesIncludeGst: operation.pricesIncludeGst });
+    else if (operation.kind === 'wait')
+      for (const { services } of phones) services.clock.advanceTime(operation.minuteCount * MINUTE_MS);
     else runAmendment(phone.context, operation);
   }
   for (const phone of phones) await phone.runSync();

@@ -40,10 +40,16 @@ const BREAKDOWNS = {
   paymentModes: ['paymentMode', (bill) => bill.payments.map(({ mode, amountPaise }) => [mode, amountPaise])],
   orderTypes: ['orderType', (bill) => [[bill.orderType, bill.totalPaise]]],
   mealTimes: ['mealTime', (bill) => [[bill.mealTime, bill.totalPaise]]],
-  hours: ['hour', (bill) => [[String(new Date(bill.createdAt + 330 * 60_000).getUTCHours()), bill.totalPaise]]],
+  hours: [
+    'hour',
+    (bill) => [[String(new Date(bill.createdAt + 330 * 60_000).getUTCHours()), bill.totalPaise]],
+  ],
   gstRates: ['gstRate', (bill) => bill.lines.map((line) => [String(line.gstRate), getLineTotal(line)])],
   categories: ['category', (bill) => bill.lines.map((line) => [line.categoryId, getLineTotal(line)])],
-  items: ['item', (bill) => bill.lines.map((line) => [`${line.itemId}:${line.variationId ?? ''}`, getLineTotal(line)])],
+  items: [
+    'item',
+    (bill) => bill.lines.map((line) => [`${line.itemId}:${line.variationId ?? ''}`, getLineTotal(line)]),
+  ],
 };
 
 function sumByKey(pairs) {
@@ -69,20 +75,36 @@ function expectReportAgrees(database, { paid, cancelled }) {
   const report = getSalesReport(database, QUARTER);
   const [salesPaise, discountPaise] = sumFields(paid, ['totalPaise', 'discountPaise']);
   const [cancelledPaise] = sumFields(cancelled, ['totalPaise']);
-  expect(report.figures).toEqual({ salesPaise, discountPaise, cancelledPaise, billCount: paid.length, cancelledCount: cancelled.length });
+  expect(report.figures).toEqual({
+    salesPaise,
+    discountPaise,
+    cancelledPaise,
+    billCount: paid.length,
+    cancelledCount: cancelled.length,
+  });
   expect(sumFields(report.gstRates, TAX_FIELDS)).toEqual(sumFields(paid, TAX_FIELDS));
   expect(sumFields(report.series.points, ['amountPaise'])).toEqual([salesPaise]);
   expect(sumFields(report.cancellations, ['amountPaise'])).toEqual([cancelledPaise]);
   expectFigureBills(database, 'total', '', paid);
   expectFigureBills(database, 'cancelled', '', cancelled);
-  expectFigureBills(database, 'discount', '', paid.filter((bill) => bill.discountPaise > 0));
+  expectFigureBills(
+    database,
+    'discount',
+    '',
+    paid.filter((bill) => bill.discountPaise > 0),
+  );
 
   for (const [name, [dimension, listPairs]] of Object.entries(BREAKDOWNS)) {
     const rows = report[name].filter((row) => row.billCount !== 0);
     const sums = sumByKey(rows.map((row) => [row.key ?? row.hour, row.amountPaise]));
     expect(sums).toEqual(sumByKey(paid.flatMap(listPairs)));
     for (const key of Object.keys(sums)) {
-      expectFigureBills(database, dimension, key, paid.filter((bill) => key in sumByKey(listPairs(bill))));
+      expectFigureBills(
+        database,
+        dimension,
+        key,
+        paid.filter((bill) => key in sumByKey(listPairs(bill))),
+      );
     }
   }
 }
@@ -116,8 +138,13 @@ async function expectGstReturnAgrees(context, { paid, cancelled }) {
 
   expect([taxedPaise + nilRatedPaise]).toEqual(sumFields(paid, ['taxablePaise']));
   expect(sumColumnsInPaise(readRecords('hsn(b2b)'), HSN_HEADINGS)).toEqual(sumFields(b2bBills, TAX_FIELDS));
-  expect(sumColumnsInPaise(readRecords('hsn(b2b)', 'hsn(b2c)'), HSN_HEADINGS)).toEqual(sumFields(paid, TAX_FIELDS));
-  expect(sumFields(readRecords('docs'), ['Total Number', 'Cancelled'])).toEqual([paid.length + cancelled.length, cancelled.length]);
+  expect(sumColumnsInPaise(readRecords('hsn(b2b)', 'hsn(b2c)'), HSN_HEADINGS)).toEqual(
+    sumFields(paid, TAX_FIELDS),
+  );
+  expect(sumFields(readRecords('docs'), ['Total Number', 'Cancelled'])).toEqual([
+    paid.length + cancelled.length,
+    cancelled.length,
+  ]);
 }
 
 test('Home, Reports, drill-downs and both exports equal a direct sum over the bills', async () => {

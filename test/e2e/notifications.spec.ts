@@ -1,0 +1,90 @@
+import type { Page } from '@playwright/test';
+
+import { cancelBill } from '@/core/billing/amend-bill';
+import { saveBills } from '@/test/support/sync-phone';
+
+import { expect, test } from './support/fixtures';
+
+const TEN_PM = '2026-10-14T22:00:00+05:30';
+
+function listScheduledTitles(page: Page) {
+  return page.evaluate(() => window.raseedPreview.services.notifier.listScheduled().map(({ title }) => title));
+}
+
+function listDelivered(page: Page) {
+  return page.evaluate(() => window.raseedPreview.services.notifier.listDelivered());
+}
+
+/** Sells one idli for ₹42 from the counter's ordering screen. */
+async function sellIdli(page: Page) {
+  await page.getByRole('button', { name: 'Idli, ₹40' }).click();
+  await page.getByRole('button', { name: /^Cash/ }).click();
+}
+
+test("acceptance 11: at 22:00 the notification shows today's total and bill count", async ({ page, phone }) => {
+  await phone.openSignedIn({ arrange: (context) => saveBills(context, 2) });
+  await page.getByRole('button', { name: 'New parcel' }).click();
+  await sellIdli(page);
+  await expect.poll(() => listScheduledTitles(page)).toEqual(["Today's sales: ₹126"]);
+  expect(await listDelivered(page)).toEqual([]);
+
+  await phone.setTime(TEN_PM);
+
+  expect(await listDelivered(page)).toMatchObject([{ title: "Today's sales: ₹126", body: '3 bills · Cash ₹126' }]);
+});
+
+test("tapping the summary opens today's report", async ({ page, phone }) => {
+  await phone.openSignedIn({ path: '/reports', arrange: (context) => saveBills(context, 2) });
+  await page.getByRole('button', { name: 'Yesterday' }).click();
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('button', { name: 'Notifications' }).click();
+
+  await page.evaluate(() => window.raseedPreview.services.notifier.tapNotification('daily-summary'));
+
+  await expect(page.getByTestId('sales-figure').filter({ visible: true })).toContainText('₹84');
+});
+
+test('a cancelled bill is left out of the scheduled total', async ({ page, phone }) => {
+  const [bill] = await phone.openSignedIn({ arrange: (context) => saveBills(context, 2) });
+  await expect.poll(() => listScheduledTitles(page)).toEqual(["Today's sales: ₹84"]);
+
+  await phone.runCommand((context) => cancelBill(context, bill.id, { reason: 'Mistake', isWasted: false }));
+
+  await expect.poll(() => listScheduledTitles(page)).toEqual(["Today's sales: ₹42"]);
+});
+
+test('the switch cancels the summary and schedules it again', async ({ page, phone }) => {
+  await phone.openSignedIn({ path: '/more/notifications', arrange: (context) => saveBills(context, 1) });
+  await expect.poll(() => listScheduledTitles(page)).toHaveLength(1);
+
+  await page.getByRole('switch').click();
+  await expect.poll(() => listScheduledTitles(page)).toEqual([]);
+  await page.getByRole('switch').click();
+
+  await expect.poll(() => listScheduledTitles(page)).toHaveLength(1);
+});
+
+test('a bill at 22:30 fires no second summary, and the next day has its own figures', async ({ page, phone }) => {
+  await phone.openSignedIn({ arrange: (context) => saveBills(context, 2) });
+  await expect.poll(() => listScheduledTitles(page)).toHaveLength(1);
+  await page.getByRole('button', { name: 'New parcel' }).click();
+
+  await phone.advanceTime(9.5 * 3_600_000);
+  await sellIdli(page);
+  await phone.advanceTime(12 * 3_600_000);
+  await sellIdli(page);
+
+  await expect.poll(() => listScheduledTitles(page)).toEqual(["Today's sales: ₹42"]);
+  expect(await listDelivered(page)).toMatchObject([{ title: "Today's sales: ₹84" }]);
+});
+
+test('a denied permission is explained, with a link to the settings', async ({ page, phone }) => {
+  await phone.openSignedIn({ path: '/more/notifications' });
+  await page.evaluate(() => (window.raseedPreview.services.notifier.promptResult = 'denied'));
+
+  await page.getByRole('button', { name: 'Allow notifications' }).click();
+  await expect(page.getByText('Notifications are blocked')).toBeVisible();
+  await page.getByRole('button', { name: 'Open settings' }).click();
+
+  await expect.poll(() => phone.getOpenedUrls()).toEqual([expect.stringContaining('settings')]);
+});
