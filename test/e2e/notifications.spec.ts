@@ -8,7 +8,9 @@ import { expect, test } from './support/fixtures';
 const TEN_PM = '2026-10-14T22:00:00+05:30';
 
 function listScheduledTitles(page: Page) {
-  return page.evaluate(() => window.raseedPreview.services.notifier.listScheduled().map(({ title }) => title));
+  return page.evaluate(() =>
+    window.raseedPreview.services.notifier.listScheduled().map(({ title }) => title),
+  );
 }
 
 function listDelivered(page: Page) {
@@ -21,7 +23,10 @@ async function sellIdli(page: Page) {
   await page.getByRole('button', { name: /^Cash/ }).click();
 }
 
-test("acceptance 11: at 22:00 the notification shows today's total and bill count", async ({ page, phone }) => {
+test("acceptance 11: at 22:00 the notification shows today's total and bill count", async ({
+  page,
+  phone,
+}) => {
   await phone.openSignedIn({ arrange: (context) => saveBills(context, 2) });
   await page.getByRole('button', { name: 'New parcel' }).click();
   await sellIdli(page);
@@ -30,7 +35,9 @@ test("acceptance 11: at 22:00 the notification shows today's total and bill coun
 
   await phone.setTime(TEN_PM);
 
-  expect(await listDelivered(page)).toMatchObject([{ title: "Today's sales: ₹126", body: '3 bills · Cash ₹126' }]);
+  expect(await listDelivered(page)).toMatchObject([
+    { title: "Today's sales: ₹126", body: '3 bills · Cash ₹126' },
+  ]);
 });
 
 test("tapping the summary opens today's report", async ({ page, phone }) => {
@@ -64,7 +71,10 @@ test('the switch cancels the summary and schedules it again', async ({ page, pho
   await expect.poll(() => listScheduledTitles(page)).toHaveLength(1);
 });
 
-test('a bill at 22:30 fires no second summary, and the next day has its own figures', async ({ page, phone }) => {
+test('a bill at 22:30 fires no second summary, and the next day has its own figures', async ({
+  page,
+  phone,
+}) => {
   await phone.openSignedIn({ arrange: (context) => saveBills(context, 2) });
   await expect.poll(() => listScheduledTitles(page)).toHaveLength(1);
   await page.getByRole('button', { name: 'New parcel' }).click();

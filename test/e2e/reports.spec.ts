@@ -46,7 +46,9 @@ test('the exported workbook has the total that the report shows', async ({ page,
 
 test("the GST return counts the month's documents", async ({ page, phone }, testInfo) => {
   await phone.openSignedIn(DEMO_REPORT);
-  const { billCount, cancelledCount } = await phone.runQuery(({ database }) => getSalesFigures(database, WEEK));
+  const { billCount, cancelledCount } = await phone.runQuery(({ database }) =>
+    getSalesFigures(database, WEEK),
+  );
 
   await clickButton(page, 'Export');
   await clickButton(page, 'GST return');
@@ -97,7 +99,10 @@ test('a cancellation reason opens its bills, and a row opens the bill', async ({
 });
 
 test('the list of bills loads further pages as it scrolls', async ({ page, phone }) => {
-  const [oldestBill] = await phone.openSignedIn({ path: '/reports', arrange: (context) => saveBills(context, 60) });
+  const [oldestBill] = await phone.openSignedIn({
+    path: '/reports',
+    arrange: (context) => saveBills(context, 60),
+  });
   await page.getByTestId('sales-figure').click();
   await page.getByRole('button', { name: /^INV/ }).first().hover();
 
@@ -114,7 +119,9 @@ test("tapping a bar shows that day's sales", async ({ page, phone }) => {
 
   await clickButton(page, 'Tuesday, 13 Oct');
 
-  await expect(page.getByTestId('sales-chart')).toContainText(`${formatRupees(salesPaise)}${billCount} bills`);
+  await expect(page.getByTestId('sales-chart')).toContainText(
+    `${formatRupees(salesPaise)}${billCount} bills`,
+  );
 });
 
 test('a custom range shows only its days', async ({ page, phone }) => {
@@ -123,7 +130,8 @@ test('a custom range shows only its days', async ({ page, phone }) => {
   const { salesPaise } = await phone.runQuery(({ database }) => getSalesFigures(database, range));
 
   await clickButton(page, 'Custom');
-  for (const day of [/13 Oct/, /12 Oct/]) await page.getByRole('dialog').getByRole('button', { name: day }).click();
+  for (const day of [/13 Oct/, /12 Oct/])
+    await page.getByRole('dialog').getByRole('button', { name: day }).click();
   await clickButton(page, 'Apply');
 
   await expect(page.getByTestId('sales-figure')).toContainText(formatRupees(salesPaise));
