@@ -32,6 +32,7 @@ export function ActivityScreen(): ReactElement {
         <EmptyState icon="history" title={t('empty.title')} message={t('empty.message')} />
       ) : (
         <FlashList
+          tabIndex={0}
           data={entries}
           keyExtractor={(entry) => entry.id}
           renderItem={({ item, index }) => <ActivityRow entry={item} newerEntry={entries[index - 1]} />}

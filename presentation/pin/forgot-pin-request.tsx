@@ -6,11 +6,14 @@ import { useRequestCode } from '@/presentation/auth/use-request-code';
 import { useAccountContext } from '@/presentation/database/account-context';
 import { Banner, Button, EmptyState, Screen } from '@/presentation/theme';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function ForgotPinRequest({ onCodeSent }: { onCodeSent: () => void }): ReactElement {
   const { t } = useTranslation('pin');
   const { identity, services } = useAccountContext();
   const { requestCode, isRequesting, errorMessage } = useRequestCode();
   const [isOffline, setIsOffline] = useState(false);
+  const phoneNumberText = formatMobileNumber(identity.phoneNumber).replace(' ', NO_BREAK_SPACE);
   const failureMessage = errorMessage && isOffline ? t('forgot.offline') : errorMessage;
 
   async function sendCode(): Promise<void> {
@@ -31,7 +34,7 @@ export function ForgotPinRequest({ onCodeSent }: { onCodeSent: () => void }): Re
       <EmptyState
         icon="message-square-lock"
         title={t('forgot.heading')}
-        message={t('forgot.message', { phoneNumber: formatMobileNumber(identity.phoneNumber) })}
+        message={t('forgot.message', { phoneNumber: phoneNumberText })}
       />
       <Banner message={t('forgot.consequence')} />
     </Screen>

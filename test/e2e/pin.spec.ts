@@ -1,4 +1,6 @@
+import { saveBill } from '@/core/billing/save-bill';
 import { verifyOwnerPin } from '@/core/pin/owner-pin';
+import { occupyFirstTable } from '@/test/support/settings-factories';
 import { OWNER_PIN } from '@/test/support/small-outlet';
 
 import { expect, test } from './support/fixtures';
@@ -6,8 +8,6 @@ import { enterPin } from './support/form-actions';
 
 test('Forgot PIN verifies a code from the server, sets the PIN and tells Home', async ({ page, phone }) => {
   await phone.openSignedIn({ path: '/more' });
-  // The reset is dated by the server, whose clock is the real one.
-  await phone.setTime(Date.now());
   await page.getByRole('switch', { name: 'Lock with PIN' }).click();
   await page.getByRole('button', { name: 'Forgot PIN?' }).click();
   await page.getByRole('button', { name: 'Send code' }).click();
@@ -46,4 +46,30 @@ test('the lock outlasts a restart with a later clock', async ({ page, phone }) =
   await phone.advanceTime(60_000);
   await enterPin(page, OWNER_PIN);
   await expect(page.getByLabel('Outlet name')).toBeVisible();
+});
+
+test('the PIN sheet opens over another sheet, which keeps its text when the PIN is declined', async ({
+  page,
+  phone,
+}) => {
+  await phone.openSignedIn({
+    arrange: (context) => saveBill(context, occupyFirstTable(context).order.id, { mode: 'cash' }),
+    path: (bill) => `/bill/${bill.id}`,
+  });
+  const cancelButton = page.getByRole('button', { name: 'Cancel bill' });
+  await page.getByRole('button', { name: 'More options' }).click();
+  await cancelButton.click();
+  await page.getByLabel('Reason').fill('Wrong table');
+  await cancelButton.click();
+  await expect(page.getByText('Enter the owner PIN')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Close' }).last().click();
+
+  await expect(page.getByText('Enter the owner PIN')).toBeHidden();
+  await expect(page.getByLabel('Reason')).toHaveValue('Wrong table');
+  // useCommand ignores a tap within 400 ms of the previous call as a double tap.
+  await page.waitForTimeout(500);
+  await cancelButton.click();
+  await enterPin(page, OWNER_PIN);
+  await expect(page.getByText('INV2627-0001 cancelled')).toBeVisible();
 });

@@ -77,3 +77,15 @@ test('Setup leads back to Sign-in for another number', async () => {
 
   expect(await screen.findByLabelText('Mobile number')).toBeOnTheScreen();
 });
+
+test('a second meal window needs its times, and can be removed again', async () => {
+  const { user } = await renderApp({ path: '/more/meal-times' });
+  await user.press((await screen.findAllByRole('button', { name: 'Add a second time' }))[0]!);
+
+  await user.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(await screen.findAllByText('Choose a time')).toHaveLength(2);
+  await user.press(screen.getByRole('button', { name: 'Remove the second time' }));
+  await user.press(screen.getByRole('button', { name: 'Save' }));
+  expect(await screen.findByText('Meal times saved')).toBeOnTheScreen();
+});

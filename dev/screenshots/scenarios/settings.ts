@@ -1,3 +1,4 @@
+import { resetOwnerPin } from '@/core/pin/pin-reset';
 import { MINUTE_MS } from '@/core/time/india-time';
 import { enterPin } from '@/test/e2e/support/form-actions';
 import {
@@ -47,6 +48,13 @@ defineScenario('meal times', async ({ page, phone, t, capture }) => {
   await phone.openSignedIn({ path: '/more/meal-times' });
   await page.getByText(t('settings:mealTimes.hint')).waitFor();
   await capture('meal-times');
+
+  await page
+    .getByRole('button', { name: t('settings:mealTimes.addWindow') })
+    .first()
+    .click();
+  await capture('meal-times-second-window');
+  await page.getByRole('button', { name: t('settings:mealTimes.removeWindow') }).click();
 
   await page
     .getByRole('button', { name: t('settings:mealTimes.end') })
@@ -117,4 +125,12 @@ defineScenario('change and reset the PIN', async ({ page, phone, t, capture }) =
   await sendButton.click();
   await page.getByRole('textbox').waitFor({ state: 'attached' });
   await capture('forgot-pin-code');
+});
+
+defineScenario('reset notice', async ({ page, phone, t, capture }) => {
+  await phone.openSignedIn({
+    arrange: (context) => resetOwnerPin(context, OWNER_PIN, context.services.clock.getTimeMs()),
+  });
+  await page.getByText(t('pin:resetNotice.title')).waitFor();
+  await capture('pin-reset-notice');
 });
