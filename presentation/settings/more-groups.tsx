@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { countLowStockItems } from '@/core/inventory/stock-levels';
 import { isDailySummaryEnabled } from '@/core/notifications/summary-scheduler';
 import { getOutlet, updateOutlet } from '@/core/outlet/outlet';
 import { listTables } from '@/core/tables/table-commands';
@@ -35,6 +36,17 @@ export function OutletGroup(): ReactElement {
         value={t('more.currentMealTime', { mealTime })}
       />
       <LinkRow href="/more/printer" icon="printer" label={t('more.printer')} value={printerName} />
+    </ListGroup>
+  );
+}
+
+export function BusinessGroup(): ReactElement {
+  const { t } = useTranslation(['settings', 'inventory']);
+  const lowStockCount = useLiveQuery(countLowStockItems);
+  const lowStockText = lowStockCount > 0 ? t('inventory:lowStockBadge', { count: lowStockCount }) : undefined;
+  return (
+    <ListGroup title={t('more.groups.business')}>
+      <LinkRow href="/inventory" icon="package" label={t('more.inventory')} value={lowStockText} />
     </ListGroup>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/presentation/theme';
 
-import { AppGroup, OutletGroup, PinGroup } from './more-groups';
+import { AppGroup, BusinessGroup, OutletGroup, PinGroup } from './more-groups';
 import { OutletHeader } from './outlet-header';
 
 export function MoreScreen(): ReactElement {
@@ -12,6 +12,7 @@ export function MoreScreen(): ReactElement {
     <Screen isTab title={t('tabs.more')}>
       <OutletHeader />
       <OutletGroup />
+      <BusinessGroup />
       <PinGroup />
       <AppGroup />
     </Screen>
