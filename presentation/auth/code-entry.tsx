@@ -96,7 +96,7 @@ export function CodeEntry({ phoneNumber, onVerified }: CodeEntryProps): ReactEle
         />
       )}
       {countdown.remainingSeconds > 0 ? (
-        <Text variant="secondary" color="muted" isNumeric style={tw`py-3.5`}>
+        <Text variant="secondary" color="muted" style={tw`py-3.5`}>
           {t('code.resendIn', { seconds: countdown.remainingSeconds })}
         </Text>
       ) : (

@@ -10,7 +10,7 @@ import { formatMobileNumber } from '@/core/input/parse-input';
 import { useDateFormat } from '@/presentation/i18n';
 import { usePinPrompt } from '@/presentation/pin';
 import {
-  Button,
+  IconButton,
   ListGroup,
   ListRow,
   showFailure,
@@ -22,6 +22,11 @@ import {
 
 import { useSyncScheduler } from './sync-provider';
 import { classifyFailure, useSyncFailure } from './use-sync-failure';
+
+function Spinner(): ReactElement {
+  const { colors } = useTheme();
+  return <ActivityIndicator aria-hidden color={colors.muted} />;
+}
 
 function useDeviceDescription(): (status: string, series: string) => string {
   const { t } = useTranslation('backup');
@@ -73,14 +78,16 @@ function OtherDeviceRow({
         device.series,
       )}
       trailing={
-        <Button
-          label={t('signOut.action')}
-          aria-label={t('signOut.otherLabel', { name })}
-          variant="text"
-          size="small"
-          isLoading={revoke.isRunning}
-          onPress={requestSignOut}
-        />
+        revoke.isRunning ? (
+          <Spinner />
+        ) : (
+          <IconButton
+            icon="log-out"
+            color="error"
+            label={t('signOut.otherLabel', { name })}
+            onPress={requestSignOut}
+          />
+        )
       }
     />
   );
@@ -88,7 +95,6 @@ function OtherDeviceRow({
 
 export function DeviceList(): ReactElement {
   const { t } = useTranslation(['backup', 'common']);
-  const { colors } = useTheme();
   const describeDevice = useDeviceDescription();
   const { api, context } = useSyncScheduler().session;
   const { deviceId, billSeries, phoneNumber } = context.identity;
@@ -115,12 +121,7 @@ export function DeviceList(): ReactElement {
         .map((device) => (
           <OtherDeviceRow key={device.id} device={device} onRevoked={devices.refetch} />
         ))}
-      {devices.isPending && (
-        <ListRow
-          leading={<ActivityIndicator aria-hidden color={colors.muted} />}
-          label={t('devices.loading')}
-        />
-      )}
+      {devices.isPending && <ListRow leading={<Spinner />} label={t('devices.loading')} />}
       {devices.isError && (
         <ListRow
           icon="rotate-cw"

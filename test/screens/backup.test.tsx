@@ -1,0 +1,105 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { updateSyncProgress } from '@/core/sync/sync-progress';
+import { InMemoryServer } from '@/test/support/in-memory-server';
+import { launchApp } from '@/test/support/render-app';
+import { OWNER_PIN } from '@/test/support/small-outlet';
+import { dumpDatabase, restorePhone, saveBills, setUpPhone } from '@/test/support/sync-phone';
+
+let server;
+let phone;
+let user;
+
+beforeEach(async () => {
+  server = new InMemoryServer();
+  phone = await setUpPhone(server);
+});
+
+async function launch(path) {
+  ({ user } = await launchApp({ services: phone.services, path }));
+}
+
+async function pressButton(name) {
+  await user.press(await screen.findByRole('button', { name }));
+}
+
+async function enterPin() {
+  for (const digit of OWNER_PIN) await pressButton(digit);
+}
+
+async function submitDeletion(text) {
+  await pressButton('Delete my account');
+  await enterPin();
+  await user.paste(await screen.findByLabelText('Type DELETE'), text);
+  await pressButton('Delete everything');
+}
+
+test('"Back up now" sends what a failing server left pending', async () => {
+  saveBills(phone.context, 1);
+  phone.services.network.serverFault = 'unavailable';
+  await launch('/more/backup');
+  expect(await screen.findByText('3 changes are only on this phone')).toBeOnTheScreen();
+  phone.services.network.serverFault = 'none';
+
+  await pressButton('Back up now');
+
+  expect(await screen.findByText('Everything is backed up')).toBeOnTheScreen();
+});
+
+test('a rejected bill is listed by its number', async () => {
+  saveBills(phone.context, 1);
+  server.isRecordRefused = ({ table }) => table === 'bills';
+
+  await launch('/more/backup');
+
+  expect(await screen.findByText('Bill INV2627-0001')).toBeOnTheScreen();
+});
+
+test('signing another phone out needs the PIN and is logged', async () => {
+  const lostPhone = await restorePhone(server, 'Lost phone');
+  await launch('/more/backup');
+
+  await pressButton('Sign out Lost phone');
+  await pressButton('Sign out');
+  await enterPin();
+
+  expect(await screen.findByText('Lost phone is signed out')).toBeOnTheScreen();
+  await expect(lostPhone.runSync()).rejects.toMatchObject({ code: 'device_revoked' });
+  expect(dumpDatabase(phone.database).activity_entries).toMatchObject([
+    { activity: { kind: 'deviceSignOut', deviceName: 'Lost phone' } },
+  ]);
+});
+
+test('Home says that its figures are incomplete until the restore ends', async () => {
+  updateSyncProgress(phone.database, {
+    restoreStage: 'history',
+    backfilledCount: 40,
+    backfillTotalCount: 100,
+  });
+  phone.services.connectivity.setOnline(false);
+  await launch('/');
+  expect(await screen.findByText('Restoring older bills: 40%')).toBeOnTheScreen();
+
+  await act(async () => phone.services.connectivity.setOnline(true));
+
+  expect(screen.queryByText(/^Restoring older bills/)).not.toBeOnTheScreen();
+});
+
+test('another word than DELETE deletes nothing', async () => {
+  await launch('/more/delete-account');
+
+  await submitDeletion('YES');
+
+  expect(await screen.findByText('Type the word DELETE to continue')).toBeOnTheScreen();
+  expect(server.state.accounts).toHaveLength(1);
+});
+
+test('a deletion that the server does not confirm erases nothing', async () => {
+  await launch('/more/delete-account');
+  phone.services.network.serverFault = 'unavailable';
+
+  await submitDeletion('DELETE');
+
+  expect(await screen.findByText(/nothing was erased from this phone/)).toBeOnTheScreen();
+  expect(dumpDatabase(phone.database).outlets).toHaveLength(1);
+});
