@@ -3,6 +3,13 @@ import { z } from 'zod';
 import { activityEntries } from '@/core/activity/activity-tables';
 import { billCancellations, bills, PAYMENT_MODES, paymentCorrections } from '@/core/billing/bill-tables';
 import type { RecordTable } from '@/core/database/records';
+import {
+  recipes,
+  STOCK_UNITS,
+  stockAdjustments,
+  stockItems,
+  stockPurchases,
+} from '@/core/inventory/inventory-tables';
 import { LANGUAGES } from '@/core/locale/language';
 import { MEAL_TIMES, mealSchedules } from '@/core/meal-times/meal-time-tables';
 import { categories, menuItems } from '@/core/menu/menu-tables';
@@ -121,5 +128,13 @@ export const COLUMN_SCHEMAS = new Map<RecordTable, ColumnSchemas>([
   }),
   defineSchemas(billCancellations, { businessDate: date }),
   defineSchemas(paymentCorrections, { businessDate: date, payments }),
+  defineSchemas(stockItems, { unit: z.enum(STOCK_UNITS) }),
+  defineSchemas(stockPurchases, {
+    kind: z.enum(['opening', 'purchase']),
+    quantityMilli: quantity,
+    unitCostPaise: number.nonnegative(),
+  }),
+  defineSchemas(stockAdjustments, { kind: z.enum(['wastage', 'count']), quantityMilli: amount }),
+  defineSchemas(recipes, { lines: z.array(z.object({ stockItemId: text, quantityMilli: quantity })) }),
   [activityEntries, { activity: z.object({ kind: text }) }],
 ]);

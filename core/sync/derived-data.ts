@@ -4,6 +4,7 @@ import { billCancellations, bills, paymentCorrections } from '@/core/billing/bil
 import type { AccountContext } from '@/core/database/account-context';
 import type { Database } from '@/core/database/database';
 import { deleteRecord, type RecordTable } from '@/core/database/records';
+import { markStockStale } from '@/core/inventory/stale-stock';
 import { openOrders } from '@/core/orders/order-tables';
 import { rebuildDailyTotals } from '@/core/sales/daily-totals';
 import type { IsoDate } from '@/core/time/india-time';
@@ -52,5 +53,6 @@ export function updateDerivedData(context: AccountContext, changes: RowChange[],
   const staleDates = [...new Set([...getSyncProgress(database).staleDates, ...changedDates])];
   updateSyncProgress(database, { staleDates });
   rebuildStaleDates(database, isLastPage ? [] : changedDates);
+  markStockStale(database, changes);
   if (changes.length > 0) deleteBilledOrders(context);
 }

@@ -1,4 +1,5 @@
 import { CommandError } from '@/core/database/command-error';
+import { rebuildStaleStock } from '@/core/inventory/stale-stock';
 import { findOutlet } from '@/core/outlet/outlet';
 
 import { rebuildStaleDates } from './derived-data';
@@ -41,6 +42,7 @@ export async function runInitialRestore(run: SyncRun): Promise<void> {
   }
 
   rebuildStaleDates(database);
+  await rebuildStaleStock(database, run.signal);
   const { backfillCursor, historyCursor, stateCursor } = getSyncProgress(database);
   const isComplete = backfillCursor === null && historyCursor === stateCursor;
   updateSyncProgress(database, { restoreStage: isComplete ? 'complete' : 'history' });

@@ -5,6 +5,13 @@ import { activityEntries } from '@/core/activity/activity-tables';
 import { billCancellations, billCounters, bills, paymentCorrections } from '@/core/billing/bill-tables';
 import { localSettings, recordVersions } from '@/core/database/database-tables';
 import type { RecordTable } from '@/core/database/records';
+import {
+  recipes,
+  stockAdjustments,
+  stockDays,
+  stockItems,
+  stockPurchases,
+} from '@/core/inventory/inventory-tables';
 import { mealSchedules } from '@/core/meal-times/meal-time-tables';
 import { categories, menuItems } from '@/core/menu/menu-tables';
 import { kotTickets, openOrders } from '@/core/orders/order-tables';
@@ -27,10 +34,19 @@ export const STATE_TABLES: RecordTable[] = [
   menuItems,
   diningTables,
   openOrders,
+  stockItems,
+  stockPurchases,
+  recipes,
 ];
 
 /** Synced, and restored newest first while the app is in use. */
-export const HISTORY_TABLES: RecordTable[] = [bills, billCancellations, paymentCorrections, activityEntries];
+export const HISTORY_TABLES: RecordTable[] = [
+  bills,
+  billCancellations,
+  paymentCorrections,
+  activityEntries,
+  stockAdjustments,
+];
 
 /** Never synced: derived data, and what belongs to one phone. */
 export const LOCAL_TABLES: SQLiteTable[] = [
@@ -40,6 +56,7 @@ export const LOCAL_TABLES: SQLiteTable[] = [
   dailyTotals,
   kotTickets,
   printJobs,
+  stockDays,
 ];
 
 export const SYNCED_TABLES: RecordTable[] = [...STATE_TABLES, ...HISTORY_TABLES];

@@ -1,9 +1,11 @@
+import { rebuildStaleStock } from '@/core/inventory/stale-stock';
+
 import { rebuildStaleDates } from './derived-data';
 import { runInitialRestore } from './initial-restore';
 import { pullBackfillPage, pullHistoryPage, type PullPage, pullStatePage } from './pull-records';
 import { pushDirtyRecords } from './push-records';
 import { REGISTRY_SIGNATURE } from './record-format';
-import { getSyncProgress, resetCursors, updateSyncProgress } from './sync-progress';
+import { getSyncProgress, isHistoryIncomplete, resetCursors, updateSyncProgress } from './sync-progress';
 import { EpochChangedError, type SyncRun } from './sync-run';
 
 // A page is applied on the thread that handles taps, so it is small.
@@ -31,6 +33,7 @@ async function exchangeRecords(run: SyncRun): Promise<void> {
       (await pullPages(run, pullHistoryPage)) ||
       (await pullPages(run, pullBackfillPage));
   }
+  await rebuildStaleStock(database, run.signal);
   updateSyncProgress(database, { restoreStage: 'complete', lastSyncedAt: services.clock.getTimeMs() });
 }
 
@@ -39,7 +42,9 @@ export async function runSync(run: SyncRun): Promise<void> {
   const { database } = run.context;
   const { skippedBySignature } = getSyncProgress(database);
   if (skippedBySignature !== null && skippedBySignature !== REGISTRY_SIGNATURE) resetCursors(database);
+  // What an interrupted run left stale is rebuilt before any request, so also offline.
   rebuildStaleDates(database);
+  if (!isHistoryIncomplete(database)) await rebuildStaleStock(database, run.signal);
 
   try {
     await exchangeRecords(run);

@@ -6,6 +6,7 @@ import { isPinResetRecent } from '@/core/pin/pin-reset';
 import { useAccountContext } from '@/presentation/database/account-context';
 import { useLiveQuery } from '@/presentation/database/use-live-query';
 import { usePinPrompt } from '@/presentation/pin';
+import { ExportAllButton } from '@/presentation/reports/export-all-button';
 import { Banner, Button, Screen, showFailure } from '@/presentation/theme';
 
 import { DeletionConfirmation } from './deletion-confirmation';
@@ -40,6 +41,7 @@ export function DeleteAccountScreen(): ReactElement {
         text={t('deletion.recordsMessage')}
       >
         <HistoryNotice />
+        <ExportAllButton />
       </NoteCard>
       <NoteCard
         icon="hash"

@@ -25,8 +25,8 @@ async function submitDeletion(page: Page) {
 
 function getStoredKeys(page: Page) {
   return page.evaluate(() => {
-    const { files, secureItems } = window.raseedPreview.exportPhoneStorage();
-    return [...Object.keys(files), ...Object.keys(secureItems)];
+    const { base64Files, secureItems } = window.raseedPreview.exportPhoneStorage();
+    return [...Object.keys(base64Files), ...Object.keys(secureItems)];
   });
 }
 
@@ -104,7 +104,7 @@ test('signing out offline warns about pending bills and keeps them', async ({ pa
   await submitSignIn(phone);
 
   await expectHome(page);
-  await expect(page.getByText('1 bill')).toBeVisible();
+  await expect(page.getByText('1 bill · ₹42 average')).toBeVisible();
 });
 
 test.describe('a phone that another phone signs out', () => {

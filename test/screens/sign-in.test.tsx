@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 
 import { InMemoryServer } from '@/test/support/in-memory-server';
@@ -27,7 +27,8 @@ async function submitNumber(text = PHONE_NUMBER) {
 }
 
 async function submitCode(code = server.challenges.getCode(PHONE_NUMBER)) {
-  await user.paste(await screen.findByLabelText('6-digit code'), code);
+  const field = await screen.findByLabelText('6-digit code');
+  await act(async () => fireEvent.changeText(field, code));
 }
 
 async function openCodeScreen() {

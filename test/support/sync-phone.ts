@@ -7,6 +7,7 @@ import type { Bill } from '@/core/billing/bill-tables';
 import { saveBill } from '@/core/billing/save-bill';
 import type { AccountContext } from '@/core/database/account-context';
 import type { Database } from '@/core/database/database';
+import { stockDays } from '@/core/inventory/inventory-tables';
 import { addItem } from '@/core/orders/add-item';
 import { getCounterLocation } from '@/core/orders/store-order';
 import type { Services } from '@/core/platform/services';
@@ -50,12 +51,16 @@ export function saveBills(context: AccountContext, billCount: number): Bill[] {
   );
 }
 
-/** Every synced table and the daily totals, in an order that does not depend on insertion. */
+/** Every synced table and what is derived from them, in an order that does not depend on insertion. */
 export function dumpDatabase({ orm }: Database): Record<string, unknown[]> {
   const { dimension, businessDate, key } = dailyTotals;
   return Object.fromEntries([
     ...SYNCED_TABLES.map((table) => [getTableName(table), orm.select().from(table).orderBy(table.id).all()]),
     [getTableName(dailyTotals), orm.select().from(dailyTotals).orderBy(dimension, businessDate, key).all()],
+    [
+      getTableName(stockDays),
+      orm.select().from(stockDays).orderBy(stockDays.stockItemId, stockDays.date).all(),
+    ],
   ]);
 }
 

@@ -18,7 +18,7 @@ function listBillNumbers({ database }) {
     .map((bill) => bill.billNumber);
 }
 
-test('a restored database equals the original in every synced table and in its daily totals', async () => {
+test('a restored database equals the original in every synced table and in its totals and stock', async () => {
   const server = new InMemoryServer();
   const original = await restorePhone(server, 'A');
   await seedDemoOutlet(original.context, { dayCount: 5 });
@@ -92,7 +92,12 @@ describe('with a long history', () => {
     for (let sequence = 2; sequence <= BILL_COUNT; sequence += 1) {
       phone.services.clock.advanceTime(15 * MINUTE_MS);
       const businessDate = getIndiaDate(phone.services.clock.getTimeMs());
-      putRecord(phone.context, bills, { ...bill, id: `bill-${sequence}`, billNumber: `INV2627-${sequence}`, businessDate });
+      putRecord(phone.context, bills, {
+        ...bill,
+        id: `bill-${sequence}`,
+        billNumber: `INV2627-${sequence}`,
+        businessDate,
+      });
     }
     await phone.runSync();
   });
