@@ -33,7 +33,7 @@ export function getPrefixEditDistance(query: string, word: string, maxDistance: 
         (rows[previous + column] as number) + 1,
         (rows[current + column - 1] as number) + 1,
         (rows[previous + column - 1] as number) + (query[row - 1] === word[column - 1] ? 0 : 1),
-        isTransposed ? (rows[older + column - 2] as number) + 1 : row,
+        isTransposed ? (rows[older + column - 2] as number) + 1 : maxDistance + 1,
       );
       rows[current + column] = distance;
       if (distance < rowMinimum) rowMinimum = distance;
