@@ -11,6 +11,7 @@ import { type ItemFormOutput, itemFormSchema, type ItemFormValues } from '@/core
 import type { MenuItem } from '@/core/menu/menu-tables';
 import { useAccountContext } from '@/presentation/database/account-context';
 import { useLanguage } from '@/presentation/i18n';
+import { ItemRecipeRow } from '@/presentation/inventory/recipe/item-recipe-row';
 import {
   Button,
   Screen,
@@ -92,6 +93,7 @@ export function ItemForm({ item, initialValues }: ItemFormProps): ReactElement {
         }
       >
         <ItemFields key={savedCount} isNew={!item} />
+        {item && <ItemRecipeRow itemId={item.id} />}
         {item && <ItemRemovalRows item={item} onRemoved={leaveScreen} />}
       </Screen>
     </FormProvider>
