@@ -1,6 +1,6 @@
 import { PACKING_CHARGE_ID } from '@/core/billing/bill-draft';
 import type { Database } from '@/core/database/database';
-import { multiplyByRatio } from '@/core/money/arithmetic';
+import { getAverageBillPaise } from '@/core/reports/sales-figures';
 import type { IsoDate } from '@/core/time/india-time';
 
 import { getSalesTotal, listSales, type SalesRow } from './sales-queries';
@@ -27,7 +27,7 @@ export function getDashboard(database: Database, businessDate: IsoDate): Dashboa
   return {
     salesPaise,
     billCount,
-    averageBillPaise: billCount === 0 ? 0 : multiplyByRatio(salesPaise, 1, billCount * 100) * 100,
+    averageBillPaise: getAverageBillPaise({ salesPaise, billCount }),
     dineInPaise: salesPaise - parcelPaise,
     parcelPaise,
     mealTimes: listSales(database, 'mealTime', range),

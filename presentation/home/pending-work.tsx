@@ -8,6 +8,7 @@ import { listOpenOrders } from '@/core/orders/order-queries';
 import { listTables } from '@/core/tables/table-commands';
 import { BackupPendingBadge } from '@/presentation/backup';
 import { useLiveQuery } from '@/presentation/database/use-live-query';
+import { LowStockBadge } from '@/presentation/inventory/low-stock-badge';
 import { UnprintedBadge } from '@/presentation/printing/unprinted-badge';
 import { StatusLabel, useTheme } from '@/presentation/theme';
 
@@ -34,6 +35,7 @@ export function PendingWork(): ReactElement {
           onPress={() => router.navigate({ pathname: '/orders', params: { tab: 'open' } })}
         />
       )}
+      <LowStockBadge />
       <BackupPendingBadge />
     </View>
   );
