@@ -16,6 +16,8 @@ const CONNECT_TIMEOUT_MS = 8000;
 const NEGOTIATION_TIMEOUT_MS = 2000;
 const WRITE_TIMEOUT_MS = 10_000;
 const STATUS_TIMEOUT_MS = 400;
+// The first request can precede the subscription to notifications, so one unanswered request proves nothing.
+const MAX_UNANSWERED_STATUS_REQUESTS = 2;
 const REQUESTED_MTU = 185;
 const MIN_MTU = 23;
 const ATT_HEADER_BYTES = 3;
@@ -29,16 +31,16 @@ export class BleConnection implements PrinterConnection {
   private readonly characteristic: Characteristic;
   private readonly statusSubscription: Subscription | undefined;
   private onStatus: ((status: number) => void) | null = null;
-  private statusSupport: 'unknown' | 'supported' | 'unsupported';
+  private remainingStatusAttempts: number;
 
   constructor(device: Device, characteristic: Characteristic, statusCharacteristic?: Characteristic) {
     this.device = device;
     this.characteristic = characteristic;
-    this.statusSupport = statusCharacteristic ? 'unknown' : 'unsupported';
+    this.remainingStatusAttempts = statusCharacteristic ? MAX_UNANSWERED_STATUS_REQUESTS : 0;
     this.statusSubscription = statusCharacteristic?.monitor((_error, update) => {
       const status = toByteArray(update?.value ?? '')[0];
       if (status === undefined) return;
-      this.statusSupport = 'supported';
+      this.remainingStatusAttempts = Infinity;
       this.onStatus?.(status);
     });
   }
@@ -55,13 +57,11 @@ export class BleConnection implements PrinterConnection {
   }
 
   async requestStatus(command: Uint8Array): Promise<number | null> {
-    if (this.statusSupport === 'unsupported') return null;
+    if (this.remainingStatusAttempts === 0) return null;
+    this.remainingStatusAttempts -= 1;
     const reply = new Promise<number>((resolve) => (this.onStatus = resolve));
     await this.write(command, command.length);
-    const status = await applyTimeout(reply, STATUS_TIMEOUT_MS).catch(() => null);
-    // Later jobs on this connection do not wait for a printer that has never replied.
-    if (this.statusSupport === 'unknown') this.statusSupport = 'unsupported';
-    return status;
+    return applyTimeout(reply, STATUS_TIMEOUT_MS).catch(() => null);
   }
 
   async close(): Promise<void> {

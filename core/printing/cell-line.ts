@@ -19,9 +19,13 @@ export interface CellLine {
 
 const ASCII_SUBSTITUTES: Record<string, string> = { '₹': 'Rs.', '×': 'x', '−': '-', '’': "'", '·': '-' };
 
+// The phone's colour emoji would print as black blobs.
+const EMOJI_PATTERN = /[\u{1f000}-\u{1faff}\u2600-\u27bf]\u200d?|\ufe0f/gu;
+
 /** Replaces control characters, which a printer would run as commands, and symbols that have an ASCII form. */
 export function normalizeText(text: string): string {
   return text
+    .replace(EMOJI_PATTERN, '')
     .replace(/[\x00-\x1f\x7f-\x9f\u00a0\u202f]/g, ' ')
     .replace(/[₹×−’·]/g, (symbol) => ASCII_SUBSTITUTES[symbol] ?? symbol);
 }

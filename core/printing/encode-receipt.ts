@@ -14,7 +14,7 @@ import { rasterizeQrCode, rasterizeRuler } from './rasterize-shapes';
 import type { SkiaLoader } from './skia-runtime';
 
 // Drawing shares the JavaScript thread with the cashier's taps.
-const BITMAPS_PER_TASK = 8;
+const BITMAPS_PER_TASK = 4;
 
 export interface EncodeOptions extends Pick<PrintSettings, 'paperWidthMm' | 'isCompatibilityMode'> {
   /** Not called for a document that has only ASCII text and no logo. */
@@ -22,7 +22,7 @@ export interface EncodeOptions extends Pick<PrintSettings, 'paperWidthMm' | 'isC
   findLogo(logoId: string): string | null;
 }
 
-export async function rasterizePrintLine(line: PrintLine, options: EncodeOptions): Promise<Bitmap | null> {
+async function rasterizePrintLine(line: PrintLine, options: EncodeOptions): Promise<Bitmap | null> {
   const widthDots = PAPER_WIDTH_DOTS[options.paperWidthMm];
   switch (line.type) {
     case 'cells':

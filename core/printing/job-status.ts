@@ -1,4 +1,4 @@
-import { eq, inArray, type SQL } from 'drizzle-orm';
+import { eq, inArray, isNotNull, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/core/database/database';
 import { defineLocalSetting } from '@/core/database/local-settings';
@@ -28,8 +28,13 @@ export function claimNextJob({ orm }: Database): PrintJob | undefined {
   return job;
 }
 
-export function completeJob({ orm }: Database, jobId: number): void {
-  orm.delete(printJobs).where(eq(printJobs.id, jobId)).run();
+/** Also clears the earlier jobs' failure codes, which no longer describe the printer. */
+export function completeJob(database: Database, jobId: number): void {
+  const { orm } = database;
+  database.runTransaction(() => {
+    orm.delete(printJobs).where(eq(printJobs.id, jobId)).run();
+    orm.update(printJobs).set({ failureCode: null }).where(isNotNull(printJobs.failureCode)).run();
+  });
 }
 
 function failJobs({ orm }: Database, condition: SQL, code: PrintFailureCode): PrintFailure {

@@ -27,13 +27,22 @@ function createLine(cells: Cell[], emphasis: ReceiptEmphasis = 'regular'): CellL
   return { type: 'cells', cells, emphasis };
 }
 
+/** The printer's font cannot shrink, so a word too long for double width falls back to double height. */
+function fitEmphasis(text: string, emphasis: ReceiptEmphasis, availableColumns: number): ReceiptEmphasis {
+  const splitsWord = text
+    .split(/\s/)
+    .some((word) => isPrintableAscii(word) && 2 * word.length > availableColumns);
+  return emphasis === 'huge' && splitsWord ? 'large' : emphasis;
+}
+
 function layoutText(
   text: string,
   paperColumns: number,
   align?: Cell['align'],
-  emphasis?: ReceiptEmphasis,
+  preferredEmphasis: ReceiptEmphasis = 'regular',
 ): CellLine[] {
-  const columnCount = paperColumns / getWidthScale(emphasis ?? 'regular');
+  const emphasis = fitEmphasis(text, preferredEmphasis, paperColumns);
+  const columnCount = paperColumns / getWidthScale(emphasis);
   return text
     .split('\n')
     .map((paragraph) => createLine([createCell(paragraph, columnCount, align)], emphasis));
@@ -99,13 +108,15 @@ function layoutItemTable({ header, items }: ItemTableRow, paperColumns: number):
 }
 
 function layoutTicketItem({ quantity, name, details }: TicketItemRow, paperColumns: number): CellLine[] {
-  const quantityColumns = Math.max(2, quantity.length + 1);
-  const indentColumns = 2 * quantityColumns;
+  const indentColumns = 2 * (quantity.length + 1);
+  const emphasis = fitEmphasis(name, 'huge', paperColumns - indentColumns);
+  const scale = getWidthScale(emphasis);
+  const cells = [
+    createCell(quantity, indentColumns / scale),
+    createCell(name, (paperColumns - indentColumns) / scale),
+  ];
   return [
-    createLine(
-      [createCell(quantity, quantityColumns), createCell(name, paperColumns / 2 - quantityColumns)],
-      'huge',
-    ),
+    createLine(cells, emphasis),
     ...details.map((detail) =>
       createLine([createCell('', indentColumns), createCell(detail, paperColumns - indentColumns)], 'large'),
     ),

@@ -18,7 +18,7 @@ export function countActiveJobs(database: Database): number {
   return countJobs(database, ne(printJobs.status, 'failed'));
 }
 
-/** Why the newest failed job did not print. */
+/** Why the newest failed job did not print, or null if a job has printed since. */
 export function findLastFailureCode({ orm }: Database): PrintFailureCode | null {
   const query = orm.select({ code: printJobs.failureCode }).from(printJobs).where(IS_FAILED);
   return query.orderBy(desc(printJobs.id)).limit(1).get()?.code ?? null;

@@ -37,9 +37,9 @@ export function createTotalRow(label: string, paise: number): PairRow {
   return createPairRow(label, `₹${formatAmount(paise)}`, 'huge');
 }
 
-/** "14/10/2026 1:05 PM": ASCII in every language, so that it prints in text mode. */
+/** "14/10/2026, 1:05 PM": ASCII in every language, so that it prints in text mode. */
 export function formatReceiptTime(timeMs: number): string {
-  return getIndiaWallClock(timeMs).format('DD/MM/YYYY h:mm A');
+  return getIndiaWallClock(timeMs).format('DD/MM/YYYY, h:mm A');
 }
 
 export function createOutletRows(outlet: OutletSnapshot): OptionalRow[] {

@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { updateOutlet } from '@/core/outlet/outlet';
 import { receiptFooterSchema } from '@/core/printing/receipt-footer-schema';
 import { useAccountContext } from '@/presentation/database/account-context';
-import { BottomSheet, Button, type Disclosure, FormTextField, useCommand } from '@/presentation/theme';
+import { FormSheet } from '@/presentation/ordering/form-sheet';
+import { type Disclosure, FormTextField, useCommand } from '@/presentation/theme';
 
 export function FooterSheet({
   sheet,
@@ -18,10 +19,7 @@ export function FooterSheet({
   const context = useAccountContext();
   const { t } = useTranslation(['printing', 'common']);
   const values = { receiptFooter: receiptFooter ?? '' };
-  const { control, handleSubmit, formState, reset } = useForm({
-    resolver: zodResolver(receiptFooterSchema),
-    values,
-  });
+  const form = useForm({ resolver: zodResolver(receiptFooterSchema), values });
 
   const save = useCommand((fields: { receiptFooter: string | null }) => {
     updateOutlet(context, fields);
@@ -29,22 +27,21 @@ export function FooterSheet({
   });
 
   return (
-    <BottomSheet
-      isOpen={sheet.isOpen}
-      onClose={sheet.close}
-      onDismissed={() => reset(values)}
-      hasUnsavedEdits={formState.isDirty}
+    <FormSheet
+      sheet={sheet}
+      form={form}
       title={t('settings.footer')}
-      footer={<Button label={t('common:actions.save')} onPress={handleSubmit(save.run)} />}
+      submitLabel={t('common:actions.save')}
+      onSubmit={save.run}
     >
       <FormTextField
-        control={control}
+        control={form.control}
         name="receiptFooter"
         label={t('settings.footerField')}
         hint={t('settings.footerHint')}
         multiline
         autoFocus
       />
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -104,7 +104,10 @@ export function PrinterScreen(): ReactElement {
         </>
       )}
       <BottomSheet isOpen={scanSheet.isOpen} onClose={scanSheet.close} title={t('scan.title')}>
-        <ScanResults onPaired={finishPairing} />
+        {/* A sheet grows upwards, so without a minimum height each new device would move the rows. */}
+        <View style={tw`min-h-100 gap-4`}>
+          <ScanResults onPaired={finishPairing} />
+        </View>
       </BottomSheet>
     </Screen>
   );

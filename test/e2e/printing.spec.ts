@@ -140,7 +140,7 @@ test('a KOT that failed waits in Unprinted after a restart and prints on Retry',
   await getButton(page, 'Retry').click();
 
   expect(getSlipText((await waitForSlips(page, 1))[0])).toMatch(/Table T1[^]*1 Vada/);
-  await expect(page.getByText('Everything is printed')).toBeVisible();
+  await expect(page.getByText('Nothing left to print')).toBeVisible();
 });
 
 test('a closed bill reprints as a duplicate', async ({ page, phone }) => {

@@ -208,3 +208,14 @@ test('a sixth scan waits until 30 s after the first', async () => {
   await jest.advanceTimersByTimeAsync(1000);
   expect(bluetooth.scanCount).toBe(6);
 });
+
+test('stops asking for the status of a printer that has ignored two requests', async () => {
+  const { transport, printer } = createTransport({ answersStatus: false });
+  const connection = await runTimers(transport.connect(printer.id));
+
+  for (let requestIndex = 0; requestIndex < 3; requestIndex += 1) {
+    expect(await runTimers(connection.requestStatus(Uint8Array.of(0x10, 4, 4)))).toBeNull();
+  }
+
+  expect(printer.writes).toHaveLength(2);
+});

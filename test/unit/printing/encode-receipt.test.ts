@@ -117,3 +117,26 @@ test('a cancellation ticket has a heading and negative quantities', async () => 
 
   expect(getSlipText(slip)).toMatch(/CANCEL\n[^]*-2 Idli/);
 });
+
+test('a word too long for double width prints whole at double height', async () => {
+  const document = createDocument('en', [
+    createTextRow('Thiruvananthapuram', 'huge'),
+    { type: 'ticketItem', quantity: '2', name: 'Kuzhipaniyarams', details: [] },
+  ]);
+
+  const slip = await printDocument(createOutletContext(), document);
+
+  expect(slip.slice(0, 2)).toMatchObject([
+    { text: 'Thiruvananthapuram', printMode: 0x18 },
+    { text: '2   Kuzhipaniyarams', printMode: 0x18 },
+  ]);
+});
+
+test('emoji are left out of a printed line', async () => {
+  const slip = await printDocument(
+    createOutletContext(),
+    createDocument('en', [createTextRow('Thank you 🙏❤️')]),
+  );
+
+  expect(slip[0].text).toBe('Thank you');
+});

@@ -4,7 +4,7 @@ import { issueEstimate } from '@/core/orders/edit-order';
 import { sendKot } from '@/core/orders/kot';
 import { updatePrintSettings } from '@/core/printing/print-settings';
 import { queueBillReprint } from '@/core/printing/queue-print';
-import { discardJobs, listUnprintedJobs } from '@/core/printing/unprinted-jobs';
+import { discardJobs, findLastFailureCode, listUnprintedJobs } from '@/core/printing/unprinted-jobs';
 import { getSlipText } from '@/dev/printer/decode-escpos';
 import { createBill, createItem, createOrder, createOutletContext } from '@/test/support/billing-factories';
 import {
@@ -131,4 +131,19 @@ test('compatibility mode uses 20-byte writes and full-width bands', async () => 
   const bands = printer.getSlips()[0].filter(({ type }) => type === 'band');
   expect(new Set(bands.map(({ bitmap }) => bitmap.width))).toEqual(new Set([384]));
   expect(Math.max(...printer.writes.map(({ length }) => length))).toBe(20);
+});
+
+test("a job that prints clears an earlier job's failure code and leaves it unprinted", async () => {
+  const { context, printer } = startPrintingOutlet();
+  printer.hasPaper = false;
+  savePrintedBill(context);
+  await waitUntilQueueIsIdle(context);
+  expect(findLastFailureCode(context.database)).toBe('outOfPaper');
+  printer.hasPaper = true;
+
+  savePrintedBill(context);
+  await waitUntilQueueIsIdle(context);
+
+  expect(findLastFailureCode(context.database)).toBeNull();
+  expect(listUnprintedJobs(context.database)).toMatchObject([{ status: 'failed' }]);
 });

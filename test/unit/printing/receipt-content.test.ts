@@ -40,7 +40,7 @@ test('a tax invoice has the Rule 46 fields', async () => {
     'FSSAI: 10000000000000',
     'Tax Invoice',
     'Bill no. INV2627-0001',
-    'Date 14/10/2026 1:00 PM',
+    'Date 14/10/2026, 1:00 PM',
     'Parcel Token 1',
     'Item Qty Rate Amount',
     'Idli 2 40.00 80.00',
