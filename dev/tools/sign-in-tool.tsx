@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { DEMO_PIN } from '@/dev/demo/seed-demo-outlet';
 import type { PreviewControls } from '@/dev/preview/preview-controls';
 import testLogins from '@/server/dev/test-logins.json';
 
@@ -19,7 +20,7 @@ export function SignInTool({ controls }: { controls: PreviewControls }): ReactEl
         New account: <b>{testLogins.empty.phone}</b>, code {testLogins.empty.code}
       </p>
       <p>
-        Demo outlet: <b>{testLogins.demo.phone}</b>, code {testLogins.demo.code}, PIN 1234
+        Demo outlet: <b>{testLogins.demo.phone}</b>, code {testLogins.demo.code}, PIN {DEMO_PIN}
       </p>
       <button onClick={showLastCode}>Show the last code</button>
       <p role="status">{message}</p>
