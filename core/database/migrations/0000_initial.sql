@@ -74,6 +74,29 @@ CREATE TABLE `payment_corrections` (
 );
 --> statement-breakpoint
 CREATE INDEX `payment_corrections_bill` ON `payment_corrections` (`bill_id`);--> statement-breakpoint
+CREATE TABLE `cash_entries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`business_date` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`kind` text NOT NULL,
+	`amount_paise` integer NOT NULL,
+	`note` text
+);
+--> statement-breakpoint
+CREATE INDEX `cash_entries_date` ON `cash_entries` (`business_date`,`created_at`);--> statement-breakpoint
+CREATE TABLE `day_closings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`business_date` text NOT NULL,
+	`closed_at` integer NOT NULL,
+	`figures` text NOT NULL,
+	`movements` text NOT NULL,
+	`counted_paise` integer NOT NULL,
+	`denominations` text NOT NULL,
+	`note` text,
+	`earlier_counts` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `day_closings_date` ON `day_closings` (`business_date`);--> statement-breakpoint
 CREATE TABLE `local_settings` (
 	`key` text PRIMARY KEY NOT NULL,
 	`json` text NOT NULL
