@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { activityEntries } from '@/core/activity/activity-tables';
 import { billCancellations, bills, PAYMENT_MODES, paymentCorrections } from '@/core/billing/bill-tables';
+import { CASH_ENTRY_KINDS, cashEntries, dayClosings } from '@/core/cash/cash-tables';
 import type { RecordTable } from '@/core/database/records';
 import {
   recipes,
@@ -136,5 +137,27 @@ export const COLUMN_SCHEMAS = new Map<RecordTable, ColumnSchemas>([
   }),
   defineSchemas(stockAdjustments, { kind: z.enum(['wastage', 'count']), quantityMilli: amount }),
   defineSchemas(recipes, { lines: z.array(z.object({ stockItemId: text, quantityMilli: quantity })) }),
+  defineSchemas(cashEntries, { businessDate: date, kind: z.enum(CASH_ENTRY_KINDS) }),
+  defineSchemas(dayClosings, {
+    businessDate: date,
+    figures: z.object({
+      billCount: number,
+      salesPaise: number,
+      cashSalesPaise: number,
+      upiSalesPaise: number,
+      cardSalesPaise: number,
+      cancelledCount: number,
+      cancelledPaise: number,
+      openingPaise: number,
+      paidInPaise: number,
+      paidOutPaise: number,
+      expectedPaise: number,
+    }),
+    movements: z.array(
+      z.object({ kind: z.enum(['paidIn', 'paidOut']), amountPaise: number, note: nullableText }),
+    ),
+    denominations: z.array(z.object({ denominationPaise: number, count: number })),
+    earlierCounts: z.array(z.object({ closedAt: number, expectedPaise: number, countedPaise: number })),
+  }),
   [activityEntries, { activity: z.object({ kind: text }) }],
 ]);

@@ -3,6 +3,7 @@ import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { activityEntries } from '@/core/activity/activity-tables';
 import { billCancellations, billCounters, bills, paymentCorrections } from '@/core/billing/bill-tables';
+import { cashEntries, dayClosings } from '@/core/cash/cash-tables';
 import { localSettings, recordVersions } from '@/core/database/database-tables';
 import type { RecordTable } from '@/core/database/records';
 import {
@@ -46,6 +47,8 @@ export const HISTORY_TABLES: RecordTable[] = [
   paymentCorrections,
   activityEntries,
   stockAdjustments,
+  cashEntries,
+  dayClosings,
 ];
 
 /** Never synced: derived data, and what belongs to one phone. */
