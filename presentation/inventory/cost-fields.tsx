@@ -12,7 +12,7 @@ import { FormQuantityField } from './quantity-field';
 import { useStockFormat } from './use-stock-format';
 
 /** A quantity with its cost per unit or in total. The other of the two appears as a hint. */
-export function CostFields({ unit, autoFocus }: { unit: StockUnit; autoFocus?: boolean }): ReactElement {
+export function CostFields({ unit }: { unit: StockUnit }): ReactElement {
   const { t } = useTranslation('inventory');
   const { formatUnitCost } = useStockFormat();
   const { control } = useFormContext<CostFormValues>();
@@ -30,13 +30,7 @@ export function CostFields({ unit, autoFocus }: { unit: StockUnit; autoFocus?: b
 
   return (
     <>
-      <FormQuantityField
-        control={control}
-        name="quantity"
-        label={t('fields.quantity')}
-        unit={unit}
-        autoFocus={autoFocus}
-      />
+      <FormQuantityField control={control} name="quantity" label={t('fields.quantity')} unit={unit} />
       <FormSegmentedControl
         control={control}
         name="costBasis"

@@ -32,7 +32,7 @@ export function AdjustmentSheet({ kind, sheet, level }: AdjustmentSheetProps): R
   const save = useCommand(({ quantity, note }: { quantity: number; note: string | null }) => {
     addAdjustment(context, level.id, { kind, quantityMilli: quantity, note });
     sheet.close();
-    showToast(t(`${kind}.saved`), { tone: 'success' });
+    showToast(t(`${kind}.saved`), { tone: 'success', id: 'stock-entry' });
   });
 
   return (

@@ -34,7 +34,7 @@ export function PurchaseSheet({ sheet, level }: { sheet: Disclosure; level: Stoc
   const save = useCommand((input: PurchaseInput) => {
     addPurchase(context, level.id, input);
     sheet.close();
-    showToast(t('purchase.saved'), { tone: 'success' });
+    showToast(t('purchase.saved'), { tone: 'success', id: 'stock-entry' });
   });
 
   return (

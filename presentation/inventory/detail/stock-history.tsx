@@ -38,7 +38,7 @@ export function StockHistory({ level, header }: { level: StockLevel; header: Rea
 
   const remove = useCommand((entryId: string) => {
     deleteStockEntry(context, entryId);
-    showToast(t('history.removed'));
+    showToast(t('history.removed'), { id: 'stock-entry' });
   });
 
   function selectEntry(movement: HistoryMovement): void {

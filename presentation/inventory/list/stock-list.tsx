@@ -38,9 +38,10 @@ export function StockList({ levels, startsWithLowStock }: StockListProps): React
   const lowLevels = levels.filter((level) => getStockStatus(level) !== 'normal');
   const isFiltered = isLowFilterOn && lowLevels.length > 0;
   const searchKey = getNameKey(searchText);
-  const rows = (isFiltered ? lowLevels : levels).filter(
-    ({ name }) => !searchKey || getNameKey(name).includes(searchKey),
-  );
+  const unsearchedLevels = isFiltered ? lowLevels : levels;
+  const rows = searchKey
+    ? levels.filter(({ name }) => getNameKey(name).includes(searchKey))
+    : unsearchedLevels;
 
   if (levels.length === 0) {
     return (
@@ -79,7 +80,7 @@ export function StockList({ levels, startsWithLowStock }: StockListProps): React
           {(levels.length > MAX_ITEMS_WITHOUT_SEARCH || searchText !== '') && (
             <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('searchStock')} />
           )}
-          {lowLevels.length > 0 && (
+          {lowLevels.length > 0 && !searchKey && (
             <ChipRow style={tw`-my-1`}>
               <Chip
                 label={t('common:states.all')}

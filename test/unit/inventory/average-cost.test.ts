@@ -13,13 +13,16 @@ test.each([
 });
 
 test('keeps fractions of a paisa', () => {
-  const averageCostPaise = calculateAverageCost({ quantity: 2, averageCostPaise: 5 }, { quantity: 1, unitCostPaise: 6 });
+  const averageCostPaise = calculateAverageCost(
+    { quantity: 2, averageCostPaise: 5 },
+    { quantity: 1, unitCostPaise: 6 },
+  );
 
   expect(averageCostPaise).toBeCloseTo(16 / 3, 12);
 });
 
 test.each([0, -1, NaN])('refuses a purchase quantity of %d', (quantity) => {
-  expect(() => calculateAverageCost({ quantity: 1, averageCostPaise: 5 }, { quantity, unitCostPaise: 6 })).toThrow(
-    `purchase.quantity must be a positive number, got ${quantity}`,
-  );
+  expect(() =>
+    calculateAverageCost({ quantity: 1, averageCostPaise: 5 }, { quantity, unitCostPaise: 6 }),
+  ).toThrow(`purchase.quantity must be a positive number, got ${quantity}`);
 });

@@ -30,7 +30,10 @@ describe('saving a bill', () => {
   test('records the stock used and its cost, and deducts it', () => {
     const bill = createBill(context, [[idli, 2]]);
 
-    expect(bill.lines[0]).toMatchObject({ stockUsed: [{ stockItemId: riceId, quantityMilli: 120 }], foodCostPaise: 600 });
+    expect(bill.lines[0]).toMatchObject({
+      stockUsed: [{ stockItemId: riceId, quantityMilli: 120 }],
+      foodCostPaise: 600,
+    });
     expect(getRiceMilli()).toBe(9880);
   });
 
@@ -66,7 +69,11 @@ describe('saving a bill', () => {
   });
 
   test("uses a variation's own recipe instead of the item's", () => {
-    const variations = ['half', 'full'].map((id) => ({ id, names: { en: id, ta: null, hi: null }, pricePaise: 9000 }));
+    const variations = ['half', 'full'].map((id) => ({
+      id,
+      names: { en: id, ta: null, hi: null },
+      pricePaise: 9000,
+    }));
     const biryani = createItem(context, 'Biryani', null, { variations });
     createRecipe(context, biryani.id, { [riceId]: 200, [createStock(context, 'Ghee', 1, 600)]: 20 });
     createRecipe(context, biryani.id, { [riceId]: 110 }, 'half');
@@ -91,7 +98,10 @@ describe('saving a bill', () => {
       }
     });
 
-    expect(findStockLevel(context.database, riceId)).toMatchObject({ quantityMilli: -590_000, averageCostPaise: 5000 });
+    expect(findStockLevel(context.database, riceId)).toMatchObject({
+      quantityMilli: -590_000,
+      averageCostPaise: 5000,
+    });
   });
 });
 
@@ -150,18 +160,25 @@ describe('margin', () => {
   test.each([
     [false, 3700],
     [true, 3510],
-  ])('of a ₹40 dish that costs ₹3, with pricesIncludeGst %s, is %d paise', (pricesIncludeGst, marginPaise) => {
-    updateOutlet(context, { pricesIncludeGst });
+  ])(
+    'of a ₹40 dish that costs ₹3, with pricesIncludeGst %s, is %d paise',
+    (pricesIncludeGst, marginPaise) => {
+      updateOutlet(context, { pricesIncludeGst });
 
-    const [dish] = listItemDishes(context.database, idli.id);
+      const [dish] = listItemDishes(context.database, idli.id);
 
-    expect(calculateMargin(dish)).toMatchObject({ foodCostPaise: 300, marginPaise });
-  });
+      expect(calculateMargin(dish)).toMatchObject({ foodCostPaise: 300, marginPaise });
+    },
+  );
 
   test('orders the dishes from the lowest, with those that have no recipe last', () => {
     createItem(context, 'Tea');
     createRecipe(context, createItem(context, 'Meals', 4000).id, { [riceId]: 400 });
 
-    expect(listDishesByMargin(context.database).map(({ names }) => names.en)).toEqual(['Meals', 'Idli', 'Tea']);
+    expect(listDishesByMargin(context.database).map(({ names }) => names.en)).toEqual([
+      'Meals',
+      'Idli',
+      'Tea',
+    ]);
   });
 });

@@ -1,4 +1,9 @@
-import { newStockItemFormSchema, purchaseFormSchema, quantitySchema, recipeLineSchema } from '@/core/inventory/inventory-schemas';
+import {
+  newStockItemFormSchema,
+  purchaseFormSchema,
+  quantitySchema,
+  recipeLineSchema,
+} from '@/core/inventory/inventory-schemas';
 import { formatQuantity } from '@/core/inventory/quantity';
 
 const NEW_ITEM = { name: 'Rice', unit: 'kg', lowStockMilli: '', quantity: '', costBasis: 'unit', cost: '' };
@@ -24,7 +29,9 @@ test('derives the cost per unit from the total paid, without rounding', () => {
 });
 
 test('refuses a purchase of nothing', () => {
-  expect(purchaseFormSchema.safeParse({ quantity: '0', costBasis: 'total', cost: '100' }).success).toBe(false);
+  expect(purchaseFormSchema.safeParse({ quantity: '0', costBasis: 'total', cost: '100' }).success).toBe(
+    false,
+  );
 });
 
 test.each([

@@ -70,7 +70,10 @@ test('stock that was counted before any purchase takes the cost of the first one
 
   addPurchase(context, oilId, TEN_KG_AT_60);
 
-  expect(findStockLevel(context.database, oilId)).toMatchObject({ quantityMilli: 20_000, averageCostPaise: 6000 });
+  expect(findStockLevel(context.database, oilId)).toMatchObject({
+    quantityMilli: 20_000,
+    averageCostPaise: 6000,
+  });
 });
 
 test('wastage reduces the quantity and keeps the average', () => {

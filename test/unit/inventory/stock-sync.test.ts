@@ -54,7 +54,8 @@ test('a bill that both phones cancel returns its stock once', async () => {
   await syncAndListLevels();
   phoneB.services.clock.advanceTime(24 * HOUR_MS);
 
-  for (const { context } of [phoneA, phoneB]) cancelBill(context, bill.id, { reason: 'Left', isWasted: false });
+  for (const { context } of [phoneA, phoneB])
+    cancelBill(context, bill.id, { reason: 'Left', isWasted: false });
 
   expect(await syncAndListLevels()).toMatchObject([{ quantityMilli: 10_000 }, { quantityMilli: 10_000 }]);
 });
@@ -99,7 +100,9 @@ async function createRandomHistory(random) {
       billIds.push(createBill(context, [[pickElement(random, [ITEMS.idli, ITEMS.dosa]), 2]]).id);
     } else if (value < 0.7) {
       const date = addDays(getIndiaDate(timeMs), pickElement(random, [0, 0, -2]));
-      entryIds.push(addPurchase(context, stockItemId, { quantityMilli, unitCostPaise: random() * 9000, date }));
+      entryIds.push(
+        addPurchase(context, stockItemId, { quantityMilli, unitCostPaise: random() * 9000, date }),
+      );
     } else if (value < 0.85) {
       const kind = pickElement(random, ['wastage', 'count']);
       entryIds.push(addAdjustment(context, stockItemId, { kind, quantityMilli }));
@@ -114,7 +117,13 @@ async function createRandomHistory(random) {
 
 function listShuffledChanges(database, random) {
   return [bills, billCancellations, stockPurchases, stockAdjustments]
-    .flatMap((table) => database.orm.select().from(table).all().map((row) => ({ table, row, sortKey: random() })))
+    .flatMap((table) =>
+      database.orm
+        .select()
+        .from(table)
+        .all()
+        .map((row) => ({ table, row, sortKey: random() })),
+    )
     .sort((a, b) => a.sortKey - b.sortKey);
 }
 
