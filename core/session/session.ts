@@ -5,6 +5,7 @@ import type { Database } from '@/core/database/database';
 import type { Services } from '@/core/platform/services';
 
 import { findAccountDatabase, storedIdentity } from './account-database';
+import { setDeviceMarker } from './device-marker';
 
 export interface Session {
   context: AccountContext;
@@ -30,6 +31,7 @@ export function startSession(
   const identity = { phoneNumber, accountId, deviceId, billSeries };
   const storedSession: StoredSession = { phoneNumber, accountId, token };
   storedIdentity.setValue(database, identity);
+  setDeviceMarker(services.secureStore, identity);
   services.secureStore.setItem(SESSION_KEY, JSON.stringify(storedSession));
   return { context: { database, services, identity }, api: createAccountApi(services, token) };
 }

@@ -7,6 +7,7 @@ import type { Services } from '@/core/platform/services';
 import { getSyncProgress } from '@/core/sync/sync-progress';
 
 import { findAccountDatabase, openAccountDatabase, storedIdentity } from './account-database';
+import { hasDeviceMarker } from './device-marker';
 import { type Session, startSession } from './session';
 
 const MAX_DEVICE_NAME_LENGTH = 100;
@@ -46,7 +47,7 @@ export async function signIn(
     const credentials = await verifyCode(services, {
       phone: phoneNumber,
       code,
-      deviceId: identity?.deviceId,
+      deviceId: identity && hasDeviceMarker(services.secureStore, identity) ? identity.deviceId : undefined,
       deviceName: services.deviceName.slice(0, MAX_DEVICE_NAME_LENGTH),
     });
 

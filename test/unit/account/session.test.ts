@@ -7,7 +7,14 @@ import { signIn } from '@/core/session/sign-in';
 import { countPendingRecords } from '@/core/sync/pending-records';
 import { runSync } from '@/core/sync/run-sync';
 import { InMemoryServer } from '@/test/support/in-memory-server';
-import { dumpDatabase, receiveCode, restorePhone, saveBills, setUpPhone } from '@/test/support/sync-phone';
+import {
+  createConnectedServices,
+  dumpDatabase,
+  receiveCode,
+  restorePhone,
+  saveBills,
+  setUpPhone,
+} from '@/test/support/sync-phone';
 
 const PHONE_NUMBER = '9876543210';
 const OTHER_PHONE_NUMBER = '9123456780';
@@ -51,6 +58,15 @@ test('a lost database means a new bill series', async () => {
   const { context } = await signInAs(PHONE_NUMBER);
 
   expect(context.identity.billSeries).toBe('B');
+});
+
+test('a database file that a system backup copied to another phone gets a new bill series', async () => {
+  const services = createConnectedServices(server, 'Copy');
+  services.databaseFiles.importFiles(phone.services.databaseFiles.exportFiles());
+
+  const { context } = await signIn(services, PHONE_NUMBER, await receiveCode(services, PHONE_NUMBER));
+
+  expect(saveBills(context, 1)[0].billNumber).toBe('INV2627B-0001');
 });
 
 test('signing out offline keeps pending bills, and signing in again backs them up in the same series', async () => {
