@@ -1,0 +1,62 @@
+import { and, between, eq, lt } from 'drizzle-orm';
+
+import type { Database } from '@/core/database/database';
+import { getMonthRange } from '@/core/reports/report-period';
+import type { RowChange } from '@/core/sync/merge-records';
+import type { IsoDate } from '@/core/time/india-time';
+
+import { sumMonthEntries } from './calculate-salary';
+import { type MonthTotals, salaryEntries, type SalaryEntry, salaryMonths } from './staff-tables';
+
+type EntryKey = Pick<SalaryEntry, 'staffId' | 'date'>;
+
+/** The entries in the month of `date`, oldest first. */
+export function listMonthEntries({ orm }: Database, { staffId, date }: EntryKey): SalaryEntry[] {
+  const { startDate, endDate } = getMonthRange(date);
+  return orm
+    .select()
+    .from(salaryEntries)
+    .where(and(eq(salaryEntries.staffId, staffId), between(salaryEntries.date, startDate, endDate)))
+    .orderBy(salaryEntries.date, salaryEntries.createdAt, salaryEntries.id)
+    .all();
+}
+
+/** The months whose first day is earlier than `date`. */
+export function listMonthsBefore({ orm }: Database, staffId: string, date: IsoDate): MonthTotals[] {
+  return orm
+    .select()
+    .from(salaryMonths)
+    .where(and(eq(salaryMonths.staffId, staffId), lt(salaryMonths.startDate, date)))
+    .all();
+}
+
+function rebuildSalaryMonth(database: Database, { staffId, date }: EntryKey): void {
+  const entries = listMonthEntries(database, { staffId, date });
+  const totals = sumMonthEntries(date, entries);
+  database.orm
+    .delete(salaryMonths)
+    .where(and(eq(salaryMonths.staffId, staffId), eq(salaryMonths.startDate, totals.startDate)))
+    .run();
+  if (entries.length > 0) {
+    database.orm
+      .insert(salaryMonths)
+      .values({ staffId, ...totals })
+      .run();
+  }
+}
+
+/** Recomputes each month that `changedEntries` belong to. Call it in the transaction that wrote them. */
+export function rebuildSalaryMonths(database: Database, changedEntries: EntryKey[]): void {
+  const entryByMonthKey = new Map(
+    changedEntries.map((entry) => [`${entry.staffId}:${getMonthRange(entry.date).startDate}`, entry]),
+  );
+  for (const entry of entryByMonthKey.values()) rebuildSalaryMonth(database, entry);
+}
+
+/** Call it in the transaction of a pulled page, after its rows are written. */
+export function updateSalaryMonths(database: Database, changes: RowChange[]): void {
+  const changedEntries = changes
+    .filter(({ table }) => table === salaryEntries)
+    .flatMap(({ previousRow, row }) => [previousRow, row].flatMap((version) => version ?? []));
+  rebuildSalaryMonths(database, changedEntries as SalaryEntry[]);
+}
