@@ -277,6 +277,37 @@ CREATE TABLE `daily_totals` (
 	PRIMARY KEY(`dimension`, `business_date`, `key`)
 );
 --> statement-breakpoint
+CREATE TABLE `salary_entries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`staff_id` text NOT NULL,
+	`date` text NOT NULL,
+	`kind` text NOT NULL,
+	`amount_paise` integer NOT NULL,
+	`note` text,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `salary_entries_staff_date` ON `salary_entries` (`staff_id`,`date`);--> statement-breakpoint
+CREATE TABLE `salary_months` (
+	`staff_id` text NOT NULL,
+	`start_date` text NOT NULL,
+	`day_count` integer NOT NULL,
+	`paid_half_day_count` integer NOT NULL,
+	`advance_paise` integer NOT NULL,
+	`payment_paise` integer NOT NULL,
+	`deduction_paise` integer NOT NULL,
+	PRIMARY KEY(`staff_id`, `start_date`)
+);
+--> statement-breakpoint
+CREATE TABLE `staff_members` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`phone` text,
+	`joined_on` text NOT NULL,
+	`is_active` integer NOT NULL,
+	`salaries` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `sync_progress` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`json` text NOT NULL
