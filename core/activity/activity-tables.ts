@@ -29,6 +29,8 @@ export type Activity =
     }
   | { kind: 'priceChange'; names: LocalizedName; previousPricePaise: number; pricePaise: number }
   | { kind: 'cashPaidOut'; amountPaise: number; note: string | null }
+  | { kind: 'cashInRemoval' | 'cashOutRemoval'; amountPaise: number; note: string | null }
+  | { kind: 'openingCashChange'; previousAmountPaise: number; amountPaise: number }
   | { kind: 'deviceSignOut'; deviceName: string }
   | { kind: 'pinChange' }
   | { kind: 'pinReset' };

@@ -11,6 +11,8 @@ export type PinAction =
   | 'lineReduction'
   | 'orderVoid'
   | 'cashPaidOut'
+  | 'cashEntryRemoval'
+  | 'openingCashChange'
   | 'pinChange'
   | 'backOfficeLock'
   | 'deviceSignOut'

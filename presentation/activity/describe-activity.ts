@@ -43,7 +43,11 @@ function listDetails(activity: Activity, t: Translate, language: Language): (str
         t('previousValue', { value: formatRupees(activity.previousPricePaise) }),
       ];
     case 'cashPaidOut':
+    case 'cashInRemoval':
+    case 'cashOutRemoval':
       return [activity.note];
+    case 'openingCashChange':
+      return [t('previousValue', { value: formatRupees(activity.previousAmountPaise) })];
     case 'deviceSignOut':
       return [activity.deviceName];
     case 'pinChange':
