@@ -1,6 +1,6 @@
 import { CATEGORY_ENTRIES } from '../dictionary/dictionary-entries';
-import { findDictionaryEntry, translateName } from '../dictionary/translate-name';
-import { getNameKey } from '../name-key';
+import { findDictionaryEntry } from '../dictionary/translate-name';
+import { splitWords } from '../spelling';
 import { type CleanLine, trimPunctuation } from './clean-line';
 
 export interface SourceLine extends CleanLine {
@@ -13,17 +13,13 @@ export interface SourceLine extends CleanLine {
 
 /** A line that ends in a dash or a currency sign was meant to go on to a price. */
 const UNFINISHED_PRICE_PATTERN = /(?:[^-=:] ?[-–]|₹|\brs\.?|\d|\?)$/i;
+const PRICE_REMARK_PATTERN = /\b(?:price|rate|mrp|ask|available)\b/i;
 const DISH_FAMILY_PATTERN =
   /^(?:rice|chaat|juice|soup|gravy|curry|tandoori?|(?:non[ -]?)?veg|ice ?cream)$|[^s]s$/i;
 
 function isCategoryName(name: string): boolean {
   const entries = [name, name.split(' ').at(-1) ?? ''].map(findDictionaryEntry);
   return DISH_FAMILY_PATTERN.test(name) || entries.some((entry) => entry && CATEGORY_ENTRIES.includes(entry));
-}
-
-function isDishName(name: string): boolean {
-  const { ta, hi } = translateName(name);
-  return ta !== null || hi !== null;
 }
 
 function isMarkedHeading(line: SourceLine): boolean {
@@ -44,7 +40,7 @@ export function isHeading(
   const name = trimPunctuation(line.text);
   if (!next || name === '' || isMarkedHeading(next)) return false;
   if (line.hasHeadingStyle) return true;
-  if (UNFINISHED_PRICE_PATTERN.test(line.text)) return false;
+  if (UNFINISHED_PRICE_PATTERN.test(line.text) || PRICE_REMARK_PATTERN.test(name)) return false;
   if (isMarkedHeading(line) && next.hasPrice) return true;
   if (line.hasListMarker && next.hasListMarker && !line.startsParagraph) return false;
   if (isCategoryName(name)) return next.hasPrice || !isCategoryName(trimPunctuation(next.text));
@@ -53,5 +49,7 @@ export function isHeading(
   const isUppercase = /[A-Z]/.test(name) && !/[a-z]/.test(name) && /[a-z]/.test(next.text);
   if (isUppercase || line.startsParagraph) return true;
   if (areHeadingsMarked && hasCategory) return false;
-  return getNameKey(next.text).includes(getNameKey(name)) || !isDishName(name);
+  // A dish heads its own varieties: "Dosa", then "Plain Dosa 50". Otherwise it is an item.
+  const [words, nextWords] = [splitWords(name), splitWords(next.text)];
+  return words.some((word) => nextWords.includes(word)) || !words.some(findDictionaryEntry);
 }

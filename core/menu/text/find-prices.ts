@@ -33,8 +33,8 @@ function isPartOfName(before: string, digits: string, after: string): boolean {
   const isFraction = digits.length === 1 && /^\/\d(?!\d)/.test(after);
   const isDenominator = digits.length === 1 && /(?:^|\D)\d\/$/.test(before);
   const isLeadingCount = before === '' && /^ \p{L}.*\d/u.test(after);
-  // "Combo 2 - 150"
-  const isSerialNumber = digits.length === 1 && /^ ?(?:[-–—:=] |₹|rs)/i.test(after);
+  // "Combo 2 - 150". From 5 up, the number can be the start of a price range: "Tea 5 - 10".
+  const isSerialNumber = /^[1-4]$/.test(digits) && /^ ?(?:[-–—:=] |₹|rs)/i.test(after);
   return (
     isInsideWord ||
     isCountInBrackets ||

@@ -74,6 +74,7 @@ test.each([
   ['Chicken 65', 'ambiguousPrice'],
   ['Biryani 120/200', 'severalPrices'],
   ['Biryani 120 - 200', 'severalPrices'],
+  ['Tea 5 - 10', 'severalPrices'],
   ['Idli 40, Vada 30', 'severalPrices'],
   ['Tea 12,50', 'invalidPrice'],
   ['Tea 10.555', 'invalidPrice'],
@@ -108,6 +109,8 @@ test('reads a dish name as the heading of its varieties', () => {
 
 test.each([
   'Tiffin\nIdli 40\nVada\nPongal 60',
+  'Tiffin\nIdli 40\nHouse Dosa\nPongal 60',
+  'Tiffin\nIdli 40\nLobster - market price\nPongal 60',
   'Tiffin\n1. Idli 40\n2. House Plate\n3. Pongal 60',
   'Tiffin\nIdli 40\nHouse Plate -\nPongal 60',
   'Tiffin\nIdli 40\nHouse Plate\nPongal 60\n\nDrinks\nTea 10',
