@@ -54,11 +54,11 @@ export function calculateEarnedPaise(salaries: DatedSalary[], month: MonthTotals
   return multiplyByRatio(salaryPaise, month.paidHalfDayCount, 2 * month.dayCount);
 }
 
+export function sumDebitPaise({ advancePaise, paymentPaise, deductionPaise }: MonthTotals): number {
+  return advancePaise + paymentPaise + deductionPaise;
+}
+
 /** What the outlet owes for `months`. Negative when more was given than earned. */
 export function calculateBalancePaise(salaries: DatedSalary[], months: MonthTotals[]): number {
-  return sumBy(
-    months,
-    (month) =>
-      calculateEarnedPaise(salaries, month) - month.advancePaise - month.paymentPaise - month.deductionPaise,
-  );
+  return sumBy(months, (month) => calculateEarnedPaise(salaries, month) - sumDebitPaise(month));
 }

@@ -1,9 +1,8 @@
-import { and, between, eq, lt } from 'drizzle-orm';
+import { and, between, eq } from 'drizzle-orm';
 
 import type { Database } from '@/core/database/database';
 import { getMonthRange } from '@/core/reports/report-period';
 import type { RowChange } from '@/core/sync/merge-records';
-import type { IsoDate } from '@/core/time/india-time';
 
 import { sumMonthEntries } from './calculate-salary';
 import { type MonthTotals, salaryEntries, type SalaryEntry, salaryMonths } from './staff-tables';
@@ -21,13 +20,8 @@ export function listMonthEntries({ orm }: Database, { staffId, date }: EntryKey)
     .all();
 }
 
-/** The months whose first day is earlier than `date`. */
-export function listMonthsBefore({ orm }: Database, staffId: string, date: IsoDate): MonthTotals[] {
-  return orm
-    .select()
-    .from(salaryMonths)
-    .where(and(eq(salaryMonths.staffId, staffId), lt(salaryMonths.startDate, date)))
-    .all();
+export function listSalaryMonths({ orm }: Database, staffId: string): MonthTotals[] {
+  return orm.select().from(salaryMonths).where(eq(salaryMonths.staffId, staffId)).all();
 }
 
 function rebuildSalaryMonth(database: Database, { staffId, date }: EntryKey): void {
