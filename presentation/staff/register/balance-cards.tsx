@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatRupees } from '@/core/money/format-money';
+import { getMonthRange } from '@/core/reports/report-period';
+import { getBalanceLabel, listWorkingLines } from '@/core/staff/balance-working';
+import type { MonthRegister } from '@/core/staff/month-register';
+import type { IsoDate } from '@/core/time/india-time';
+import { useDateFormat } from '@/presentation/i18n';
+import { AmountRow, Card, Divider, Text, useTheme } from '@/presentation/theme';
+
+export function BalanceCard({ register, today }: { register: MonthRegister; today: IsoDate }): ReactElement {
+  const { tw } = useTheme();
+  const { t } = useTranslation('staff');
+  const { formatMonth, formatRelativeDate } = useDateFormat();
+  const { balancePaise, startDate } = register;
+  return (
+    <Card testID="staff-balance" style={tw`flex-row items-center gap-3 py-3`}>
+      <View style={tw`flex-1`}>
+        <Text variant="secondary" weight="medium">
+          {getBalanceLabel(balancePaise, t)}
+        </Text>
+        <Text variant="label" color="muted">
+          {getMonthRange(startDate).endDate < today
+            ? t('balance.atMonthEnd', { month: formatMonth(startDate) })
+            : formatRelativeDate(today, today)}
+        </Text>
+      </View>
+      <Text variant="title" color={balancePaise < 0 ? 'warning' : 'text'} isNumeric>
+        {formatRupees(Math.abs(balancePaise))}
+      </Text>
+    </Card>
+  );
+}
+
+export function WorkingCard({ register }: { register: MonthRegister }): ReactElement {
+  const { tw } = useTheme();
+  const { t } = useTranslation('staff');
+  const { balancePaise } = register;
+  return (
+    <Card testID="staff-working" style={tw`py-3`}>
+      {listWorkingLines(register, t).map(({ label, formula, amountPaise }) => (
+        <AmountRow key={label} label={label} description={formula} amountPaise={amountPaise} />
+      ))}
+      <View style={tw`py-2`}>
+        <Divider isDashed />
+      </View>
+      <AmountRow
+        label={getBalanceLabel(balancePaise, t)}
+        amountPaise={Math.abs(balancePaise)}
+        emphasis="strong"
+        color={balancePaise < 0 ? 'warning' : undefined}
+      />
+    </Card>
+  );
+}
