@@ -1,0 +1,1 @@
+export { ClosingScreen as default } from '@/presentation/cash/closing-screen';

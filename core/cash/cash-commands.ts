@@ -1,0 +1,94 @@
+import { logActivity } from '@/core/activity/log-activity';
+import type { AccountContext } from '@/core/database/account-context';
+import { CommandError } from '@/core/database/command-error';
+import { deleteRecord, findRecord, putRecord } from '@/core/database/records';
+import { getCurrentBusinessDate } from '@/core/outlet/outlet';
+import { isHistoryIncomplete } from '@/core/sync/sync-progress';
+import type { IsoDate } from '@/core/time/india-time';
+
+import { getCashDay, getClosingId } from './cash-day';
+import type { CashCount } from './cash-schemas';
+import { cashEntries, type CashMovement, type DayClosing, dayClosings, type EarlierCount } from './cash-tables';
+
+function assertDayStarted(context: AccountContext, businessDate: IsoDate): void {
+  const today = getCurrentBusinessDate(context);
+  if (businessDate > today) {
+    throw new CommandError('futureDate', `businessDate must be at most ${today}, got ${businessDate}`);
+  }
+}
+
+/** A record with a derived id would replace one that is not restored yet, and the figures may be too low. */
+function assertHistoryComplete({ database }: AccountContext): void {
+  if (isHistoryIncomplete(database)) {
+    throw new CommandError('historyIncomplete', 'restoreStage must be "complete"');
+  }
+}
+
+/** When the day already has a different opening, the caller has verified the owner PIN. */
+export function setOpeningCash(context: AccountContext, businessDate: IsoDate, amountPaise: number): void {
+  context.database.runTransaction(() => {
+    assertDayStarted(context, businessDate);
+    assertHistoryComplete(context);
+    const id = `opening:${businessDate}`;
+    const previousAmountPaise = findRecord(context.database, cashEntries, id)?.amountPaise;
+    if (previousAmountPaise === amountPaise) return;
+
+    const createdAt = context.services.clock.getTimeMs();
+    putRecord(context, cashEntries, { id, businessDate, createdAt, kind: 'opening', amountPaise, note: null });
+    if (previousAmountPaise !== undefined) {
+      logActivity(context, { kind: 'openingCashChange', previousAmountPaise, amountPaise });
+    }
+  });
+}
+
+/** For `paidOut`, the caller has verified the owner PIN. Returns the entry's id. */
+export function addCashMovement(
+  context: AccountContext,
+  businessDate: IsoDate,
+  { kind, amountPaise, note }: CashMovement,
+): string {
+  return context.database.runTransaction(() => {
+    assertDayStarted(context, businessDate);
+    const { clock, cryptography } = context.services;
+    const id = cryptography.createUuid();
+    putRecord(context, cashEntries, { id, businessDate, createdAt: clock.getTimeMs(), kind, amountPaise, note });
+    if (kind === 'paidOut') logActivity(context, { kind: 'cashPaidOut', amountPaise, note });
+    return id;
+  });
+}
+
+/** The caller has verified the owner PIN: removing cash paid in lowers the expected cash as a payout does. */
+export function removeCashMovement(context: AccountContext, entryId: string): void {
+  context.database.runTransaction(() => {
+    const entry = findRecord(context.database, cashEntries, entryId);
+    // Another phone may have removed it while the PIN was being typed.
+    if (!entry) return;
+    const { kind, amountPaise, note } = entry;
+    deleteRecord(context, cashEntries, entryId);
+    logActivity(context, { kind: kind === 'paidOut' ? 'cashOutRemoval' : 'cashInRemoval', amountPaise, note });
+  });
+}
+
+function listCounts({ earlierCounts, closedAt, figures, countedPaise }: DayClosing): EarlierCount[] {
+  return [...earlierCounts, { closedAt, expectedPaise: figures.expectedPaise, countedPaise }];
+}
+
+/** Stores the day's current figures with `count`. A recount replaces the closing and keeps its earlier counts. */
+export function closeDay(context: AccountContext, businessDate: IsoDate, count: CashCount): DayClosing {
+  return context.database.runTransaction(() => {
+    assertDayStarted(context, businessDate);
+    assertHistoryComplete(context);
+    const { figures, movements, closing: previousClosing } = getCashDay(context.database, businessDate);
+    const closing = {
+      id: getClosingId(businessDate),
+      businessDate,
+      closedAt: context.services.clock.getTimeMs(),
+      figures,
+      movements: movements.map(({ kind, amountPaise, note }) => ({ kind, amountPaise, note })),
+      ...count,
+      earlierCounts: previousClosing ? listCounts(previousClosing) : [],
+    };
+    putRecord(context, dayClosings, closing);
+    return closing;
+  });
+}
