@@ -8,7 +8,13 @@ import type { IsoDate } from '@/core/time/india-time';
 
 import { getCashDay, getClosingId } from './cash-day';
 import type { CashCount } from './cash-schemas';
-import { cashEntries, type CashMovement, type DayClosing, dayClosings, type EarlierCount } from './cash-tables';
+import {
+  cashEntries,
+  type CashMovement,
+  type DayClosing,
+  dayClosings,
+  type EarlierCount,
+} from './cash-tables';
 
 function assertDayStarted(context: AccountContext, businessDate: IsoDate): void {
   const today = getCurrentBusinessDate(context);
@@ -34,7 +40,14 @@ export function setOpeningCash(context: AccountContext, businessDate: IsoDate, a
     if (previousAmountPaise === amountPaise) return;
 
     const createdAt = context.services.clock.getTimeMs();
-    putRecord(context, cashEntries, { id, businessDate, createdAt, kind: 'opening', amountPaise, note: null });
+    putRecord(context, cashEntries, {
+      id,
+      businessDate,
+      createdAt,
+      kind: 'opening',
+      amountPaise,
+      note: null,
+    });
     if (previousAmountPaise !== undefined) {
       logActivity(context, { kind: 'openingCashChange', previousAmountPaise, amountPaise });
     }
@@ -51,7 +64,14 @@ export function addCashMovement(
     assertDayStarted(context, businessDate);
     const { clock, cryptography } = context.services;
     const id = cryptography.createUuid();
-    putRecord(context, cashEntries, { id, businessDate, createdAt: clock.getTimeMs(), kind, amountPaise, note });
+    putRecord(context, cashEntries, {
+      id,
+      businessDate,
+      createdAt: clock.getTimeMs(),
+      kind,
+      amountPaise,
+      note,
+    });
     if (kind === 'paidOut') logActivity(context, { kind: 'cashPaidOut', amountPaise, note });
     return id;
   });
@@ -65,7 +85,11 @@ export function removeCashMovement(context: AccountContext, entryId: string): vo
     if (!entry) return;
     const { kind, amountPaise, note } = entry;
     deleteRecord(context, cashEntries, entryId);
-    logActivity(context, { kind: kind === 'paidOut' ? 'cashOutRemoval' : 'cashInRemoval', amountPaise, note });
+    logActivity(context, {
+      kind: kind === 'paidOut' ? 'cashOutRemoval' : 'cashInRemoval',
+      amountPaise,
+      note,
+    });
   });
 }
 

@@ -40,7 +40,8 @@ function calculateFigures(database: Database, businessDate: IsoDate, entries: Ca
   const sales = getSalesTotal(database, range);
   const payments = listSales(database, 'paymentMode', range);
   const [cancelled] = listSales(database, 'cancelled', range);
-  const sumPayments = (mode: PaymentMode): number => payments.find(({ key }) => key === mode)?.amountPaise ?? 0;
+  const sumPayments = (mode: PaymentMode): number =>
+    payments.find(({ key }) => key === mode)?.amountPaise ?? 0;
   const sumEntries = (kind: CashEntryKind): number =>
     sumBy(entries, (entry) => (entry.kind === kind ? entry.amountPaise : 0));
 

@@ -9,8 +9,8 @@ import {
 } from '@/core/input/field-schemas';
 import { parseScaledDecimal } from '@/core/input/parse-input';
 import { sumBy } from '@/core/money/arithmetic';
-
 import { formatAmountInput } from '@/core/money/format-money';
+
 import type { DayClosing, DenominationCount } from './cash-tables';
 
 /** A note and a coin of the same value are counted together. */
@@ -80,7 +80,9 @@ export function createCountFormValues(closing: DayClosing | undefined): CountFor
   return {
     method: isTotal ? 'total' : 'denominations',
     pieceCounts: DENOMINATIONS_PAISE.map((paise) =>
-      String(closing?.denominations.find(({ denominationPaise }) => denominationPaise === paise)?.count ?? ''),
+      String(
+        closing?.denominations.find(({ denominationPaise }) => denominationPaise === paise)?.count ?? '',
+      ),
     ),
     total: isTotal ? formatAmountInput(closing.countedPaise) : '',
     note: closing?.note ?? '',

@@ -33,8 +33,10 @@ function createSalesRows(figures: CashFigures, language: Language): OptionalRow[
     createAmountRow(t('slip.sales', { count: figures.billCount }), figures.salesPaise, 'bold'),
     createAmountRow(translateCommon('paymentModes.cash'), figures.cashSalesPaise),
     createAmountRow(translateCommon('paymentModes.upi'), figures.upiSalesPaise),
-    figures.cardSalesPaise > 0 && createAmountRow(translateCommon('paymentModes.card'), figures.cardSalesPaise),
-    cancelledCount > 0 && createAmountRow(t('slip.cancelled', { count: cancelledCount }), figures.cancelledPaise),
+    figures.cardSalesPaise > 0 &&
+      createAmountRow(translateCommon('paymentModes.card'), figures.cardSalesPaise),
+    cancelledCount > 0 &&
+      createAmountRow(t('slip.cancelled', { count: cancelledCount }), figures.cancelledPaise),
   ];
 }
 

@@ -68,7 +68,13 @@ function ClosingDetail({ date }: { date: IsoDate }): ReactElement {
       <ChangedNotice day={day} />
       <Card style={tw`gap-3`}>
         <CountedCash countedPaise={closing.countedPaise} expectedPaise={closing.figures.expectedPaise} />
-        <Button size="small" variant="outline" icon="rotate-ccw" label={t('recount')} onPress={() => openCount(date)} />
+        <Button
+          size="small"
+          variant="outline"
+          icon="rotate-ccw"
+          label={t('recount')}
+          onPress={() => openCount(date)}
+        />
       </Card>
       <ReceiptView document={slip} />
     </Screen>

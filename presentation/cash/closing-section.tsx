@@ -23,7 +23,10 @@ function ClosingRow({ closing, hasChangedSinceClosing }: ClosingReport['rows'][n
   const { t } = useTranslation('cash');
   const { formatDate } = useDateFormat();
   return (
-    <Touchable onPress={() => openClosing(closing.businessDate)} style={tw`min-h-14 flex-row items-center gap-1 py-1.5`}>
+    <Touchable
+      onPress={() => openClosing(closing.businessDate)}
+      style={tw`min-h-14 flex-row items-center gap-1 py-1.5`}
+    >
       <View style={tw`flex-1`}>
         <View style={tw`flex-row flex-wrap items-center justify-between gap-x-2`}>
           <Text>{formatDate(closing.businessDate)}</Text>
@@ -49,7 +52,10 @@ export function ClosingSection({ range }: { range: DateRange }): ReactElement {
   const [limit, setLimit] = useState(INITIAL_ROW_COUNT);
   const { closingCount, shortPaise, overPaise, rows } = useLiveQuery(getClosingReport, range, limit);
   return (
-    <ReportSection title={t('report.title')} action={{ label: t('title'), onPress: () => router.push('/cash') }}>
+    <ReportSection
+      title={t('report.title')}
+      action={{ label: t('title'), onPress: () => router.push('/cash') }}
+    >
       {closingCount === 0 && (
         <Text variant="secondary" color="muted">
           {t('report.empty')}
@@ -58,7 +64,11 @@ export function ClosingSection({ range }: { range: DateRange }): ReactElement {
       {closingCount > 1 && (
         <>
           <View>
-            <AmountRow label={t('report.short')} amountPaise={shortPaise} color={shortPaise > 0 ? 'error' : 'text'} />
+            <AmountRow
+              label={t('report.short')}
+              amountPaise={shortPaise}
+              color={shortPaise > 0 ? 'error' : 'text'}
+            />
             <AmountRow label={t('report.over')} amountPaise={overPaise} />
           </View>
           <Divider />
@@ -68,7 +78,12 @@ export function ClosingSection({ range }: { range: DateRange }): ReactElement {
         <ClosingRow key={row.closing.id} {...row} />
       ))}
       {closingCount > limit && (
-        <Button size="small" variant="text" label={t('report.showMore')} onPress={() => setLimit(limit + ROWS_PER_PAGE)} />
+        <Button
+          size="small"
+          variant="text"
+          label={t('report.showMore')}
+          onPress={() => setLimit(limit + ROWS_PER_PAGE)}
+        />
       )}
     </ReportSection>
   );

@@ -16,7 +16,11 @@ import { FieldMessage, FormTextField, useTheme } from '@/presentation/theme';
 /** A no-break space reserves the subtotal's line, so that the grid does not move while it is filled in. */
 const BLANK_HINT = '\u00a0';
 
-export function DenominationGrid({ form }: { form: UseFormReturn<CountFormValues, unknown, CashCount> }): ReactElement {
+export function DenominationGrid({
+  form,
+}: {
+  form: UseFormReturn<CountFormValues, unknown, CashCount>;
+}): ReactElement {
   const { tw } = useTheme();
   const translateError = useTranslateError();
   const { control } = form;

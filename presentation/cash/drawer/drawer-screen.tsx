@@ -30,7 +30,11 @@ export function DrawerScreen(): ReactElement {
     day.closing && !day.hasChangedSinceClosing ? (
       <Button icon="receipt-text" label={t('viewSlip')} onPress={() => openClosing(date)} />
     ) : (
-      <Button icon="calculator" label={t(day.closing ? 'recount' : 'closeDay')} onPress={() => openCount(date)} />
+      <Button
+        icon="calculator"
+        label={t(day.closing ? 'recount' : 'closeDay')}
+        onPress={() => openCount(date)}
+      />
     );
 
   return (

@@ -4,7 +4,16 @@ import { View } from 'react-native';
 
 import type { CashDay } from '@/core/cash/cash-day';
 import { formatRupees } from '@/core/money/format-money';
-import { AmountRow, Card, Divider, Icon, Text, Touchable, useDisclosure, useTheme } from '@/presentation/theme';
+import {
+  AmountRow,
+  Card,
+  Divider,
+  Icon,
+  Text,
+  Touchable,
+  useDisclosure,
+  useTheme,
+} from '@/presentation/theme';
 
 import { OpeningSheet } from './opening-sheet';
 

@@ -10,13 +10,25 @@ import { Button, ListGroup, Text, useDisclosure, useTheme } from '@/presentation
 import { MOVEMENT_ICONS, MovementRow } from './movement-row';
 import { MovementSheet } from './movement-sheet';
 
-function MovementButton({ kind, businessDate }: { kind: CashMovementKind; businessDate: IsoDate }): ReactElement {
+function MovementButton({
+  kind,
+  businessDate,
+}: {
+  kind: CashMovementKind;
+  businessDate: IsoDate;
+}): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation('cash');
   const sheet = useDisclosure();
   return (
     <View style={tw`flex-1`}>
-      <Button size="small" variant="secondary" icon={MOVEMENT_ICONS[kind]} label={t(`figures.${kind}`)} onPress={sheet.open} />
+      <Button
+        size="small"
+        variant="secondary"
+        icon={MOVEMENT_ICONS[kind]}
+        label={t(`figures.${kind}`)}
+        onPress={sheet.open}
+      />
       <MovementSheet kind={kind} businessDate={businessDate} sheet={sheet} />
     </View>
   );

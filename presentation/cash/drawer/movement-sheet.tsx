@@ -34,7 +34,10 @@ export function MovementSheet({ kind, businessDate, sheet }: MovementSheetProps)
   const { formatDate } = useDateFormat();
   const context = useAccountContext();
   const requestPin = usePinPrompt();
-  const form = useForm({ resolver: zodResolver(movementSchema), defaultValues: { amountPaise: '', note: '' } });
+  const form = useForm({
+    resolver: zodResolver(movementSchema),
+    defaultValues: { amountPaise: '', note: '' },
+  });
   const presetNotes = NOTE_PRESETS[kind].map((preset) => t(`movements.presets.${preset}`));
 
   const saveMovement = useCashCommand(async ({ amountPaise, note }: z.output<typeof movementSchema>) => {
@@ -58,7 +61,11 @@ export function MovementSheet({ kind, businessDate, sheet }: MovementSheetProps)
         <FormTextField control={form.control} name="note" label={t('movements.note')} />
         <ChipRow isWrapped>
           {presetNotes.map((note) => (
-            <Chip key={note} label={note} onPress={() => form.setValue('note', note, { shouldValidate: true })} />
+            <Chip
+              key={note}
+              label={note}
+              onPress={() => form.setValue('note', note, { shouldValidate: true })}
+            />
           ))}
         </ChipRow>
       </View>

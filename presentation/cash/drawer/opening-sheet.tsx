@@ -49,7 +49,12 @@ export function OpeningSheet({ day, sheet }: { day: CashDay; sheet: Disclosure }
       onSubmit={saveOpening}
     >
       <View style={tw`gap-1`}>
-        <FormMoneyField control={form.control} name="amountPaise" label={t('movements.amount')} hint={t('opening.hint')} />
+        <FormMoneyField
+          control={form.control}
+          name="amountPaise"
+          label={t('movements.amount')}
+          hint={t('opening.hint')}
+        />
         <ChipRow isWrapped>
           {suggestions.map(({ source, businessDate: date, amountPaise }) => (
             <Chip
