@@ -3,6 +3,7 @@ import { getCashDay } from '@/core/cash/cash-day';
 import { DENOMINATIONS_PAISE } from '@/core/cash/cash-schemas';
 import type { CashMovement, DenominationCount } from '@/core/cash/cash-tables';
 import type { AccountContext } from '@/core/database/account-context';
+import { updateSyncProgress } from '@/core/sync/sync-progress';
 import { getTimeMsAt, type IsoDate } from '@/core/time/india-time';
 
 import { createContextAt, type DemoRandom, pickElement } from './demo-support';
@@ -37,6 +38,8 @@ export function seedDemoCashDay(context: AccountContext, random: DemoRandom, dat
     if (timeMs <= context.services.clock.getTimeMs()) command(createContextAt(context, timeMs));
   }
 
+  // The demo account has no backup to restore, and a day cannot be closed while a restore is pending.
+  updateSyncProgress(context.database, { restoreStage: 'complete' });
   runAtMinute(OPENING_MINUTE, (morning) => setOpeningCash(morning, date, OPENING_PAISE));
   for (const { minute, probability, ...movement } of MOVEMENTS) {
     if (random() < probability) runAtMinute(minute, (daytime) => addCashMovement(daytime, date, movement));

@@ -165,7 +165,7 @@ defineScenario('past closings', async ({ page, phone, t, capture }) => {
   const heading = page.getByRole('heading', { name: t('cash:report.title') });
   await heading.evaluate((element) => element.scrollIntoView());
   await capture('report-empty');
-  await pressButton(page, t('reports:periods.month'));
+  await pressButton(page, t('reports:periods.thisMonth'));
   await heading.evaluate((element) => element.scrollIntoView());
   await capture('report');
 });

@@ -51,7 +51,10 @@ test('two offline phones keep the later opening and both payouts', async () => {
 
   await syncPhones(phoneA, phoneB);
 
-  expect(getCashDay(phoneA.database, TODAY).figures).toMatchObject({ openingPaise: 2500_00, paidOutPaise: 1000_00 });
+  expect(getCashDay(phoneA.database, TODAY).figures).toMatchObject({
+    openingPaise: 2500_00,
+    paidOutPaise: 1000_00,
+  });
   expect(dumpDatabase(phoneB.database)).toEqual(dumpDatabase(phoneA.database));
 });
 
@@ -62,7 +65,8 @@ test('two offline phones that close the same day keep the later closing', async 
 
   await syncPhones(phoneA, phoneB);
 
-  for (const { database } of [phoneA, phoneB]) expect(getCashDay(database, TODAY).closing).toEqual(laterClosing);
+  for (const { database } of [phoneA, phoneB])
+    expect(getCashDay(database, TODAY).closing).toEqual(laterClosing);
 });
 
 test("another phone's bill that arrives after the closing marks the day as changed", async () => {

@@ -56,17 +56,17 @@ describe('expected cash', () => {
   });
 
   test('includes only the cash part of a split payment', () => {
-    const payments = [
+    const parts = [
       { mode: 'cash', amountPaise: 60_00 },
       { mode: 'upi', amountPaise: 150_00 },
     ];
-    createBill(context, [[idli, 5]], { mode: 'split', payments });
+    createBill(context, [[idli, 5]], { mode: 'split', parts });
 
     expect(getToday().figures).toMatchObject({ upiSalesPaise: 150_00, expectedPaise: 60_00 });
   });
 
   test('excludes the change given to a customer', () => {
-    createBill(context, [[idli, 2]], { mode: 'cash', cashReceivedPaise: 500_00 });
+    createBill(context, [[idli, 2]], { mode: 'cash', receivedPaise: 500_00 });
 
     expect(getToday().figures.expectedPaise).toBe(84_00);
   });
@@ -87,7 +87,9 @@ describe('cash entries', () => {
     setOpeningCash(context, TODAY, 200_00);
 
     expect(getToday().figures.openingPaise).toBe(200_00);
-    expect(listActivities()).toEqual([{ kind: 'openingCashChange', previousAmountPaise: 2000_00, amountPaise: 200_00 }]);
+    expect(listActivities()).toEqual([
+      { kind: 'openingCashChange', previousAmountPaise: 2000_00, amountPaise: 200_00 },
+    ]);
   });
 
   test('a removed payout leaves both the payout and its removal in the log', () => {
@@ -169,7 +171,9 @@ describe('closing', () => {
   });
 
   test('a day that has not started cannot be closed', () => {
-    expect(() => closeWithTotal(context, '2026-10-15', 0)).toThrow(expect.objectContaining({ code: 'futureDate' }));
+    expect(() => closeWithTotal(context, '2026-10-15', 0)).toThrow(
+      expect.objectContaining({ code: 'futureDate' }),
+    );
   });
 
   test('a closing is pending only for an unclosed day with activity', () => {

@@ -29,9 +29,18 @@ test('suggests an amount once', () => {
 });
 
 test('sums shortages and excesses apart, over the whole range', () => {
-  const { database } = createClosedDays({ '2026-09-30': 0, '2026-10-01': 1900_00, [YESTERDAY]: 2100_00, [TODAY]: 1980_00 });
+  const { database } = createClosedDays({
+    '2026-09-30': 0,
+    '2026-10-01': 1900_00,
+    [YESTERDAY]: 2100_00,
+    [TODAY]: 1980_00,
+  });
 
-  expect(getClosingReport(database, OCTOBER, 1)).toMatchObject({ closingCount: 3, shortPaise: 120_00, overPaise: 100_00 });
+  expect(getClosingReport(database, OCTOBER, 1)).toMatchObject({
+    closingCount: 3,
+    shortPaise: 120_00,
+    overPaise: 100_00,
+  });
 });
 
 test('lists the newest closings up to the limit, and marks a changed day', () => {

@@ -19,12 +19,16 @@ test('shows the sales, the working of the expected cash, the difference and the 
   addCashMovement(context, TODAY, { kind: 'paidOut', amountPaise: 500_00, note: 'Milk' });
   const denominations = [{ denominationPaise: 200_00, count: 8 }];
 
-  const closing = closeDay(context, TODAY, { countedPaise: 1600_00, denominations, note: 'Coins not counted' });
+  const closing = closeDay(context, TODAY, {
+    countedPaise: 1600_00,
+    denominations,
+    note: 'Coins not counted',
+  });
 
   expect(listSlipLines(context, closing)).toEqual([
     '*Sample Bhavan*',
     '*Day closing: 14 Oct 2026*',
-    'Counted 14/10/2026 1:00 PM',
+    'Counted 14/10/2026, 1:00 PM',
     '*Sales (1 bill): 126.00*',
     'Cash: 126.00',
     'UPI: 0.00',
@@ -50,13 +54,15 @@ test('shows the difference of a count that a recount replaced', () => {
 
   const lines = listSlipLines(context, closeWithTotal(context, TODAY, 2000_00));
 
-  expect(lines.slice(-3)).toEqual(['*Earlier counts*', '14/10/2026 1:00 PM: 1,500.00', 'Short by: 500.00']);
+  expect(lines.slice(-3)).toEqual(['*Earlier counts*', '14/10/2026, 1:00 PM: 1,500.00', 'Short by: 500.00']);
 });
 
 test('says when the day changed after the count', () => {
   const context = createReportContext();
 
-  expect(listSlipLines(context, closeWithTotal(context, TODAY, 0), true)).toContain('*(Changed after closing)*');
+  expect(listSlipLines(context, closeWithTotal(context, TODAY, 0), true)).toContain(
+    '*(Changed after closing)*',
+  );
 });
 
 test.each([

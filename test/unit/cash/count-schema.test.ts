@@ -8,7 +8,9 @@ test('sums the denominations and omits blank and zero counts', () => {
   const { data } = parseCount({ pieceCounts: ['3', '0', ' 1 ', '', '१', '', '1', '', '1'] });
 
   expect(data.countedPaise).toBe(1626_00);
-  expect(data.denominations.map(({ denominationPaise }) => denominationPaise / 100)).toEqual([500, 100, 20, 5, 1]);
+  expect(data.denominations.map(({ denominationPaise }) => denominationPaise / 100)).toEqual([
+    500, 100, 20, 5, 1,
+  ]);
 });
 
 test.each(['1.5', '-1', 'two', '10000'])('refuses %s as a number of notes, beside its field', (text) => {
