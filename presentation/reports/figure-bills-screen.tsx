@@ -64,7 +64,11 @@ function FigureBillList({ figure }: { figure: Figure }): ReactElement {
         </View>
       }
       ListEmptyComponent={
-        <EmptyState icon="receipt" title={t('bills.emptyTitle')} message={t('bills.emptyMessage')} />
+        <EmptyState
+          icon="receipt-indian-rupee"
+          title={t('bills.emptyTitle')}
+          message={t('bills.emptyMessage')}
+        />
       }
     />
   );

@@ -28,7 +28,7 @@ const MAX_BAR_WIDTH = 28;
 const BAR_SLOT_SHARE = 0.68;
 const MIN_BAR_HEIGHT = 3;
 const MAX_CORNER_RADIUS = 6;
-const UNSELECTED_OPACITY = 0.45;
+const UNSELECTED_OPACITY = 0.55;
 
 /** A bar on the baseline with rounded top corners. */
 function createBarPath(centerX: number, width: number, height: number): string {

@@ -30,7 +30,7 @@ export function MarginSection({ report }: SectionProps): ReactElement {
     >
       {margin && (
         <>
-          <View style={tw`flex-row items-center gap-5 pb-1`}>
+          <View style={tw`flex-row items-center gap-5`}>
             <RingChart percent={margin.marginPercent} />
             <View style={tw`flex-1`}>
               <LegendRow label={t('margin.grossMargin')} amountPaise={margin.marginPaise} />

@@ -17,7 +17,7 @@ export function ReportSection({
   return (
     <View style={tw`gap-3 pt-2`}>
       <SectionTitle title={title} action={action} />
-      <Card style={tw`gap-2`}>{children}</Card>
+      <Card style={tw`gap-3`}>{children}</Card>
     </View>
   );
 }

@@ -42,7 +42,9 @@ export function TaxSection({ report: { range, total, gstRates } }: SectionProps)
             onPress={() => openFigureBills(`GST ${row.key}%`, range, 'gstRate', row.key)}
           />
         ))}
-        <AmountRow label={t('tax.total')} amountPaise={getTaxPaise(total)} emphasis="strong" />
+        {gstRates.length > 1 && (
+          <AmountRow label={t('tax.total')} amountPaise={getTaxPaise(total)} emphasis="strong" />
+        )}
       </View>
       <Divider isDashed />
       <View>
