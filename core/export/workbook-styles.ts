@@ -17,14 +17,18 @@ export const SPREADSHEET_NAMESPACE = 'http://schemas.openxmlformats.org/spreadsh
 
 // Ids below 164 are built into ECMA-376. 49 keeps a cell text even after the user edits it.
 const DATE_FORMAT_ID = 164;
+const AMOUNT_FORMAT_ID = 165;
 const NUMBER_FORMAT_IDS: Record<CellType, number> = {
   text: 49,
   number: 0,
-  amount: 4,
+  amount: AMOUNT_FORMAT_ID,
   plainAmount: 2,
   date: DATE_FORMAT_ID,
   time: 18,
 };
+
+// A spreadsheet groups digits by its own locale, so crores and lakhs get literal commas.
+const AMOUNT_FORMAT = '[&gt;=10000000]##\\,##\\,##\\,##0.00;[&gt;=100000]##\\,##\\,##0.00;#,##0.00';
 
 const STYLE_ATTRIBUTES: Record<RowStyle, string> = {
   regular: 'fontId="0" fillId="0" borderId="0"',
@@ -44,12 +48,13 @@ function createSolidFill(rgb: string): string {
 }
 
 function createCellFormat(style: RowStyle, type: CellType): string {
-  const horizontal = type === 'text' || type === 'date' || type === 'time' ? 'left' : 'right';
-  const wrapping = style === 'heading' ? ' vertical="center" wrapText="1"' : '';
+  const isLeftAligned = type === 'text' || type === 'date' || type === 'time';
+  const horizontal = isLeftAligned ? 'horizontal="left" indent="1"' : 'horizontal="right"';
+  const wrapping = style === 'heading' ? ' wrapText="1"' : '';
   return (
     `<xf numFmtId="${NUMBER_FORMAT_IDS[type]}" ${STYLE_ATTRIBUTES[style]} xfId="0" applyNumberFormat="1" ` +
     `applyFont="1" applyFill="1" applyBorder="1" applyAlignment="1">` +
-    `<alignment horizontal="${horizontal}" indent="1"${wrapping}/></xf>`
+    `<alignment ${horizontal} vertical="center"${wrapping}/></xf>`
   );
 }
 
@@ -63,7 +68,8 @@ export function createStylesXml(): string {
   const formats = ROW_STYLES.flatMap((style) => CELL_TYPES.map((type) => createCellFormat(style, type)));
   return [
     `${XML_DECLARATION}<styleSheet xmlns="${SPREADSHEET_NAMESPACE}">`,
-    `<numFmts count="1"><numFmt numFmtId="${DATE_FORMAT_ID}" formatCode="dd-mmm-yy"/></numFmts>`,
+    `<numFmts count="2"><numFmt numFmtId="${DATE_FORMAT_ID}" formatCode="dd-mmm-yy"/>`,
+    `<numFmt numFmtId="${AMOUNT_FORMAT_ID}" formatCode="${AMOUNT_FORMAT}"/></numFmts>`,
     '<fonts count="4">',
     createFont('000000', false),
     createFont('FFFFFF', true),

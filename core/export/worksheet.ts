@@ -34,7 +34,7 @@ export interface SheetOptions {
 
 const MAX_ROW_COUNT = 1_048_576;
 const ROWS_PER_CHUNK = 256;
-const HEADING_ROW_ATTRIBUTES = ' ht="32" customHeight="1"';
+const HEADING_ROW_ATTRIBUTES = ' ht="34" customHeight="1"';
 const SERIAL_DATE_ORIGIN = '1899-12-30';
 
 /** 0 is "A" and 26 is "AA". */
@@ -69,7 +69,8 @@ export class Worksheet {
       `${XML_DECLARATION}<worksheet xmlns="${SPREADSHEET_NAMESPACE}">` +
       '<sheetPr><pageSetUpPr fitToPage="1"/></sheetPr><sheetViews><sheetView workbookViewId="0">' +
       `<pane ySplit="${frozenRowCount}" topLeftCell="A${frozenRowCount + 1}" activePane="bottomLeft" state="frozen"/>` +
-      `</sheetView></sheetViews><cols>${widths.join('')}</cols><sheetData>`;
+      '</sheetView></sheetViews><sheetFormatPr defaultRowHeight="18" customHeight="1"/>' +
+      `<cols>${widths.join('')}</cols><sheetData>`;
 
     for (const { cells, style } of titleRows) {
       this.writeRow(

@@ -3,7 +3,8 @@ import type { Clock } from '@/core/platform/clock';
 
 /** Delivers each scheduled notification once `clock` has reached its trigger time. */
 export class SimulatedNotifier implements Notifier {
-  permission: NotificationPermission = 'undetermined';
+  /** Starts as granted, because a reload of the preview creates a new instance and must not revoke it. */
+  permission: NotificationPermission = 'granted';
   /** The user's answer to the system's prompt. */
   promptResult: NotificationPermission = 'granted';
   private readonly clock: Clock;

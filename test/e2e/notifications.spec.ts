@@ -4,6 +4,7 @@ import { cancelBill } from '@/core/billing/amend-bill';
 import { saveBills } from '@/test/support/sync-phone';
 
 import { expect, test } from './support/fixtures';
+import { changeNotificationPermission } from './support/report-actions';
 
 const TEN_PM = '2026-10-14T22:00:00+05:30';
 
@@ -90,7 +91,9 @@ test('a bill at 22:30 fires no second summary, and the next day has its own figu
 
 test('a denied permission is explained, with a link to the settings', async ({ page, phone }) => {
   await phone.openSignedIn({ path: '/more/notifications' });
+  await page.getByRole('switch').waitFor();
   await page.evaluate(() => (window.raseedPreview.services.notifier.promptResult = 'denied'));
+  await changeNotificationPermission(page, 'undetermined');
 
   await page.getByRole('button', { name: 'Allow notifications' }).click();
   await expect(page.getByText('Notifications are blocked')).toBeVisible();

@@ -1,8 +1,9 @@
-import type { LocalNotification } from '@/core/notifications/notifier';
+import type { LocalNotification, NotificationPermission } from '@/core/notifications/notifier';
 import { SimulatedNotifier } from '@/dev/fakes/simulated-notifier';
 
 /** Records what was scheduled and cancelled, and how often permission was requested. */
 export class FakeNotifier extends SimulatedNotifier {
+  override permission: NotificationPermission = 'undetermined';
   readonly scheduleCalls: LocalNotification[] = [];
   readonly cancelledIds: string[] = [];
   permissionRequestCount = 0;

@@ -46,7 +46,7 @@ export const ITEM_COLUMNS: TotalledColumn[] = [
   { heading: 'Quantity', type: 'number', width: 12, isTotalled: true },
   { heading: 'Price', type: 'amount', width: 12 },
   defineAmountColumn('Discount'),
-  { heading: 'GST rate (%)', type: 'number', width: 11 },
+  { heading: 'GST rate (%)', type: 'number', width: 14 },
   ...TAX_COLUMNS,
   defineAmountColumn('Amount'),
 ];

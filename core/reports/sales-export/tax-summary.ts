@@ -8,7 +8,7 @@ import { TAX_COLUMNS } from './bill-rows';
 
 const COLUMNS: TotalledColumn[] = [
   { heading: 'Description', type: 'text', width: 22 },
-  { heading: 'GST rate (%)', type: 'number', width: 11 },
+  { heading: 'GST rate (%)', type: 'number', width: 14 },
   { heading: 'Bills', type: 'number', width: 10 },
   ...TAX_COLUMNS,
   ...['Total tax', 'Amount'].map(defineAmountColumn),

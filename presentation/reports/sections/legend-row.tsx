@@ -21,7 +21,7 @@ export function LegendRow({
   onPress,
 }: LegendRowProps): ReactElement {
   const { tw } = useTheme();
-  const rowStyle = tw`min-h-12 flex-row items-center gap-2.5`;
+  const rowStyle = tw`min-h-12 flex-row items-center gap-2.5 py-1.5`;
   const content = (
     <>
       <View

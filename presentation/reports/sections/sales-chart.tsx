@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import type { Language } from '@/core/locale/language';
 import { getMonthRange } from '@/core/reports/report-period';
 import { type DateRange, parseIsoDate } from '@/core/time/india-time';
 import { resources } from '@/locales';
@@ -11,11 +12,12 @@ import { openFigureBills } from '../open-figure-bills';
 import type { SectionProps } from './report-section';
 
 const DAYS_PER_WEEK = 7;
-const NAME_LABEL_WIDTH = 34;
-const NUMBER_LABEL_WIDTH = 30;
+const DAY_LABEL_WIDTH = 32;
+const MONTH_LABEL_WIDTHS: Record<Language, number> = { en: 32, ta: 56, hi: 40 };
 
 export function SalesChart({ report: { range: reportRange, series } }: SectionProps): ReactElement {
-  const { monthsShort, weekdaysShort } = resources[useLanguage()].common.dates;
+  const language = useLanguage();
+  const { monthsShort, weekdaysShort } = resources[language].common.dates;
   const { formatDateRange, formatDayMonth, formatMonth, formatWeekday } = useDateFormat();
   const isWeek = series.unit === 'day' && series.points.length <= DAYS_PER_WEEK;
 
@@ -42,7 +44,7 @@ export function SalesChart({ report: { range: reportRange, series } }: SectionPr
         onOpen: () => openFigureBills(formatTitle(range), range, 'total'),
       }))}
       initialIndex={reportRange.startDate === reportRange.endDate ? series.points.length - 1 : undefined}
-      labelWidth={isWeek || series.unit === 'month' ? NAME_LABEL_WIDTH : NUMBER_LABEL_WIDTH}
+      labelWidth={series.unit === 'month' ? MONTH_LABEL_WIDTHS[language] : DAY_LABEL_WIDTH}
     />
   );
 }
