@@ -43,6 +43,11 @@ function getColumnName(index: number): string {
   return prefix + String.fromCharCode(65 + (index % 26));
 }
 
+/** LibreOffice shows a negative number without its sign under the conditional format of "amount". */
+function getCellType(columnType: CellType, value: CellValue): CellType {
+  return columnType === 'amount' && typeof value === 'number' && value < 0 ? 'plainAmount' : columnType;
+}
+
 /** Rows are encoded as they are added, so a large sheet is held as bytes, not as objects. */
 export class Worksheet {
   readonly name: string;
@@ -120,7 +125,7 @@ export class Worksheet {
     for (let index = 0; index < values.length; index += 1) {
       const value = values[index] ?? null;
       if (value === null && style === 'regular') continue;
-      const { type } = types[index] as { type: CellType };
+      const type = getCellType((types[index] as { type: CellType }).type, value);
       const content = this.createCellContent(value, isTextRow ? 'text' : type);
       xml += `<c r="${this.columnNames[index]}${rowNumber}" s="${getStyleIndex(style, type)}"${content}`;
     }

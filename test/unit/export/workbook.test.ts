@@ -55,6 +55,12 @@ test.each([
   expect(await readBack(type, value)).toEqual(expected);
 });
 
+test('gives a negative amount a format that keeps its sign', async () => {
+  const [sheet] = (await loadWorkbook(await createWorkbook('amount', [-26]).generateBytes())).worksheets;
+
+  expect(sheet?.getCell('A2').numFmt).toBe('0.00');
+});
+
 test('freezes the headings and sets column widths', async () => {
   const [sheet] = (await loadWorkbook(await createWorkbook('text', ['Idli']).generateBytes())).worksheets;
 
