@@ -16,6 +16,7 @@ import { MEAL_TIMES, mealSchedules } from '@/core/meal-times/meal-time-tables';
 import { categories, menuItems } from '@/core/menu/menu-tables';
 import { openOrders } from '@/core/orders/order-tables';
 import { outlets } from '@/core/outlet/outlet-tables';
+import { ATTENDANCE_KINDS, MONEY_KINDS, salaryEntries, staffMembers } from '@/core/staff/staff-tables';
 
 export type ColumnSchemas = Partial<Record<string, z.ZodType>>;
 
@@ -158,6 +159,15 @@ export const COLUMN_SCHEMAS = new Map<RecordTable, ColumnSchemas>([
     ),
     denominations: z.array(z.object({ denominationPaise: number, count: number })),
     earlierCounts: z.array(z.object({ closedAt: number, expectedPaise: number, countedPaise: number })),
+  }),
+  defineSchemas(staffMembers, {
+    joinedOn: date,
+    salaries: z.array(z.object({ startDate: date, salaryPaise: amount })).min(1),
+  }),
+  defineSchemas(salaryEntries, {
+    date,
+    kind: z.enum([...ATTENDANCE_KINDS, ...MONEY_KINDS]),
+    amountPaise: amount,
   }),
   [activityEntries, { activity: z.object({ kind: text }) }],
 ]);

@@ -7,6 +7,7 @@ import { deleteRecord, type RecordTable } from '@/core/database/records';
 import { markStockStale } from '@/core/inventory/stale-stock';
 import { openOrders } from '@/core/orders/order-tables';
 import { rebuildDailyTotals } from '@/core/sales/daily-totals';
+import { updateSalaryMonths } from '@/core/staff/salary-months';
 import type { IsoDate } from '@/core/time/india-time';
 
 import type { RowChange } from './merge-records';
@@ -54,5 +55,6 @@ export function updateDerivedData(context: AccountContext, changes: RowChange[],
   updateSyncProgress(database, { staleDates });
   rebuildStaleDates(database, isLastPage ? [] : changedDates);
   markStockStale(database, changes);
+  updateSalaryMonths(database, changes);
   if (changes.length > 0) deleteBilledOrders(context);
 }

@@ -20,6 +20,7 @@ import { logos, outlets } from '@/core/outlet/outlet-tables';
 import { ownerPins } from '@/core/pin/pin-tables';
 import { printJobs } from '@/core/printing/print-tables';
 import { dailyTotals } from '@/core/sales/sales-tables';
+import { salaryEntries, salaryMonths, staffMembers } from '@/core/staff/staff-tables';
 import { diningTables } from '@/core/tables/dining-tables';
 
 import { syncProgress } from './sync-tables';
@@ -38,6 +39,7 @@ export const STATE_TABLES: RecordTable[] = [
   stockItems,
   stockPurchases,
   recipes,
+  staffMembers,
 ];
 
 /** Synced, and restored newest first while the app is in use. */
@@ -49,6 +51,7 @@ export const HISTORY_TABLES: RecordTable[] = [
   stockAdjustments,
   cashEntries,
   dayClosings,
+  salaryEntries,
 ];
 
 /** Never synced: derived data, and what belongs to one phone. */
@@ -60,6 +63,7 @@ export const LOCAL_TABLES: SQLiteTable[] = [
   kotTickets,
   printJobs,
   stockDays,
+  salaryMonths,
 ];
 
 export const SYNCED_TABLES: RecordTable[] = [...STATE_TABLES, ...HISTORY_TABLES];

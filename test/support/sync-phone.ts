@@ -14,6 +14,7 @@ import type { Services } from '@/core/platform/services';
 import { dailyTotals } from '@/core/sales/sales-tables';
 import { resumeSession, type Session } from '@/core/session/session';
 import { signIn, type SignInOptions } from '@/core/session/sign-in';
+import { salaryMonths } from '@/core/staff/staff-tables';
 import { SYNCED_TABLES } from '@/core/sync/record-registry';
 import { runSync } from '@/core/sync/run-sync';
 
@@ -60,6 +61,10 @@ export function dumpDatabase({ orm }: Database): Record<string, unknown[]> {
     [
       getTableName(stockDays),
       orm.select().from(stockDays).orderBy(stockDays.stockItemId, stockDays.date).all(),
+    ],
+    [
+      getTableName(salaryMonths),
+      orm.select().from(salaryMonths).orderBy(salaryMonths.staffId, salaryMonths.startDate).all(),
     ],
   ]);
 }
