@@ -4,6 +4,8 @@ import { View } from 'react-native';
 
 import { Icon, Text, useTheme } from '@/presentation/theme';
 
+import { ReceiptIllustration } from './receipt-illustration';
+
 const HIGHLIGHTS = [
   { key: 'offline', icon: 'wifi-off' },
   { key: 'gst', icon: 'printer' },
@@ -14,12 +16,11 @@ export function SignInHighlights(): ReactElement {
   const { t } = useTranslation('auth');
   const { tw } = useTheme();
   return (
-    <View style={tw`grow justify-end gap-2.5`}>
+    <View style={tw`grow justify-center gap-2 rounded-2xl bg-selected p-4`}>
+      <ReceiptIllustration />
       {HIGHLIGHTS.map(({ key, icon }) => (
         <View key={key} style={tw`flex-row items-center gap-3`}>
-          <View style={tw`h-9 w-9 items-center justify-center rounded-full bg-selected`}>
-            <Icon name={icon} size={18} color="primary" />
-          </View>
+          <Icon name={icon} size={18} color="primary" />
           <Text variant="secondary" style={tw`flex-1`}>
             {t(`signIn.highlights.${key}`)}
           </Text>

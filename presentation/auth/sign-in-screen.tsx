@@ -28,7 +28,7 @@ function SignInHeader(): ReactElement {
   const language = useLanguage();
   const setLanguage = useSetLanguage();
   return (
-    <View style={tw`gap-5 pt-4`}>
+    <View style={tw`grow gap-4 pt-2`}>
       <Wordmark size={40} />
       <SegmentedControl
         label={t('signIn.language')}
@@ -36,6 +36,7 @@ function SignInHeader(): ReactElement {
         value={language}
         onChange={setLanguage}
       />
+      <SignInHighlights />
       <Text role="heading" variant="title">
         {t('signIn.title')}
       </Text>
@@ -90,7 +91,6 @@ export function SignInScreen(): ReactElement {
         returnKeyType="send"
         onSubmitEditing={() => submit()}
       />
-      {!isSignedIn && <SignInHighlights />}
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Screen } from '@/presentation/theme';
+import { Banner, Button, Screen } from '@/presentation/theme';
 
 import { NoteCard } from './note-card';
 
@@ -15,12 +16,18 @@ const SECTIONS = [
 
 export function PrivacyScreen(): ReactElement {
   const { t } = useTranslation('backup');
+  const router = useRouter();
   return (
     <Screen title={t('privacy.title')}>
       <Banner tone="primary" icon="shield-check" message={t('privacy.promise')} />
       {SECTIONS.map(({ key, icon }) => (
         <NoteCard key={key} icon={icon} title={t(`privacy.${key}.title`)} text={t(`privacy.${key}.text`)} />
       ))}
+      <Button
+        label={t('deletion.title')}
+        variant="text"
+        onPress={() => router.push('/more/delete-account')}
+      />
     </Screen>
   );
 }
