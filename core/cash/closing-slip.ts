@@ -102,7 +102,7 @@ export function createClosingSlip(
   const language = outlet.printLanguage;
   const t = getTranslator(language, 'cash');
   return createDocument(language, [
-    createCenteredRow(outlet.name, 'large'),
+    createCenteredRow(outlet.name, 'huge'),
     createCenteredRow(`${t('slip.title')}: ${formatDate(closing.businessDate, language)}`, 'bold'),
     createCenteredRow(t('slip.countedAt', { time: formatReceiptTime(closing.closedAt) })),
     hasChangedSinceClosing && createCenteredRow(`(${t('changed.title')})`, 'bold'),

@@ -33,7 +33,9 @@ function ClosingRow({ closing, hasChangedSinceClosing }: ClosingReport['rows'][n
           <DifferenceLabel differencePaise={getDifferencePaise(closing)} />
         </View>
         <Text variant="label" color="muted">
-          {t('report.counted', { amount: formatRupees(closing.countedPaise) })}
+          {t(closing.earlierCounts.length > 0 ? 'report.recounted' : 'report.counted', {
+            amount: formatRupees(closing.countedPaise),
+          })}
         </Text>
         {hasChangedSinceClosing && (
           <Text variant="label" weight="semibold" color="warning">

@@ -13,9 +13,6 @@ import { formatRupees } from '@/core/money/format-money';
 import { useTranslateError } from '@/presentation/i18n';
 import { FieldMessage, FormTextField, useTheme } from '@/presentation/theme';
 
-/** A no-break space reserves the subtotal's line, so that the grid does not move while it is filled in. */
-const BLANK_HINT = '\u00a0';
-
 export function DenominationGrid({
   form,
 }: {
@@ -30,7 +27,7 @@ export function DenominationGrid({
   return (
     <View>
       <FieldMessage error={translateError(gridError?.message)} />
-      <View style={tw.style('-mx-1 flex-row flex-wrap gap-y-1', gridError && 'pt-2')}>
+      <View style={tw.style('-mx-1 flex-row flex-wrap gap-y-2', gridError && 'pt-2')}>
         {DENOMINATIONS_PAISE.map((denominationPaise, index) => {
           const count = pieceCountSchema.safeParse(pieceCounts[index]).data;
           const isLast = index === DENOMINATIONS_PAISE.length - 1;
@@ -41,14 +38,14 @@ export function DenominationGrid({
               name={`pieceCounts.${index}`}
               label={formatRupees(denominationPaise)}
               prefix="×"
-              hint={count ? formatRupees(getDenominationPaise({ denominationPaise, count })) : BLANK_HINT}
+              suffix={count ? formatRupees(getDenominationPaise({ denominationPaise, count })) : undefined}
               inputMode="numeric"
               selectTextOnFocus
               returnKeyType={isLast ? 'done' : 'next'}
               submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}
               onSubmitEditing={isLast ? undefined : () => form.setFocus(`pieceCounts.${index + 1}`)}
               onChangeText={() => gridError && form.trigger('pieceCounts')}
-              style={tw`w-1/3 px-1`}
+              style={tw`w-1/2 px-1`}
             />
           );
         })}
