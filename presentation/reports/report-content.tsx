@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { ReportPeriod } from '@/core/reports/report-period';
 import { getSalesReport } from '@/core/reports/sales-report';
 import type { DateRange } from '@/core/time/india-time';
+import { ClosingSection } from '@/presentation/cash/closing-section';
 import { useLiveQuery } from '@/presentation/database/use-live-query';
 import { EmptyState, useIsWide, useTheme } from '@/presentation/theme';
 
@@ -33,12 +34,15 @@ export function ReportContent({ period, range, onPickDates }: ReportContentProps
 
   if (billCount + cancelledCount === 0) {
     return (
-      <EmptyState
-        icon="chart-column"
-        title={t(period.preset === 'today' ? 'empty.todayTitle' : 'empty.title')}
-        message={t('empty.message')}
-        action={{ label: t('empty.pickDates'), icon: 'calendar', onPress: onPickDates }}
-      />
+      <>
+        <EmptyState
+          icon="chart-column"
+          title={t(period.preset === 'today' ? 'empty.todayTitle' : 'empty.title')}
+          message={t('empty.message')}
+          action={{ label: t('empty.pickDates'), icon: 'calendar', onPress: onPickDates }}
+        />
+        <ClosingSection range={range} />
+      </>
     );
   }
 
@@ -64,6 +68,7 @@ export function ReportContent({ period, range, onPickDates }: ReportContentProps
           </>
         )}
         <CancellationSection report={report} />
+        <ClosingSection range={range} />
       </View>
     </View>
   );
