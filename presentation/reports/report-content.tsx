@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { getClosingReport } from '@/core/cash/cash-history';
 import type { ReportPeriod } from '@/core/reports/report-period';
 import { getSalesReport } from '@/core/reports/sales-report';
 import type { DateRange } from '@/core/time/india-time';
@@ -28,6 +29,7 @@ export function ReportContent({ period, range, onPickDates }: ReportContentProps
   const { t } = useTranslation('reports');
   const isWide = useIsWide();
   const report = useLiveQuery(getSalesReport, range);
+  const { closingCount } = useLiveQuery(getClosingReport, range, 1);
   const { billCount, cancelledCount } = report.figures;
   const hasSales = billCount > 0;
   const columnStyle = tw.style('gap-4', isWide && 'flex-1');
@@ -41,7 +43,7 @@ export function ReportContent({ period, range, onPickDates }: ReportContentProps
           message={t('empty.message')}
           action={{ label: t('empty.pickDates'), icon: 'calendar', onPress: onPickDates }}
         />
-        <ClosingSection range={range} />
+        {closingCount > 0 && <ClosingSection range={range} />}
       </>
     );
   }

@@ -152,3 +152,14 @@ test("with the lock on, a link to a figure's bills asks for the PIN", async ({ p
 
   await expect(page.getByRole('button', { name: /^INV/ })).toBeVisible();
 });
+
+test('an open report shows a bill that was saved after it loaded', async ({ page, phone }) => {
+  await phone.openSignedIn({ path: '/reports' });
+  await expect(page.getByText('No bills yet today')).toBeVisible();
+  await page.getByRole('tab', { name: 'Home' }).click();
+  for (const name of ['New parcel', 'Idli, ₹40', /^Cash/, 'Back']) await clickButton(page, name);
+
+  await page.getByRole('tab', { name: 'Reports' }).click();
+
+  await expect(page.getByTestId('sales-figure')).toContainText('₹42');
+});
