@@ -5,8 +5,10 @@ import { setOwnerPin } from '@/core/pin/owner-pin';
 import { createTables, listTables } from '@/core/tables/table-commands';
 import { addDays, getIndiaDate } from '@/core/time/india-time';
 
+import { seedDemoCashDay } from './demo-cash';
 import { seedDemoMenu } from './demo-menu';
 import { seedDemoBills, seedDemoOpenOrders } from './demo-sales';
+import { seedDemoStaff } from './demo-staff';
 import { seedDemoStock, seedDemoStockDay } from './demo-stock';
 import { createDemoRandom } from './demo-support';
 
@@ -31,6 +33,7 @@ export async function seedDemoOutlet(context: AccountContext, { dayCount = 60 } 
     });
     seedDemoMenu(context);
     seedDemoStock(context);
+    seedDemoStaff(context, dayCount);
     createTables(context, { labelPrefix: 'T', tableCount: 8, seatCount: 4 });
     createTables(context, { labelPrefix: 'T', tableCount: 4, seatCount: 6 });
 
@@ -40,11 +43,13 @@ export async function seedDemoOutlet(context: AccountContext, { dayCount = 60 } 
       random: createDemoRandom(2627),
     };
     const stockRandom = createDemoRandom(55);
+    const cashRandom = createDemoRandom(91);
     const today = getIndiaDate(services.clock.getTimeMs());
     for (let daysAgo = dayCount - 1; daysAgo >= 0; daysAgo -= 1) {
       const date = addDays(today, -daysAgo);
       seedDemoStockDay(context, stockRandom, date);
       seedDemoBills(context, outlet, date);
+      seedDemoCashDay(context, cashRandom, date);
     }
     seedDemoOpenOrders(context, outlet);
   });
