@@ -32,6 +32,7 @@ export function ActivityScreen(): ReactElement {
         <EmptyState icon="history" title={t('empty.title')} message={t('empty.message')} />
       ) : (
         <FlashList
+          maintainVisibleContentPosition={{ disabled: true }}
           tabIndex={0}
           data={entries}
           keyExtractor={(entry) => entry.id}

@@ -48,7 +48,7 @@ export function BillSummary({ draft }: { draft: BillDraft }): ReactElement {
       </View>
       {isCollapsed && (
         <Touchable onPress={() => setIsExpanded(true)} style={tw`-my-3 min-h-12 flex-row items-center gap-1`}>
-          <Text variant="secondary" weight="semibold" color="primary">
+          <Text variant="secondary" weight="semibold" color="primary" style={tw`shrink`}>
             {t('showMoreLines', { lineCount: draft.lines.length - lines.length })}
           </Text>
           <Icon name="chevron-down" size={16} color="primary" />

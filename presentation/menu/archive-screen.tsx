@@ -79,6 +79,7 @@ export function ArchiveScreen(): ReactElement {
         <EmptyState icon="archive" title={t('archive.emptyTitle')} message={t('archive.emptyMessage')} />
       ) : (
         <FlashList
+          maintainVisibleContentPosition={{ disabled: true }}
           data={records}
           keyExtractor={({ id }) => id}
           contentContainerStyle={{ paddingVertical: GUTTER / 2 }}

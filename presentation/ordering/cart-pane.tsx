@@ -21,7 +21,7 @@ export const CartPane = memo(function CartPane(): ReactElement {
         {t('cart.title')}
       </Text>
       {order ? (
-        <ScrollView contentContainerStyle={tw`px-4 pb-4`}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={tw`px-4 pb-4`}>
           <CartLines order={order} />
         </ScrollView>
       ) : (

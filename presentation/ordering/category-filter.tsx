@@ -36,7 +36,11 @@ export function CategoryChips({ filter }: { filter: MenuFilter }): ReactElement 
 export function CategoryList({ filter }: { filter: MenuFilter }): ReactElement {
   const { tw } = useTheme();
   return (
-    <ScrollView style={tw`w-44 shrink-0 grow-0`} contentContainerStyle={tw`gap-1 pb-4 pl-4`}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={tw`w-44 shrink-0 grow-0`}
+      contentContainerStyle={tw`gap-1 pb-4 pl-4`}
+    >
       {useCategoryOptions(filter).map(({ value, label }) => {
         const isSelected = value === filter.categoryId;
         return (

@@ -29,7 +29,9 @@ export function DateStepper({ date, today, onChange }: DateStepperProps): ReactE
       <Touchable onPress={sheet.open} style={tw`min-h-14 flex-1 items-center justify-center`}>
         <View style={tw`flex-row items-center gap-1.5`}>
           <Icon name="calendar" size={16} color="primary" />
-          <Text weight="semibold">{formatRelativeDate(date, today)}</Text>
+          <Text weight="semibold" style={tw`shrink`}>
+            {formatRelativeDate(date, today)}
+          </Text>
         </View>
         <Text variant="label" color="muted" isNumeric>
           {`${t('common:counts.bills', { count: total.count })} · ${formatRupees(total.amountPaise)}`}

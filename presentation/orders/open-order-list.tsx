@@ -38,6 +38,7 @@ export function OpenOrderList({
   );
   return (
     <FlashList
+      maintainVisibleContentPosition={{ disabled: true }}
       data={filterOpenOrders(orders, searchText)}
       numColumns={isWide ? 3 : 1}
       keyExtractor={(order) => order.id}

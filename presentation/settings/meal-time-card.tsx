@@ -69,7 +69,7 @@ export function MealTimeCard({
     <Card aria-label={title} style={tw`gap-3 px-3 pb-1 pt-3`}>
       <View style={tw`flex-row items-center gap-2 px-1`}>
         <Icon name={MEAL_TIME_ICONS[mealTime]} color="primary" />
-        <Text role="heading" aria-level={2} weight="semibold">
+        <Text role="heading" aria-level={2} weight="semibold" style={tw`shrink`}>
           {title}
         </Text>
       </View>

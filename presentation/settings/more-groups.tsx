@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { countLowStockItems } from '@/core/inventory/stock-levels';
 import { isDailySummaryEnabled } from '@/core/notifications/summary-scheduler';
 import { getOutlet, updateOutlet } from '@/core/outlet/outlet';
+import { countActiveStaff } from '@/core/staff/staff-members';
 import { listTables } from '@/core/tables/table-commands';
 import { useBackupSummary } from '@/presentation/backup';
 import { useAccountContext } from '@/presentation/database/account-context';
@@ -42,10 +43,18 @@ export function OutletGroup(): ReactElement {
 
 export function BusinessGroup(): ReactElement {
   const { t } = useTranslation(['settings', 'inventory']);
+  const staffCount = useLiveQuery(countActiveStaff);
   const lowStockCount = useLiveQuery(countLowStockItems);
   const lowStockText = lowStockCount > 0 ? t('inventory:lowStockBadge', { count: lowStockCount }) : undefined;
   return (
     <ListGroup title={t('more.groups.business')}>
+      <LinkRow href="/cash" icon="wallet" label={t('more.cash')} />
+      <LinkRow
+        href="/staff"
+        icon="users"
+        label={t('more.staff')}
+        value={staffCount > 0 ? t('more.staffCount', { count: staffCount }) : undefined}
+      />
       <LinkRow href="/inventory" icon="package" label={t('more.inventory')} value={lowStockText} />
     </ListGroup>
   );

@@ -37,6 +37,7 @@ export function TablesScreen(): ReactElement {
       >
         {hasTables ? (
           <FlashList
+            maintainVisibleContentPosition={{ disabled: true }}
             data={tableStates}
             numColumns={columnCount}
             keyExtractor={(state) => state.table.id}
