@@ -93,8 +93,20 @@ export function removeCashMovement(context: AccountContext, entryId: string): vo
   });
 }
 
-function listCounts({ earlierCounts, closedAt, figures, countedPaise }: DayClosing): EarlierCount[] {
-  return [...earlierCounts, { closedAt, expectedPaise: figures.expectedPaise, countedPaise }];
+/** Omits `previous` when the new count repeats its amounts, as after a double tap or an edited note. */
+function listEarlierCounts(
+  previous: DayClosing,
+  expectedPaise: number,
+  countedPaise: number,
+): EarlierCount[] {
+  const previousCount = {
+    closedAt: previous.closedAt,
+    expectedPaise: previous.figures.expectedPaise,
+    countedPaise: previous.countedPaise,
+  };
+  const isRepeat =
+    previousCount.expectedPaise === expectedPaise && previousCount.countedPaise === countedPaise;
+  return isRepeat ? previous.earlierCounts : [...previous.earlierCounts, previousCount];
 }
 
 /** Stores the day's current figures with `count`. A recount replaces the closing and keeps its earlier counts. */
@@ -110,7 +122,9 @@ export function closeDay(context: AccountContext, businessDate: IsoDate, count: 
       figures,
       movements: movements.map(({ kind, amountPaise, note }) => ({ kind, amountPaise, note })),
       ...count,
-      earlierCounts: previousClosing ? listCounts(previousClosing) : [],
+      earlierCounts: previousClosing
+        ? listEarlierCounts(previousClosing, figures.expectedPaise, count.countedPaise)
+        : [],
     };
     putRecord(context, dayClosings, closing);
     return closing;

@@ -170,6 +170,12 @@ describe('closing', () => {
     });
   });
 
+  test('saving the same count twice adds no earlier count', () => {
+    closeWithTotal(context, TODAY, 80_00);
+
+    expect(closeWithTotal(context, TODAY, 80_00).earlierCounts).toEqual([]);
+  });
+
   test('a day that has not started cannot be closed', () => {
     expect(() => closeWithTotal(context, '2026-10-15', 0)).toThrow(
       expect.objectContaining({ code: 'futureDate' }),
