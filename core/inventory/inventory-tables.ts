@@ -84,6 +84,13 @@ export const stockDays = sqliteTable(
   ],
 );
 
+/** A copy of each stock item's latest closing balance, so that reading it does not search `stockDays`. */
+export const stockBalances = sqliteTable('stock_balances', {
+  stockItemId: text().primaryKey(),
+  quantityMilli: integer().notNull(),
+  averageCostPaise: real(),
+});
+
 export type StockItem = typeof stockItems.$inferSelect;
 export type StockPurchase = typeof stockPurchases.$inferSelect;
 export type StockAdjustment = typeof stockAdjustments.$inferSelect;

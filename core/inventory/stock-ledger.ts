@@ -4,7 +4,13 @@ import type { Database } from '@/core/database/database';
 import type { IsoDate } from '@/core/time/india-time';
 
 import { collectMovements } from './collect-movements';
-import { type StockBalance, type StockDay, stockDays, type StockMovement } from './inventory-tables';
+import {
+  type StockBalance,
+  stockBalances,
+  type StockDay,
+  stockDays,
+  type StockMovement,
+} from './inventory-tables';
 import { applyMovement, EMPTY_BALANCE, normalizeMovements } from './movements';
 
 export type DayMovements = Pick<StockDay, 'stockItemId' | 'date' | 'movements'>;
@@ -12,14 +18,13 @@ export type DayMovements = Pick<StockDay, 'stockItemId' | 'date' | 'movements'>;
 // Keeps one statement below SQLite's limit of 32,766 parameters.
 const ROWS_PER_INSERT = 500;
 
-const REPLACE_EXISTING_ROW = {
+const REPLACE_BALANCE = {
   quantityMilli: sql`excluded.quantity_milli`,
   averageCostPaise: sql`excluded.average_cost_paise`,
-  movements: sql`excluded.movements`,
 };
 
 /** Each stock item's balance at the start of `date`. One with no earlier movement is absent. */
-export function getOpeningBalances(
+function getOpeningBalances(
   { orm }: Database,
   stockItemIds: string[],
   date: IsoDate,
@@ -38,15 +43,27 @@ export function getOpeningBalances(
   return new Map(rows.map(({ stockItemId: id, ...balance }) => [id, balance]));
 }
 
+function copyLatestBalances({ orm }: Database, stockItemIds: string[]): void {
+  // SQLite needs a WHERE clause between a join and ON CONFLICT.
+  orm
+    .insert(stockBalances)
+    .select(
+      sql`select ids.value, coalesce(latest.quantity_milli, 0), latest.average_cost_paise
+        from json_each(${JSON.stringify(stockItemIds)}) as ids
+        left join ${stockDays} as latest on latest.rowid = (
+          select rowid from ${stockDays} where stock_item_id = ids.value order by date desc limit 1)
+        where true`,
+    )
+    .onConflictDoUpdate({ target: stockBalances.stockItemId, set: REPLACE_BALANCE })
+    .run();
+}
+
 /** Stores `days` with their closing balances. The days of each stock item are consecutive, from the first date. */
 export function storeDays(database: Database, days: DayMovements[]): void {
   if (!days[0]) return;
   const { orm } = database;
-  const balances = getOpeningBalances(
-    database,
-    [...new Set(days.map((day) => day.stockItemId))],
-    days[0].date,
-  );
+  const stockItemIds = [...new Set(days.map((day) => day.stockItemId))];
+  const balances = getOpeningBalances(database, stockItemIds, days[0].date);
 
   const rows: StockDay[] = [];
   for (const { stockItemId, date, movements: unsortedMovements } of days) {
@@ -65,9 +82,13 @@ export function storeDays(database: Database, days: DayMovements[]): void {
     orm
       .insert(stockDays)
       .values(rows.slice(offset, offset + ROWS_PER_INSERT))
-      .onConflictDoUpdate({ target: [stockDays.stockItemId, stockDays.date], set: REPLACE_EXISTING_ROW })
+      .onConflictDoUpdate({
+        target: [stockDays.stockItemId, stockDays.date],
+        set: { ...REPLACE_BALANCE, movements: sql`excluded.movements` },
+      })
       .run();
   }
+  copyLatestBalances(database, stockItemIds);
 }
 
 /** Replaces the movements of `stockItemIds` on `date`, and carries the new balances through their later days. */

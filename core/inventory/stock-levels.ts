@@ -3,7 +3,7 @@ import { eq, inArray, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '@/core/database/database';
 import { sumBy } from '@/core/money/arithmetic';
 
-import { type StockBalance, stockDays, type StockItem, stockItems } from './inventory-tables';
+import { type StockBalance, stockBalances, type StockItem, stockItems } from './inventory-tables';
 import { calculateValuePaise } from './quantity';
 
 export type StockLevel = StockItem & StockBalance;
@@ -17,16 +17,11 @@ function selectStockLevels({ orm }: Database, condition?: SQL): StockLevel[] {
       name,
       unit,
       lowStockMilli,
-      quantityMilli: sql<number>`coalesce(${stockDays.quantityMilli}, 0)`,
-      averageCostPaise: stockDays.averageCostPaise,
+      quantityMilli: sql<number>`coalesce(${stockBalances.quantityMilli}, 0)`,
+      averageCostPaise: stockBalances.averageCostPaise,
     })
     .from(stockItems)
-    .leftJoin(
-      stockDays,
-      sql`${stockDays}.rowid = (
-        select rowid from ${stockDays} as latest where latest.stock_item_id = ${id}
-        order by latest.date desc limit 1)`,
-    )
+    .leftJoin(stockBalances, eq(stockBalances.stockItemId, id))
     .where(condition)
     .orderBy(sql`${name} collate nocase`, id)
     .all();

@@ -128,6 +128,12 @@ CREATE TABLE `stock_adjustments` (
 );
 --> statement-breakpoint
 CREATE INDEX `stock_adjustments_occurred_at` ON `stock_adjustments` (`occurred_at`);--> statement-breakpoint
+CREATE TABLE `stock_balances` (
+	`stock_item_id` text PRIMARY KEY NOT NULL,
+	`quantity_milli` integer NOT NULL,
+	`average_cost_paise` real
+);
+--> statement-breakpoint
 CREATE TABLE `stock_days` (
 	`stock_item_id` text NOT NULL,
 	`date` text NOT NULL,

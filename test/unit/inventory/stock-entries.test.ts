@@ -108,6 +108,14 @@ test('removing a wrong purchase recomputes the average through the later ones', 
   expect(getRice()).toMatchObject({ quantityMilli: 20_000, averageCostPaise: 5500 });
 });
 
+test("removing an item's only purchase leaves it with no stock and no cost", () => {
+  const oilId = createStock(context, 'Oil', 0, 0);
+
+  deleteStockEntry(context, addPurchase(context, oilId, TEN_KG_AT_60));
+
+  expect(findStockLevel(context.database, oilId)).toMatchObject({ quantityMilli: 0, averageCostPaise: null });
+});
+
 test('the history lists each day newest first, with consecutive sales summed', () => {
   sellKilograms(1);
   sellKilograms(2);
