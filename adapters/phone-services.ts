@@ -7,7 +7,7 @@ import { Platform } from 'react-native';
 import { parseApiBaseUrl } from '@/core/platform/api-base-url';
 import type { Services } from '@/core/platform/services';
 
-import { connectivity } from './connectivity';
+import { createConnectivity } from './connectivity';
 import { databaseFiles } from './database-files';
 import { filePicker } from './file-picker';
 import { linkOpener } from './link-opener';
@@ -27,7 +27,7 @@ export function createPhoneServices(): Services {
       getTimeMs: () => Date.now(),
       getMonotonicTimeMs: () => performance.now(),
     },
-    connectivity,
+    connectivity: createConnectivity(),
     cryptography: {
       createUuid: () => Crypto.randomUUID(),
       hashSha256: (text) => Crypto.digestStringAsync(Crypto.CryptoDigestAlgorithm.SHA256, text),
