@@ -1,4 +1,3 @@
-import { hasServicesEnabledAsync } from 'expo-location';
 import { type Permission, PermissionsAndroid, Platform } from 'react-native';
 
 import { PrinterError } from '@/core/printing/printer-transport';
@@ -13,7 +12,10 @@ function listPermissions(apiLevel: number, operation: 'scan' | 'connect'): Permi
 }
 
 /** iOS asks by itself when the BleManager is created, and reports a refusal as the adapter's state. */
-export async function requestBluetoothAccess(operation: 'scan' | 'connect'): Promise<void> {
+export async function requestBluetoothAccess(
+  operation: 'scan' | 'connect',
+  isLocationOn: () => Promise<boolean>,
+): Promise<void> {
   if (Platform.OS !== 'android') return;
 
   const apiLevel = Platform.Version;
@@ -24,7 +26,7 @@ export async function requestBluetoothAccess(operation: 'scan' | 'connect'): Pro
   if (deniedPermission) throw new PrinterError('permissionDenied', `${deniedPermission} was denied`);
 
   const needsLocation = operation === 'scan' && (apiLevel === 29 || apiLevel === 30);
-  if (needsLocation && !(await hasServicesEnabledAsync())) {
+  if (needsLocation && !(await isLocationOn())) {
     throw new PrinterError('locationOff', `a scan at apiLevel ${apiLevel} requires location services`);
   }
 }

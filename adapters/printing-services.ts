@@ -15,11 +15,17 @@ async function readAssetBytes(assetModule: number): Promise<Uint8Array> {
   return new File(localUri).bytes();
 }
 
+async function isLocationOn(): Promise<boolean> {
+  // package.json leaves this module out of the iOS build, where a static import would throw.
+  const { hasServicesEnabledAsync } = await import('expo-location');
+  return hasServicesEnabledAsync();
+}
+
 export function createPrintingServices(): PrintingServices {
   return {
     printerTransport: new BlePrinterTransport({
       createManager: () => new BleManager(),
-      requestAccess: requestBluetoothAccess,
+      requestAccess: (operation) => requestBluetoothAccess(operation, isLocationOn),
     }),
     loadSkia: createSkiaLoader(
       async () => (await import('@shopify/react-native-skia')).Skia,
