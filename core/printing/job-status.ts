@@ -56,12 +56,15 @@ export function failActiveJobs(database: Database, code: PrintFailureCode): Prin
   return failJobs(database, IS_ACTIVE, code);
 }
 
-/** Fails the jobs that the previous process left, because the kitchen may already have them. */
-export function failAbandonedJobs(database: Database): void {
-  const jobs = database.orm.select({ status: printJobs.status }).from(printJobs).where(IS_ACTIVE).all();
+export function listActiveJobs({ orm }: Database): PrintJob[] {
+  return orm.select().from(printJobs).where(IS_ACTIVE).all();
+}
+
+/** Fails the `jobs` that the previous process left, because the kitchen may already have them. */
+export function failAbandonedJobs(database: Database, jobs: PrintJob[]): void {
   if (jobs.length === 0) return;
   database.runTransaction(() => {
     if (jobs.some(({ status }) => status === 'printing')) isRecoveryNeeded.setValue(database, true);
-    failActiveJobs(database, 'appClosed');
+    for (const { id } of jobs) failJob(database, id, 'appClosed');
   });
 }

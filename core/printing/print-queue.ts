@@ -14,6 +14,7 @@ import {
   failActiveJobs,
   failJob,
   isRecoveryNeeded,
+  listActiveJobs,
   type PrintFailure,
 } from './job-status';
 import { getPrintSettings, type PrintSettings } from './print-settings';
@@ -28,13 +29,20 @@ export class PrintQueue {
   private readonly context: AccountContext;
   private readonly onFailure: (failure: PrintFailure) => void;
   private readonly unsubscribe: () => void;
+  private abandonedJobs: PrintJob[];
   private isProcessing = false;
   private isStopped = false;
 
   constructor(context: AccountContext, onFailure: (failure: PrintFailure) => void) {
     this.context = context;
     this.onFailure = onFailure;
-    failAbandonedJobs(context.database);
+    this.abandonedJobs = listActiveJobs(context.database);
+    try {
+      this.failAbandonedJobs();
+    } catch (error) {
+      // A full disk must not stop the launch. processJobs tries again before it sends anything.
+      console.error('Could not store the status of the abandoned print jobs', error);
+    }
     this.unsubscribe = context.database.subscribe((tableNames) => {
       if (tableNames.has(getTableName(printJobs)) && !this.isProcessing) void this.processJobs();
     });
@@ -47,10 +55,16 @@ export class PrintQueue {
     void this.context.services.printerTransport.disconnect();
   }
 
+  private failAbandonedJobs(): void {
+    failAbandonedJobs(this.context.database, this.abandonedJobs);
+    this.abandonedJobs = [];
+  }
+
   private async processJobs(): Promise<void> {
     this.isProcessing = true;
     try {
       await yieldToEventLoop();
+      if (!this.isStopped) this.failAbandonedJobs();
       while (!this.isStopped) {
         const job = claimNextJob(this.context.database);
         if (!job) break;

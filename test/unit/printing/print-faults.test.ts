@@ -136,6 +136,28 @@ test('a process killed after the first write has its bill, and Retry prints it c
   );
 });
 
+test('a launch on a full disk starts the queue, and never resends the jobs of the previous process', async () => {
+  const { context, printer } = startPrintingOutlet();
+  context.services.printerTransport.connect = () => new Promise(() => undefined);
+  sendKot(context, createOrder(context, [[createItem(context, 'Vada'), 2]]).id);
+  sendKot(context, createOrder(context, [[createItem(context, 'Idli'), 1]]).id);
+  await waitUntil(() => listUnprintedJobs(context.database).some(({ status }) => status === 'printing'));
+  jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+  context.services.databaseFiles.failWrite();
+
+  const restartedContext = restartApp(context);
+  const bill = savePrintedBill(restartedContext);
+  await waitUntilQueueIsIdle(restartedContext);
+
+  // The recovery bytes feed and cut a blank slip first.
+  const slipTexts = printer.getSlips().map((slip) => getSlipText(slip).trim());
+  expect(slipTexts).toEqual(['', expect.stringContaining(bill.billNumber)]);
+  expect(listUnprintedJobs(restartedContext.database)).toMatchObject([
+    { status: 'failed' },
+    { status: 'failed' },
+  ]);
+});
+
 test('an unreachable printer fails the waiting jobs together', async () => {
   const { context, printer, failures } = startPrintingOutlet({}, { printsKotWithCounterBill: true });
   printer.isOn = false;
