@@ -6,6 +6,7 @@ import { useSetLanguage } from '@/presentation/i18n';
 import { Button, Screen, Text, useThemePreference } from '@/presentation/theme';
 import { DARK_COLORS } from '@/presentation/theme/colors';
 import { renderComponents } from '@/test/support/render-components';
+import { createTestServices } from '@/test/support/test-services';
 
 const MemoizedLabel = memo(function MemoizedLabel() {
   return <Text>{useTranslation('common').t('actions.save')}</Text>;
@@ -47,6 +48,21 @@ test('keeps the language after a restart', async () => {
   await renderComponents({ index: PreferencesScreen }, services);
 
   expect(screen.getByText('சேமி')).toBeOnTheScreen();
+});
+
+test('opens and changes the language while the secure store fails', async () => {
+  const services = createTestServices();
+  const throwError = () => {
+    throw new Error('Could not decrypt the value');
+  };
+  Object.assign(services.secureStore, { getItem: throwError, setItem: throwError });
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const { user } = await renderComponents({ index: PreferencesScreen }, services);
+
+  await user.press(screen.getByRole('button', { name: 'Tamil' }));
+
+  expect(screen.getByText('சேமி')).toBeOnTheScreen();
+  consoleError.mockRestore();
 });
 
 test.each([
