@@ -85,6 +85,7 @@ export function UnprintedScreen(): ReactElement {
         <FlashList
           data={jobs}
           keyExtractor={({ id }) => String(id)}
+          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={tw`px-4 pb-4`}
           ListHeaderComponent={failureCode && <FailureBanner code={failureCode} />}
           ListFooterComponent={

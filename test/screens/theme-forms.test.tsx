@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { amountSchema } from '@/core/input/field-schemas';
-import { Button, FormMoneyField, Screen, useDiscardGuard } from '@/presentation/theme';
+import { Button, FormMoneyField, Screen, TextField, useDiscardGuard } from '@/presentation/theme';
 import { renderComponents } from '@/test/support/render-components';
 
 const schema = z.object({ price: amountSchema });
@@ -66,4 +66,10 @@ test('leaves without a question after a save', async () => {
   await pressButton('Save');
 
   expect(await screen.findByRole('heading', { name: 'Menu' })).toBeOnTheScreen();
+});
+
+test("gives a field's error the live region that TalkBack announces", async () => {
+  await renderComponents({ index: () => <TextField label="Name" error="Enter a name" /> });
+
+  expect(screen.getByText('Enter a name')).toHaveProp('accessibilityLiveRegion', 'polite');
 });

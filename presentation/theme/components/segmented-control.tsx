@@ -38,7 +38,9 @@ export function SegmentedControl<Value extends OptionValue>({
             onPress={() => onChange(option.value)}
             style={tw`min-h-12 shrink grow p-1`}
           >
+            {/* Android drops the corner radius of a flattened view when that view gains a background. */}
             <View
+              collapsable={false}
               style={tw.style(
                 'grow flex-row items-center justify-center gap-1.5 rounded-xl px-2',
                 isSelected && 'bg-primary',

@@ -20,6 +20,7 @@ export interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
   /** Sets tabular digits in the Latin typeface, so that amounts look the same in every language. */
   isNumeric?: boolean;
+  'aria-live'?: 'polite' | 'assertive';
 }
 
 const NUMERIC_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
@@ -31,6 +32,7 @@ export function Text({
   align,
   isNumeric = false,
   style,
+  'aria-live': ariaLive,
   ...textProps
 }: TextProps): ReactElement {
   const { colors } = useTheme();
@@ -44,6 +46,8 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // React Native translates aria-live only on a View.
+      accessibilityLiveRegion={ariaLive}
       {...textProps}
       style={[
         getTextStyle(language, variant, weight),
