@@ -9,6 +9,38 @@ const NATIVE_PACKAGES = {
   message: 'core/ must not import React, React Native or a native module. Declare a service interface.',
 };
 
+// TypeScript and Node have these built-ins, and the Hermes of React Native 0.86 does not.
+const MISSING_HERMES_PROPERTIES = [
+  { property: 'toBase64' },
+  { property: 'toSorted' },
+  { object: 'Uint8Array', property: 'fromBase64' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
+
+const MISSING_HERMES_GLOBALS = [
+  'Buffer',
+  'crypto',
+  'document',
+  'FinalizationRegistry',
+  'Iterator',
+  'localStorage',
+];
+
+const PHONE_SYNTAX_RESTRICTIONS = [
+  {
+    selector:
+      'CallExpression[callee.object.arguments.length=0][callee.object.callee.property.name=/^(keys|values|entries)$/]',
+    message: 'Hermes has no iterator helpers. Spread the iterator into an array.',
+  },
+  {
+    selector: 'JSXAttribute[name.name="accessibilityRole"]',
+    message: 'Use role: Android throws on an accessibilityRole that it does not know.',
+  },
+];
+
 /** Lets `files` import only `allowedLayers`, whether by alias or by relative path. */
 function restrictLayers(files, allowedLayers, ...otherPatterns) {
   const forbiddenLayers = LAYERS.filter((layer) => !allowedLayers.includes(layer));
@@ -67,6 +99,14 @@ module.exports = defineConfig([
   },
   // Playwright names a fixture's callback `use`, which is not React's hook.
   { files: ['test/e2e/**', 'dev/screenshots/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  {
+    files: ['index.tsx', '{adapters,app,core,locales,presentation}/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-globals': ['error', ...MISSING_HERMES_GLOBALS],
+      'no-restricted-properties': ['error', ...MISSING_HERMES_PROPERTIES],
+      'no-restricted-syntax': ['error', ...PHONE_SYNTAX_RESTRICTIONS],
+    },
+  },
   restrictLayers('index.tsx', ['presentation', 'core', 'adapters']),
   restrictLayers('app/**/*.{ts,tsx}', ['presentation', 'core']),
   restrictLayers('presentation/**/*.{ts,tsx}', ['presentation', 'core']),
