@@ -31,7 +31,11 @@ export function AttendanceButtons({ member, date, value, onMarked }: AttendanceB
   });
 
   return (
-    <View role="group" aria-label={t('attendance.of', { name: member.name })} style={tw`flex-row gap-1`}>
+    <View
+      role="group"
+      aria-label={t('attendance.of', { name: member.name })}
+      style={tw`flex-row rounded-xl bg-surface`}
+    >
       {ATTENDANCE_KINDS.map((kind) => {
         const { tone, icon } = ATTENDANCE_STYLES[kind];
         const { fill, foreground } = TONE_ROLES[tone];
@@ -45,8 +49,8 @@ export function AttendanceButtons({ member, date, value, onMarked }: AttendanceB
             aria-pressed={isSelected}
             onPress={() => toggleMark.run(kind)}
             style={tw.style(
-              'min-h-12 shrink grow items-center justify-center rounded-lg border px-0.5 py-1',
-              isSelected ? `bg-${fill} border-${foreground}` : 'border-border',
+              'min-h-12 shrink grow items-center justify-center rounded-xl border px-0.5 py-1',
+              isSelected ? `bg-${fill} border-${foreground}` : 'border-surface',
             )}
           >
             <Icon name={icon} size={16} color={color} />

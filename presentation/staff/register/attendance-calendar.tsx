@@ -49,7 +49,7 @@ export function AttendanceCalendar({
         {ATTENDANCE_KINDS.map((kind) => {
           const { tone, symbol } = ATTENDANCE_STYLES[kind];
           const dayCount = marks.filter((mark) => mark.kind === kind).length;
-          const label = `${symbol} · ${t(`kinds.${kind}`)} ${dayCount}`;
+          const label = `${t(`kinds.${kind}`)} (${symbol}): ${dayCount}`;
           return dayCount > 0 && <StatusLabel key={kind} tone={tone} label={label} />;
         })}
       </View>
