@@ -159,6 +159,7 @@ defineScenario('past closings', async ({ page, phone, t, capture }) => {
     path: '/reports',
     arrange(context) {
       recordPastClosings(context);
+      saveDosaBill(context, 'cash');
       addCashMovement(context, YESTERDAY, { kind: 'paidOut', amountPaise: 120_00, note: 'Gas' });
     },
   });

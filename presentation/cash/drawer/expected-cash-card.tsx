@@ -25,7 +25,7 @@ function OpeningRow({ day, onPress }: { day: CashDay; onPress: () => void }): Re
     <Touchable
       aria-label={day.hasOpening ? `${t('opening.change')}, ${amount}` : t('opening.add')}
       onPress={onPress}
-      style={tw`-mb-2 min-h-12 flex-row items-center gap-2`}
+      style={tw`z-10 -mb-2 min-h-12 flex-row items-center gap-2`}
     >
       {day.hasOpening ? (
         <>
