@@ -1,6 +1,7 @@
-import { eq, type SQL } from 'drizzle-orm';
+import { eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '@/core/database/database';
+import { definePreparedQuery } from '@/core/database/prepared-query';
 
 import {
   type Bill,
@@ -39,6 +40,14 @@ export function findBillDetail(database: Database, billId: string): BillDetail |
   return listBillDetails(database, eq(bills.id, billId))[0];
 }
 
-export function findBillForOrder({ orm }: Database, orderId: string): Bill | undefined {
-  return orm.select().from(bills).where(eq(bills.orderId, orderId)).get();
+const getSelectByOrder = definePreparedQuery((orm) =>
+  orm
+    .select()
+    .from(bills)
+    .where(eq(bills.orderId, sql.placeholder('orderId')))
+    .prepare(),
+);
+
+export function findBillForOrder(database: Database, orderId: string): Bill | undefined {
+  return getSelectByOrder(database).get({ orderId });
 }

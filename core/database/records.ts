@@ -4,17 +4,48 @@ import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { AccountContext } from './account-context';
 import type { Database } from './database';
 import { recordVersions } from './database-tables';
+import { definePreparedQuery, defineUpsert, getInsertedValue } from './prepared-query';
 
 /** A synced table. Each row is one backup record. */
 export type RecordTable = SQLiteTable & { id: SQLiteColumn };
 export type RecordRow<Table extends RecordTable> = Table['$inferSelect'] & { id: string };
 
+interface TableQueries {
+  selectRow(database: Database, id: string): unknown;
+  deleteRow(database: Database, id: string): void;
+  upsertRow(database: Database, row: RecordRow<RecordTable>): void;
+}
+
+function prepareTableQueries(table: RecordTable): TableQueries {
+  const hasId = eq(table.id, sql.placeholder('id'));
+  const getSelect = definePreparedQuery((orm) => orm.select().from(table).where(hasId).prepare());
+  const getDelete = definePreparedQuery((orm) => orm.delete(table).where(hasId).prepare());
+  return {
+    selectRow: (database, id) => getSelect(database).get({ id }),
+    deleteRow: (database, id) => getDelete(database).run({ id }),
+    upsertRow: defineUpsert(table, [table.id]),
+  };
+}
+
+const queriesByTable = new Map<RecordTable, TableQueries>();
+
+function getTableQueries(table: RecordTable): TableQueries {
+  const queries = queriesByTable.get(table) ?? prepareTableQueries(table);
+  queriesByTable.set(table, queries);
+  return queries;
+}
+
+const upsertVersion = defineUpsert(recordVersions, [recordVersions.tableName, recordVersions.recordId], {
+  // updatedAt always increases, so a clock that went back cannot make this edit lose to an earlier one.
+  updatedAt: sql`max(${getInsertedValue(recordVersions.updatedAt)}, ${recordVersions.updatedAt} + 1)`,
+});
+
 export function findRecord<Table extends RecordTable>(
-  { orm }: Database,
+  database: Database,
   table: Table,
   id: string,
 ): RecordRow<Table> | undefined {
-  return orm.select().from(table).where(eq(table.id, id)).get() as RecordRow<Table> | undefined;
+  return getTableQueries(table).selectRow(database, id) as RecordRow<Table> | undefined;
 }
 
 /** Like `findRecord`, for a record that must exist. */
@@ -34,17 +65,14 @@ function markDirty(
   recordId: string,
   isDeleted: boolean,
 ): void {
-  const now = services.clock.getTimeMs();
-  const state = { isDirty: true, isDeleted, rejectionCode: null };
-  database.orm
-    .insert(recordVersions)
-    .values({ tableName: getTableName(table), recordId, updatedAt: now, ...state })
-    .onConflictDoUpdate({
-      target: [recordVersions.tableName, recordVersions.recordId],
-      // updatedAt always increases, so a clock that went back cannot make this edit lose to an earlier one.
-      set: { updatedAt: sql`max(${now}, ${recordVersions.updatedAt} + 1)`, ...state },
-    })
-    .run();
+  upsertVersion(database, {
+    tableName: getTableName(table),
+    recordId,
+    updatedAt: services.clock.getTimeMs(),
+    isDirty: true,
+    isDeleted,
+    rejectionCode: null,
+  });
 }
 
 /** Inserts or replaces `row` and marks it for backup. Every synced write uses this or `deleteRecord`. */
@@ -55,11 +83,7 @@ export function putRecord<Table extends RecordTable>(
 ): void {
   const { database } = context;
   database.runTransaction(() => {
-    database.orm
-      .insert<RecordTable>(table)
-      .values(row)
-      .onConflictDoUpdate({ target: table.id, set: row })
-      .run();
+    getTableQueries(table).upsertRow(database, row);
     markDirty(context, table, row.id, false);
   });
 }
@@ -67,7 +91,7 @@ export function putRecord<Table extends RecordTable>(
 export function deleteRecord(context: AccountContext, table: RecordTable, id: string): void {
   const { database } = context;
   database.runTransaction(() => {
-    database.orm.delete(table).where(eq(table.id, id)).run();
+    getTableQueries(table).deleteRow(database, id);
     markDirty(context, table, id, true);
   });
 }

@@ -1,31 +1,46 @@
-import { and, eq, notExists, type SQL } from 'drizzle-orm';
+import { and, eq, notExists, type SQL, sql } from 'drizzle-orm';
 
 import { bills } from '@/core/billing/bill-tables';
 import type { AccountContext } from '@/core/database/account-context';
 import { CommandError } from '@/core/database/command-error';
 import type { Database } from '@/core/database/database';
+import { definePreparedQuery } from '@/core/database/prepared-query';
 
 import { type KotTicket, kotTickets, type OpenOrder, openOrders } from './order-tables';
 
-function selectOpenOrders({ orm }: Database, condition?: SQL): OpenOrder[] {
-  // Another phone's later edit can restore the record of an order that already has a bill.
-  const hasNoBill = notExists(
-    orm.select({ id: bills.id }).from(bills).where(eq(bills.orderId, openOrders.id)),
-  );
-  return orm.select().from(openOrders).where(and(condition, hasNoBill)).orderBy(openOrders.openedAt).all();
+function defineOpenOrdersQuery(
+  condition?: SQL,
+): (database: Database, values?: Record<string, string>) => OpenOrder[] {
+  const getQuery = definePreparedQuery((orm) => {
+    // Another phone's later edit can restore the record of an order that already has a bill.
+    const hasNoBill = notExists(
+      orm.select({ id: bills.id }).from(bills).where(eq(bills.orderId, openOrders.id)),
+    );
+    return orm
+      .select()
+      .from(openOrders)
+      .where(and(condition, hasNoBill))
+      .orderBy(openOrders.openedAt)
+      .prepare();
+  });
+  return (database, values) => getQuery(database).all(values);
 }
+
+const selectAll = defineOpenOrdersQuery();
+const selectByTable = defineOpenOrdersQuery(eq(openOrders.tableId, sql.placeholder('tableId')));
+const selectById = defineOpenOrdersQuery(eq(openOrders.id, sql.placeholder('orderId')));
 
 /** Oldest first. */
 export function listOpenOrders(database: Database): OpenOrder[] {
-  return selectOpenOrders(database);
+  return selectAll(database);
 }
 
 export function listTableOrders(database: Database, tableId: string): OpenOrder[] {
-  return selectOpenOrders(database, eq(openOrders.tableId, tableId));
+  return selectByTable(database, { tableId });
 }
 
 export function findOpenOrder(database: Database, orderId: string): OpenOrder | undefined {
-  return selectOpenOrders(database, eq(openOrders.id, orderId))[0];
+  return selectById(database, { orderId })[0];
 }
 
 export function getOpenOrder(database: Database, orderId: string): OpenOrder {

@@ -1,10 +1,10 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
 
 import { type BillDetail, getCurrentPayments, listBillDetails } from '@/core/billing/bill-queries';
 import { type Bill, type BillLine, bills } from '@/core/billing/bill-tables';
 import { getTaxPaise } from '@/core/billing/calculate-bill';
 import type { Database } from '@/core/database/database';
+import { defineUpsert, getInsertedValue } from '@/core/database/prepared-query';
 import type { LocalizedName } from '@/core/locale/language';
 import { sumBy } from '@/core/money/arithmetic';
 import { getLineNames } from '@/core/orders/line-name';
@@ -21,13 +21,11 @@ import {
   ZERO_MEASURES,
 } from './sales-tables';
 
-// Keeps one statement below SQLite's limit of 32,766 parameters.
-const ROWS_PER_INSERT = 500;
-
-const ADD_TO_EXISTING_ROW = {
-  names: sql`excluded.names`,
-  ...mapMeasures((name) => sql`${dailyTotals[name]} + excluded.${sql.identifier(toSnakeCase(name))}`),
-};
+const addToDailyTotal = defineUpsert(
+  dailyTotals,
+  [dailyTotals.dimension, dailyTotals.businessDate, dailyTotals.key],
+  mapMeasures((name) => sql`${dailyTotals[name]} + ${getInsertedValue(dailyTotals[name])}`),
+);
 
 function getLineMeasures(line: BillLine): SalesMeasures {
   const { quantity, discountPaise, taxablePaise, cgstPaise, sgstPaise, igstPaise, foodCostPaise } = line;
@@ -100,17 +98,8 @@ function sumBills(businessDate: IsoDate, details: BillDetail[]): DailyTotal[] {
   return [...rowsByKey.values()];
 }
 
-function addRows({ orm }: Database, rows: DailyTotal[]): void {
-  for (let offset = 0; offset < rows.length; offset += ROWS_PER_INSERT) {
-    orm
-      .insert(dailyTotals)
-      .values(rows.slice(offset, offset + ROWS_PER_INSERT))
-      .onConflictDoUpdate({
-        target: [dailyTotals.dimension, dailyTotals.businessDate, dailyTotals.key],
-        set: ADD_TO_EXISTING_ROW,
-      })
-      .run();
-  }
+function addRows(database: Database, rows: DailyTotal[]): void {
+  for (const row of rows) addToDailyTotal(database, row);
 }
 
 /** Call it once, in the transaction that saves `bill`. */
