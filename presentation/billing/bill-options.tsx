@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BillDraft } from '@/core/billing/bill-draft';
@@ -12,7 +12,13 @@ import { BusinessSheet } from './business-sheet';
 import { DiscountSheet } from './discount-sheet';
 
 /** The discount, the customer and the business details, each as a chip that shows its value. */
-export function BillOptions({ order, draft }: { order: OpenOrder; draft: BillDraft }): ReactElement {
+export const BillOptions = memo(function BillOptions({
+  order,
+  draft,
+}: {
+  order: OpenOrder;
+  draft: BillDraft;
+}): ReactElement {
   const { t } = useTranslation(['billing', 'ordering']);
   const discountSheet = useDisclosure();
   const customerSheet = useDisclosure();
@@ -50,4 +56,4 @@ export function BillOptions({ order, draft }: { order: OpenOrder; draft: BillDra
       <BusinessSheet order={order} placeOfSupply={draft.placeOfSupply} sheet={businessSheet} />
     </>
   );
-}
+});

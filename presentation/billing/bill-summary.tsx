@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,7 +14,7 @@ import { BillTotals } from './bill-totals';
 /** On a phone, a longer bill starts collapsed, so that the payment modes stay near the first screenful. */
 const COLLAPSED_LINE_COUNT = 4;
 
-export function BillSummary({ draft }: { draft: BillDraft }): ReactElement {
+export const BillSummary = memo(function BillSummary({ draft }: { draft: BillDraft }): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation(['billing', 'receipt']);
   const language = useLanguage();
@@ -58,4 +58,4 @@ export function BillSummary({ draft }: { draft: BillDraft }): ReactElement {
       <BillTotals draft={draft} totalEmphasis="total" />
     </Card>
   );
-}
+});

@@ -40,7 +40,8 @@ export function OrderActions({ onAction }: { onAction?: () => void }): ReactElem
   );
 
   function runAction(action: (orderId: string) => unknown): void {
-    onAction?.();
+    if (!onAction) return void command.run(action);
+    onAction();
     runAfterSheetsClose(() => void command.run(action));
   }
 

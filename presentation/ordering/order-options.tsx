@@ -52,7 +52,7 @@ export function OrderOptions({ order, sheet }: { order: OpenOrder; sheet: Disclo
     if (!isApproved) return;
     voidOrder(context, order.id);
     showToast(t('void.voided'));
-    finishOrder(order);
+    finishOrder();
   });
 
   function openSplit(): void {
@@ -62,7 +62,7 @@ export function OrderOptions({ order, sheet }: { order: OpenOrder; sheet: Disclo
 
   function holdOrder(): void {
     showToast(t('hold.held', { order: fullTitle }), { tone: 'success' });
-    finishOrder(order);
+    finishOrder();
   }
 
   const counterActions: SheetAction[] = [

@@ -1,9 +1,9 @@
-import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
 import { setOrderType } from '@/core/orders/edit-order';
+import { getCounterLocation } from '@/core/orders/store-order';
 import { useAccountContext } from '@/presentation/database/account-context';
 import {
   Chip,
@@ -28,7 +28,6 @@ function CartOrderOptions({ sheet }: { sheet: Disclosure }): ReactElement | null
 export function OrderingHeader(): ReactElement {
   const { t } = useTranslation(['ordering', 'common']);
   const context = useAccountContext();
-  const router = useRouter();
   const store = useCartStore();
   const changeOrder = useOrderChange();
   const getOrderTitle = useOrderTitle();
@@ -48,7 +47,7 @@ export function OrderingHeader(): ReactElement {
   const switchType = useCommand(
     () => {
       if (store.getState().order) changeOrder(orderId, () => setOrderType(context, orderId, otherType));
-      router.setParams({ orderType: otherType });
+      else store.setState({ location: getCounterLocation(otherType) });
     },
     { isRepeatable: true },
   );

@@ -8,24 +8,23 @@ import { Screen, useIsWide, useTheme } from '@/presentation/theme';
 
 import { CartBar } from './cart-bar';
 import { CartPane } from './cart-pane';
-import { CartProvider, useCartStore } from './cart-store';
+import { CartProvider, useCart } from './cart-store';
 import { MenuBrowser } from './menu-browser';
 import type { OrderRouteParams } from './order-routes';
 import { OrderingHeader } from './ordering-header';
 import { useFinishOrder } from './use-finish-order';
 
 /** Moves on once the order has a bill, whether it was saved here, on Bill review or on another phone. */
-function BilledOrderWatcher({ orderId }: { orderId: string }): null {
-  const store = useCartStore();
+function BilledOrderWatcher(): null {
   const finishOrder = useFinishOrder();
-  const bill = useLiveQuery(findBillForOrder, orderId);
-
+  const bill = useLiveQuery(
+    findBillForOrder,
+    useCart((state) => state.orderId),
+  );
   useFocusEffect(
     useCallback(() => {
-      if (!bill) return;
-      store.setState({ lastBill: bill });
-      finishOrder({ ...bill, tableId: null });
-    }, [bill, finishOrder, store]),
+      if (bill) finishOrder(bill);
+    }, [bill, finishOrder]),
   );
   return null;
 }
@@ -51,7 +50,7 @@ export function OrderingScreen(): ReactElement {
   if (!params.id) return <Redirect href="/" />;
   return (
     <CartProvider params={params}>
-      <BilledOrderWatcher orderId={params.id} />
+      <BilledOrderWatcher />
       <OrderingLayout />
     </CartProvider>
   );

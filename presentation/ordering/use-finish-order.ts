@@ -1,22 +1,28 @@
-import { useRouter } from 'expo-router';
 import { useCallback } from 'react';
 
-import type { OrderLocation } from '@/core/orders/store-order';
+import type { Bill } from '@/core/billing/bill-tables';
+import { getCounterLocation } from '@/core/orders/store-order';
 import { useServices } from '@/presentation/database/services-context';
 import { useGoBack } from '@/presentation/theme';
 
-import { getOrderParams } from './order-routes';
+import { useCartStore } from './cart-store';
 
 /** Leaves a table's order, or readies the counter for the next customer with the same order type. */
-export function useFinishOrder(): (location: OrderLocation) => void {
-  const router = useRouter();
+export function useFinishOrder(): (lastBill?: Bill) => void {
+  const store = useCartStore();
   const goBack = useGoBack();
   const { cryptography } = useServices();
   return useCallback(
-    (location) => {
-      if (location.tableLabel === null) router.setParams(getOrderParams(cryptography.createUuid(), location));
-      else goBack();
+    (lastBill) => {
+      const { tableLabel, orderType } = lastBill ?? store.getState().location;
+      if (tableLabel !== null) return goBack();
+      store.setState({
+        orderId: cryptography.createUuid(),
+        location: getCounterLocation(orderType),
+        order: undefined,
+        lastBill,
+      });
     },
-    [cryptography, goBack, router],
+    [cryptography, goBack, store],
   );
 }
