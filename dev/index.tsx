@@ -1,7 +1,9 @@
 import '@expo/metro-runtime';
 import './preview/preview.css';
 
+import lucideFont from '@react-native-vector-icons/lucide/fonts/Lucide.ttf';
 import { registerRootComponent } from 'expo';
+import { loadAsync as loadFonts } from 'expo-font';
 
 import { RootApp } from '@/presentation/root/root-app';
 
@@ -10,7 +12,8 @@ import { loadPreviewServices } from './preview/preview-services';
 import { shouldShowTools, ToolsPage } from './tools/tools-page';
 
 async function startApp(): Promise<void> {
-  const services = await loadPreviewServices();
+  // A phone has the icon font from its native build.
+  const [services] = await Promise.all([loadPreviewServices(), loadFonts({ Lucide: lucideFont })]);
   window.raseedPreview = createPreviewControls(services);
   registerRootComponent(() => <RootApp services={services} />);
 }

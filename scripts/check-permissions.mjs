@@ -65,6 +65,7 @@ const { android, ios } = config._internal.modResults;
 const permissions = new Set([
   ...listAndroidPermissions(android.manifest.manifest),
   ...Object.keys(ios.infoPlist).filter((key) => /UsageDescription$|^UIBackgroundModes$/.test(key)),
+  ...Object.keys(ios.entitlements),
 ]);
 
 const unexpectedPermissions = [...permissions].filter((name) => !ALLOWED_PERMISSIONS.includes(name));

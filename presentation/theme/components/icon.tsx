@@ -1,4 +1,5 @@
-import { Lucide } from '@react-native-vector-icons/lucide';
+// The native build embeds the font. The package's main entry would put a second copy in the bundle.
+import { Lucide } from '@react-native-vector-icons/lucide/static';
 import type { ReactElement } from 'react';
 
 import type { ColorRole } from '../colors';
