@@ -67,6 +67,7 @@ export { type SheetAction, ActionSheet } from './overlays/action-sheet';
 export { type SheetProps, BottomSheet } from './overlays/bottom-sheet';
 export { OptionSheet } from './overlays/option-sheet';
 export { type ConfirmOptions, runAfterSheetsClose } from './overlays/overlay-store';
+export { SheetsHiddenContext } from './overlays/sheets-hidden-context';
 export { showFailure } from './overlays/show-failure';
 export { type ToastOptions, showToast } from './overlays/toast';
 export { useConfirm, useConfirmDiscard } from './overlays/use-confirm';

@@ -4,9 +4,11 @@ import { type ReactElement, useState } from 'react';
 import {
   ActionSheet,
   BottomSheet,
+  Button,
   DateRangeSheet,
   OptionSheet,
   type SheetProps,
+  SheetsHiddenContext,
   TextField,
   TimeSheet,
 } from '@/presentation/theme';
@@ -51,6 +53,27 @@ test('keeps the text of a sheet when the user declines to discard it', async () 
   await press('button', 'Keep editing');
 
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Less sugar');
+});
+
+test('takes a hidden sheet off the screen without dismissing it', async () => {
+  const onDismissed = jest.fn();
+  function HidingSheet(props: SheetProps) {
+    const [isHidden, setIsHidden] = useState(false);
+    return (
+      <SheetsHiddenContext value={isHidden}>
+        <Button label="Toggle" onPress={() => setIsHidden(!isHidden)} />
+        <BottomSheet {...props} onDismissed={onDismissed} />
+      </SheetsHiddenContext>
+    );
+  }
+  const { press } = await renderOpenSheet((props) => <HidingSheet {...props} />);
+
+  await press('button', 'Toggle');
+  await waitFor(() => expect(screen.queryByTestId('bottom-sheet')).not.toBeOnTheScreen());
+  await press('button', 'Toggle');
+
+  expect(await screen.findByRole('heading', { name: 'Sheet' })).toBeOnTheScreen();
+  expect(onDismissed).not.toHaveBeenCalled();
 });
 
 test('filters a long list of options', async () => {

@@ -4,6 +4,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
+  useContext,
   useEffect,
   useEffectEvent,
   useId,
@@ -14,6 +15,7 @@ import { View } from 'react-native';
 import { FLOATING_SHADOW } from '../dimensions';
 import { useTheme } from '../theme-context';
 import { SheetContent, type SheetContentProps } from './sheet-content';
+import { SheetsHiddenContext } from './sheets-hidden-context';
 import { useConfirmDiscard } from './use-confirm';
 import { useSheetPhase } from './use-sheet-phase';
 
@@ -54,7 +56,8 @@ export function BottomSheet({
   const sheetId = useId();
   const sheetRef = useRef<NativeSheet>(null);
   const confirmDiscard = useConfirmDiscard();
-  const { phase, markClosed } = useSheetPhase(sheetId, isOpen);
+  const isHidden = useContext(SheetsHiddenContext);
+  const { phase, markClosed } = useSheetPhase(sheetId, isOpen && !isHidden);
 
   async function requestClose(): Promise<void> {
     if (!hasUnsavedEdits || (await confirmDiscard())) onClose();
@@ -62,6 +65,8 @@ export function BottomSheet({
 
   function handleDismiss(): void {
     markClosed();
+    // onDismissed resets forms, and a hidden sheet returns with its edits.
+    if (isOpen && isHidden) return;
     if (phase === 'open') onClose();
     onDismissed?.();
   }
