@@ -9,6 +9,7 @@ import type { RecordTable } from '@/core/database/records';
 import {
   recipes,
   stockAdjustments,
+  stockBalances,
   stockDays,
   stockItems,
   stockPurchases,
@@ -25,7 +26,7 @@ import { diningTables } from '@/core/tables/dining-tables';
 
 import { syncProgress } from './sync-tables';
 
-/** Synced, and restored in full before the app opens. Their size must not grow with sales. */
+/** Synced, and restored in full before the app opens. Their size must not grow with time. */
 export const STATE_TABLES: RecordTable[] = [
   outlets,
   logos,
@@ -37,7 +38,6 @@ export const STATE_TABLES: RecordTable[] = [
   diningTables,
   openOrders,
   stockItems,
-  stockPurchases,
   recipes,
   staffMembers,
 ];
@@ -48,6 +48,7 @@ export const HISTORY_TABLES: RecordTable[] = [
   billCancellations,
   paymentCorrections,
   activityEntries,
+  stockPurchases,
   stockAdjustments,
   cashEntries,
   dayClosings,
@@ -63,6 +64,7 @@ export const LOCAL_TABLES: SQLiteTable[] = [
   kotTickets,
   printJobs,
   stockDays,
+  stockBalances,
   salaryMonths,
 ];
 
