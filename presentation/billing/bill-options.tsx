@@ -6,7 +6,7 @@ import { formatMobileNumber } from '@/core/input/parse-input';
 import { formatRupees } from '@/core/money/format-money';
 import type { OpenOrder } from '@/core/orders/order-tables';
 import { CustomerSheet } from '@/presentation/ordering/customer-sheet';
-import { Chip, ChipRow, useDisclosure } from '@/presentation/theme';
+import { Chip, ChipRow, useDisclosure, useIsWide } from '@/presentation/theme';
 
 import { BusinessSheet } from './business-sheet';
 import { DiscountSheet } from './discount-sheet';
@@ -20,6 +20,7 @@ export const BillOptions = memo(function BillOptions({
   draft: BillDraft;
 }): ReactElement {
   const { t } = useTranslation(['billing', 'ordering']);
+  const isWide = useIsWide();
   const discountSheet = useDisclosure();
   const customerSheet = useDisclosure();
   const businessSheet = useDisclosure();
@@ -27,7 +28,7 @@ export const BillOptions = memo(function BillOptions({
 
   return (
     <>
-      <ChipRow>
+      <ChipRow isWrapped={isWide || customerText !== null || order.businessCustomer !== null}>
         <Chip
           icon="badge-percent"
           label={

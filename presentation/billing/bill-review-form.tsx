@@ -51,6 +51,8 @@ export function BillReviewForm({ order, onSavedUnprinted }: BillReviewFormProps)
     void form.handleSubmit((payment) => save.run(payment, delivery))();
   }
 
+  const secondaryButtonStyle = tw.style('px-2', isWide ? 'min-w-32' : 'min-w-16');
+
   return (
     <Screen
       title={t('title')}
@@ -66,6 +68,7 @@ export function BillReviewForm({ order, onSavedUnprinted }: BillReviewFormProps)
               icon="printer"
               label={t('common:actions.print')}
               onPress={() => submitPayment('print')}
+              style={secondaryButtonStyle}
             />
             <Button
               isStacked
@@ -75,6 +78,7 @@ export function BillReviewForm({ order, onSavedUnprinted }: BillReviewFormProps)
               label={t('whatsApp')}
               aria-label={t('sendOnWhatsApp')}
               onPress={() => submitPayment('whatsApp')}
+              style={secondaryButtonStyle}
             />
             <Button
               label={t('common:actions.save')}

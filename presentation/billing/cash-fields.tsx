@@ -6,13 +6,14 @@ import { View } from 'react-native';
 import { suggestCashAmounts } from '@/core/billing/payments';
 import { parseAmountPaise } from '@/core/input/parse-input';
 import { formatAmountInput, formatRupees } from '@/core/money/format-money';
-import { Chip, ChipRow, FormMoneyField, useTheme } from '@/presentation/theme';
+import { Chip, ChipRow, FormMoneyField, useIsWide, useTheme } from '@/presentation/theme';
 
 import type { PaymentForm } from './use-payment-form';
 
 export function CashFields({ form, totalPaise }: { form: PaymentForm; totalPaise: number }): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation('billing');
+  const isWide = useIsWide();
   const receivedPaise = parseAmountPaise(useWatch({ control: form.control, name: 'received' }));
 
   function toggleAmount(amountPaise: number): void {
@@ -23,7 +24,7 @@ export function CashFields({ form, totalPaise }: { form: PaymentForm; totalPaise
 
   return (
     <View style={tw`gap-2`}>
-      <ChipRow>
+      <ChipRow isWrapped={isWide}>
         {suggestCashAmounts(totalPaise).map((amountPaise) => (
           <Chip
             key={amountPaise}

@@ -25,7 +25,7 @@ export function CartLine({ line, onChangeQuantity, onEdit }: CartLineProps): Rea
   return (
     <View role="group" aria-label={name} style={tw`border-b border-border pt-3`}>
       <View style={tw`flex-row gap-3`}>
-        <View style={tw`flex-1 flex-row flex-wrap items-center gap-x-2`}>
+        <View style={tw`flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1`}>
           <Text weight="semibold" style={tw`shrink`}>
             {name}
           </Text>
@@ -52,7 +52,7 @@ export function CartLine({ line, onChangeQuantity, onEdit }: CartLineProps): Rea
           </Text>
           <View style={tw`flex-row items-center gap-1`}>
             <Icon name="pencil" size={13} color="primary" />
-            <Text variant="secondary" weight="medium" color="primary" style={tw`shrink`}>
+            <Text variant="secondary" weight="medium" color="primary" numberOfLines={2} style={tw`shrink`}>
               {detailText || t('cart.addNote')}
             </Text>
           </View>

@@ -40,7 +40,12 @@ export const ItemTile = memo(function ItemTile({ item, onAdd, onReduce }: ItemTi
         <Text weight="semibold" color={item.isInStock ? 'text' : 'muted'} numberOfLines={3}>
           {name}
         </Text>
-        <Text variant="secondary" color="muted" isNumeric style={tw.style('pt-1', quantity > 0 && 'pr-12')}>
+        <Text
+          variant="secondary"
+          color="muted"
+          isNumeric
+          style={tw.style('pt-1', quantity > 0 && (quantity > 99 ? 'pr-16' : 'pr-12'))}
+        >
           {priceText}
         </Text>
       </Touchable>

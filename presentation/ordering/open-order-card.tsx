@@ -22,7 +22,7 @@ export function OpenOrderCard({ order, onPress }: { order: OpenOrder; onPress: (
   const { fullTitle } = useOrderTitle()(order);
 
   return (
-    <Card variant="outlined" onPress={onPress} style={tw`gap-1 py-3`}>
+    <Card variant="outlined" onPress={onPress} style={tw`grow gap-1 py-3`}>
       <View style={tw`flex-row gap-3`}>
         <Text weight="semibold" style={tw`flex-1`}>
           {fullTitle}
@@ -35,7 +35,7 @@ export function OpenOrderCard({ order, onPress }: { order: OpenOrder; onPress: (
         {order.lines.map((line) => `${line.quantity} × ${getLineName(line, language)}`).join(', ')}
       </Text>
       <View style={tw`flex-row flex-wrap items-center gap-2`}>
-        <Text variant="label" color="muted" style={tw`grow`}>
+        <Text variant="label" color="muted" numberOfLines={1} style={tw`shrink grow`}>
           {[formatTime(order.openedAt), order.customerName].filter(Boolean).join(' · ')}
         </Text>
         {order.deviceId !== identity.deviceId && (
