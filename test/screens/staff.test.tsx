@@ -38,7 +38,7 @@ test('a tap on the current mark of a day clears it', async () => {
 
 test.each([
   [8_400_00, 'Settled later'],
-  [8_000_00, '₹400 of it is still to pay'],
+  [8_000_00, '₹400 left now'],
 ])('an earlier month shows a later payment of %i paise as "%s"', async (amountPaise, expectedText) => {
   const { user } = await openRegister((context) => {
     const staffId = createStaffWithMonth(context);

@@ -6,7 +6,7 @@ import { updateSyncProgress } from '@/core/sync/sync-progress';
 import { seedDemoStaff } from '@/dev/demo/demo-staff';
 import { DEMO_PIN } from '@/dev/demo/seed-demo-outlet';
 import { enterPin } from '@/test/e2e/support/form-actions';
-import { createEntry, createStaff } from '@/test/support/staff-factories';
+import { createEntry, createStaff, createStaffWithMonth } from '@/test/support/staff-factories';
 
 import { defineScenario } from '../scenario';
 
@@ -64,6 +64,25 @@ defineScenario('staff register', async ({ page, phone, t, capture }) => {
   await page.getByRole('radio', { name: t('staff:kinds.payment') }).click();
   await getButton(page, t('common:actions.save')).click();
   await capture('entry-error');
+});
+
+defineScenario('staff partly paid', async ({ page, phone, t, capture }) => {
+  await phone.openSignedIn({
+    arrange: (context) => {
+      const staffId = createStaffWithMonth(context);
+      createEntry(context, staffId, 'payment', '2026-10-01', 8_000_00);
+      return staffId;
+    },
+    path: (staffId) => `/staff/${staffId}`,
+  });
+  await enterPin(page, DEMO_PIN);
+  await page.getByTestId('staff-balance').waitFor();
+  await capture('register-unmarked');
+  await getButton(page, t('common:calendar.previousMonth')).click();
+  await capture('register-partly-paid');
+  await getButton(page, t('staff:entry.add')).click();
+  await page.getByRole('radio', { name: t('staff:kinds.payment') }).click();
+  await capture('entry-full-balance');
 });
 
 defineScenario('staff changes', async ({ page, phone, t, capture }) => {

@@ -8,7 +8,7 @@ import { getBalanceLabel, listWorkingLines } from '@/core/staff/balance-working'
 import type { MonthRegister } from '@/core/staff/month-register';
 import type { IsoDate } from '@/core/time/india-time';
 import { useDateFormat } from '@/presentation/i18n';
-import { AmountRow, Card, Divider, StatusLabel, Text, useTheme } from '@/presentation/theme';
+import { AmountRow, Card, Divider, Text, useTheme } from '@/presentation/theme';
 
 export function BalanceCard({ register, today }: { register: MonthRegister; today: IsoDate }): ReactElement {
   const { tw } = useTheme();
@@ -16,28 +16,30 @@ export function BalanceCard({ register, today }: { register: MonthRegister; toda
   const { formatMonth, formatRelativeDate } = useDateFormat();
   const { balancePaise, unpaidPaise, startDate } = register;
   return (
-    <Card testID="staff-balance" style={tw`gap-2 py-3`}>
-      <View style={tw`flex-row items-center gap-3`}>
-        <View style={tw`flex-1`}>
-          <Text variant="secondary" weight="medium">
-            {getBalanceLabel(balancePaise, t)}
-          </Text>
-          <Text variant="label" color="muted">
-            {getMonthRange(startDate).endDate < today
-              ? t('balance.atMonthEnd', { month: formatMonth(startDate) })
-              : formatRelativeDate(today, today)}
-          </Text>
-        </View>
+    // The minimum height keeps the calendar's month buttons still when the second caption appears.
+    <Card testID="staff-balance" style={tw`min-h-19 flex-row items-center gap-3 py-2`}>
+      <View style={tw`flex-1`}>
+        <Text variant="secondary" weight="medium">
+          {getBalanceLabel(balancePaise, t)}
+        </Text>
+        <Text variant="label" color="muted">
+          {getMonthRange(startDate).endDate < today
+            ? t('balance.atMonthEnd', { month: formatMonth(startDate) })
+            : formatRelativeDate(today, today)}
+        </Text>
+      </View>
+      <View style={tw`items-end`}>
         <Text variant="title" color={balancePaise < 0 ? 'warning' : 'text'} isNumeric>
           {formatRupees(Math.abs(balancePaise))}
         </Text>
+        {unpaidPaise < balancePaise && (
+          <Text variant="label" weight="semibold" color={unpaidPaise === 0 ? 'success' : 'info'}>
+            {unpaidPaise === 0
+              ? t('balance.settledLater')
+              : t('balance.stillUnpaid', { amount: formatRupees(unpaidPaise) })}
+          </Text>
+        )}
       </View>
-      {unpaidPaise < balancePaise &&
-        (unpaidPaise === 0 ? (
-          <StatusLabel tone="success" icon="check" label={t('balance.settledLater')} />
-        ) : (
-          <StatusLabel tone="info" label={t('balance.stillUnpaid', { amount: formatRupees(unpaidPaise) })} />
-        ))}
     </Card>
   );
 }
