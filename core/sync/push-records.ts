@@ -18,7 +18,7 @@ const MAX_RECORD_CHARACTERS = 300 * 1024;
 
 type RecordKey = Pick<SyncRecord, 'table' | 'id' | 'updatedAt'>;
 
-function readRecord(database: Database, version: RecordVersion): SyncRecord | undefined {
+export function readRecord(database: Database, version: RecordVersion): SyncRecord | undefined {
   const { tableName, recordId, updatedAt, isDeleted } = version;
   const envelope = { table: tableName, id: recordId, updatedAt, deleted: isDeleted };
   const table = findSyncedTable(tableName);
