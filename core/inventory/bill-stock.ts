@@ -1,20 +1,26 @@
 import type { Bill, BillLine } from '@/core/billing/bill-tables';
 import type { Database } from '@/core/database/database';
+import { getSyncProgress } from '@/core/sync/sync-progress';
 import { getIndiaDate } from '@/core/time/india-time';
 
 import { createSale, sumStockUsed } from './collect-movements';
-import { calculateFoodCostPaise, getIngredients, loadRecipeIndex } from './recipes';
+import { calculateFoodCostPaise, getIngredients, hasUnknownCost, loadRecipeIndex } from './recipes';
 import { rebuildDay, updateDay } from './stock-ledger';
 
-/** Adds to each line the stock that its recipe uses, and its cost at the current averages. */
+/**
+ * Adds to each line the stock that its recipe uses, and its cost at the current averages. A bill never changes,
+ * so it records no cost when an average is unknown, or provisional because purchases are still being restored.
+ */
 export function addStockUsage(
   database: Database,
   lines: Omit<BillLine, 'stockUsed' | 'foodCostPaise'>[],
 ): BillLine[] {
   const index = loadRecipeIndex(database, lines);
+  const isRestoring = index.size > 0 && getSyncProgress(database).restoreStage === 'history';
   return lines.map((line) => {
     const ingredients = getIngredients(index, line);
-    const servingCostPaise = calculateFoodCostPaise(ingredients);
+    const servingCostPaise =
+      isRestoring || hasUnknownCost(ingredients) ? null : calculateFoodCostPaise(ingredients);
     return {
       ...line,
       stockUsed: ingredients.map(({ stockLevel, quantityMilli }) => ({

@@ -11,6 +11,7 @@ import {
   calculateFoodCostPaise,
   type DishKey,
   getIngredients,
+  hasUnknownCost,
   type Ingredient,
   loadRecipeIndex,
 } from './recipes';
@@ -45,7 +46,7 @@ export function calculateMargin({
     foodCostPaise,
     marginPaise,
     marginPercent: netPricePaise > 0 ? (100 * marginPaise) / netPricePaise : null,
-    hasUnknownCost: ingredients.some(({ stockLevel }) => stockLevel.averageCostPaise === null),
+    hasUnknownCost: hasUnknownCost(ingredients),
   };
 }
 

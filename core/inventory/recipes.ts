@@ -66,6 +66,10 @@ export function getIngredients(index: RecipeIndex, dish: DishKey): Ingredient[] 
     : getOwnIngredients(index, { ...dish, variationId: null });
 }
 
+export function hasUnknownCost(ingredients: Ingredient[]): boolean {
+  return ingredients.some(({ stockLevel }) => stockLevel.averageCostPaise === null);
+}
+
 /** For one serving, unrounded. Null without ingredients. */
 export function calculateFoodCostPaise(ingredients: Ingredient[]): number | null {
   if (ingredients.length === 0) return null;

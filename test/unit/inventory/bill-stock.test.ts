@@ -7,6 +7,7 @@ import { addPurchase } from '@/core/inventory/stock-entries';
 import { deleteStockItem } from '@/core/inventory/stock-items';
 import { findStockLevel } from '@/core/inventory/stock-levels';
 import { updateOutlet } from '@/core/outlet/outlet';
+import { updateSyncProgress } from '@/core/sync/sync-progress';
 import { getIndiaDate } from '@/core/time/india-time';
 import { createBill, createItem, createOrder, createOutletContext } from '@/test/support/billing-factories';
 import { createRecipe, createStock } from '@/test/support/inventory-factories';
@@ -41,6 +42,24 @@ describe('saving a bill', () => {
     const bill = createBill(context, [[createItem(context, 'Tea'), 1]]);
 
     expect(bill.lines[0]).toMatchObject({ stockUsed: [], foodCostPaise: null });
+  });
+
+  test('deducts stock but records no food cost while an ingredient has no purchase', () => {
+    createRecipe(context, idli.id, { [riceId]: 60, [createStock(context, 'Dal', 0, 0)]: 20 });
+
+    const bill = createBill(context, [[idli, 1]]);
+
+    expect(bill.lines[0].foodCostPaise).toBeNull();
+    expect(getRiceMilli()).toBe(9940);
+  });
+
+  test('deducts stock but records no food cost while history is being restored', () => {
+    updateSyncProgress(context.database, { restoreStage: 'history' });
+
+    const bill = createBill(context, [[idli, 1]]);
+
+    expect(bill.lines[0].foodCostPaise).toBeNull();
+    expect(getRiceMilli()).toBe(9940);
   });
 
   test('keeps its food cost after a later purchase', () => {
