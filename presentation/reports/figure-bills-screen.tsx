@@ -52,6 +52,7 @@ function FigureBillList({ figure }: { figure: Figure }): ReactElement {
   return (
     <FlashList
       data={bills}
+      maintainVisibleContentPosition={{ disabled: true }}
       keyExtractor={(bill) => bill.id}
       renderItem={({ item }) => (
         <BillRow bill={item} showsDate={figure.startDate !== figure.endDate} onPress={openBill} />

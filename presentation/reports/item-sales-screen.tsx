@@ -55,6 +55,7 @@ function ItemSalesList({
       <FlashList
         key={`${dimension}:${measure}`}
         data={rows}
+        maintainVisibleContentPosition={{ disabled: true }}
         keyExtractor={(row) => row.key}
         renderItem={({ item }) => (
           <View style={tw`py-2.5`}>

@@ -56,6 +56,8 @@ export function ReportContent({ period, range, onPickDates }: ReportContentProps
           <>
             <PaymentModeSection report={report} />
             <ItemSection report={report} />
+            <OrderTypeSection report={report} />
+            <MarginSection report={report} />
           </>
         )}
       </View>
@@ -64,8 +66,6 @@ export function ReportContent({ period, range, onPickDates }: ReportContentProps
           <>
             <HourSection report={report} />
             <MealTimeSection report={report} />
-            <OrderTypeSection report={report} />
-            <MarginSection report={report} />
             <TaxSection report={report} />
           </>
         )}

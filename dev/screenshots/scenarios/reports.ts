@@ -30,7 +30,7 @@ defineScenario('report periods', async ({ page, phone, t, capture }) => {
   await getButton(page, t('reports:figures.averageBill')).evaluate((card) => card.scrollIntoView());
   await capture('figures');
 
-  for (const section of ['bestSellers', 'busiestHours', 'orderTypes', 'tax', 'cancellations'] as const) {
+  for (const section of ['bestSellers', 'orderTypes', 'busiestHours', 'tax', 'cancellations'] as const) {
     await scrollToSection(page, t(`reports:sections.${section}`));
     await capture(`section-${section}`);
   }
