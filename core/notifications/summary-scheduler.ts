@@ -16,6 +16,9 @@ import type { NotificationPermission, Notifier } from './notifier';
 const isEnabledSetting = defineLocalSetting('isDailySummaryEnabled', true);
 const hasPromptedSetting = defineLocalSetting('hasPromptedForNotifications', false);
 
+/** Lets the screen show a saved bill before the summary's queries run. */
+export const COMMIT_DELAY_MS = 300;
+
 const lastTaskByNotifier = new WeakMap<Notifier, Promise<unknown>>();
 
 /** Runs tasks one at a time, so that an older total or a late schedule can never overwrite a newer request. */
@@ -96,8 +99,11 @@ export interface SummaryScheduler {
 export function startSummaryScheduler(context: AccountContext, language: Language): SummaryScheduler {
   let isRefreshPending = false;
   let isStopped = false;
+  let commitTimer: ReturnType<typeof setTimeout> | undefined;
 
   function requestRefresh(): void {
+    clearTimeout(commitTimer);
+    commitTimer = undefined;
     if (isRefreshPending) return;
     isRefreshPending = true;
     enqueueTask(context.services.notifier, async () => {
@@ -107,7 +113,8 @@ export function startSummaryScheduler(context: AccountContext, language: Languag
   }
 
   const unsubscribe = context.database.subscribe((changedTableNames) => {
-    if (changedTableNames.has(getTableName(dailyTotals))) requestRefresh();
+    if (changedTableNames.has(getTableName(dailyTotals)))
+      commitTimer ??= setTimeout(requestRefresh, COMMIT_DELAY_MS);
   });
   requestRefresh();
 
@@ -115,6 +122,7 @@ export function startSummaryScheduler(context: AccountContext, language: Languag
     requestRefresh,
     stop() {
       isStopped = true;
+      clearTimeout(commitTimer);
       unsubscribe();
     },
   };

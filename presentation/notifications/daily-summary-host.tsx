@@ -16,10 +16,8 @@ export function DailySummaryHost(): null {
 
   useEffect(() => {
     const scheduler = startSummaryScheduler(context, language);
-    // The permission can change in the system's settings.
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') scheduler.requestRefresh();
-    });
+    // Timers stop in the background, and the permission can change in the system's settings meanwhile.
+    const subscription = AppState.addEventListener('change', scheduler.requestRefresh);
     return () => {
       subscription.remove();
       scheduler.stop();

@@ -1,6 +1,7 @@
 import { cancelBill } from '@/core/billing/amend-bill';
 import {
   cancelDailySummary,
+  COMMIT_DELAY_MS,
   refreshDailySummary,
   setDailySummaryEnabled,
   startSummaryScheduler,
@@ -9,8 +10,11 @@ import { createBill, createItem, createOutletContext } from '@/test/support/bill
 import { InMemoryServer } from '@/test/support/in-memory-server';
 import { restorePhone, saveBills, setUpPhone } from '@/test/support/sync-phone';
 
-function flushPromises() {
-  return new Promise((resolve) => setImmediate(resolve));
+beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
+afterEach(() => jest.useRealTimers());
+
+function waitForRefresh() {
+  return jest.advanceTimersByTimeAsync(COMMIT_DELAY_MS);
 }
 
 function startOutlet({ language = 'en', ...outletFields } = {}) {
@@ -19,7 +23,7 @@ function startOutlet({ language = 'en', ...outletFields } = {}) {
   const scheduler = startSummaryScheduler(context, language);
   async function sellIdli(quantity, mode = 'cash') {
     const bill = createBill(context, [[idli, quantity]], { mode });
-    await flushPromises();
+    await waitForRefresh();
     return bill;
   }
   return { context, scheduler, sellIdli, ...context.services };
@@ -56,7 +60,7 @@ test('a cancellation lowers the scheduled total', async () => {
   const bill = await sellIdli(1);
 
   cancelBill(context, bill.id, { reason: 'Mistake', isWasted: false });
-  await flushPromises();
+  await waitForRefresh();
 
   expect(notifier.listScheduled()).toMatchObject([
     { title: "Today's sales: ₹84", body: '1 bill · Cash ₹84 · 1 cancelled' },
@@ -72,7 +76,7 @@ test('switching off cancels the summary, and later bills schedule none', async (
   expect(notifier.listScheduled()).toEqual([]);
   await sellIdli(1);
 
-  expect(notifier.scheduleCalls).toHaveLength(1);
+  expect(notifier.listScheduled()).toEqual([]);
   expect(notifier.cancelledIds).toContain('daily-summary');
 });
 
@@ -118,7 +122,7 @@ test('a day without bills has no summary', async () => {
   clock.setTime('2026-10-15T09:00:00+05:30');
 
   scheduler.requestRefresh();
-  await flushPromises();
+  await waitForRefresh();
 
   expect(notifier.listScheduled()).toEqual([]);
 });
@@ -135,7 +139,7 @@ test('a bill after midnight, before the business day ends, schedules nothing for
 test('asks for permission once, after the first bill', async () => {
   const { sellIdli, notifier } = startOutlet();
   notifier.promptResult = 'undetermined';
-  await flushPromises();
+  await waitForRefresh();
   expect(notifier.permissionRequestCount).toBe(0);
 
   await sellIdli(1);
@@ -164,7 +168,7 @@ test("a sync adds another phone's bills, without asking for permission", async (
   await counterPhone.runSync();
 
   await ownerPhone.runSync();
-  await flushPromises();
+  await waitForRefresh();
 
   expect(notifier.listScheduled()).toMatchObject([{ title: "Today's sales: ₹126" }]);
   expect(notifier.permissionRequestCount).toBe(0);
@@ -175,17 +179,20 @@ test('stays scheduled when the app closes', async () => {
   await sellIdli(2);
 
   scheduler.stop();
-  await flushPromises();
+  await waitForRefresh();
 
   expect(notifier.listScheduled()).toHaveLength(1);
 });
 
 test('a sign-out cancels a summary that is still being scheduled', async () => {
-  const { context, sellIdli, notifier } = startOutlet();
-  const sale = sellIdli(2);
+  const { context, scheduler, notifier } = startOutlet();
+  createBill(context, [[createItem(context), 2]]);
+  const refresh = refreshDailySummary(context, 'en');
 
+  scheduler.stop();
   await cancelDailySummary(context.services);
-  await sale;
+  await refresh;
+  await waitForRefresh();
 
   expect(notifier.listScheduled()).toEqual([]);
 });

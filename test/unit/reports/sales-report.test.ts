@@ -4,6 +4,7 @@ import { getChangePercent, getComparison } from '@/core/reports/sales-figures';
 import { getGrossMargin, getSalesReport } from '@/core/reports/sales-report';
 import { ZERO_MEASURES } from '@/core/sales/sales-tables';
 import { createBill, createItem } from '@/test/support/billing-factories';
+import { createRecipe, createStock } from '@/test/support/inventory-factories';
 import { createReportContext, OCTOBER } from '@/test/support/report-factories';
 
 const TODAY = { startDate: '2026-10-14', endDate: '2026-10-14' };
@@ -116,6 +117,21 @@ describe('gross margin', () => {
       marginPercent: 75,
       recipeSharePercent: 40,
     });
+  });
+
+  test('uses the cost at the time of each bill', () => {
+    const context = createReportContext();
+    const [idli, tea] = [createItem(context), createItem(context, 'Tea', 1000)];
+    createRecipe(context, idli.id, { [createStock(context, 'Rice', 10, 50)]: 60 });
+    createBill(context, [
+      [idli, 2],
+      [tea, 2],
+    ]);
+    createRecipe(context, idli.id, { [createStock(context, 'Millet', 10, 200)]: 60 });
+
+    const margin = getGrossMargin(getSalesReport(context.database, TODAY).total);
+
+    expect(margin).toMatchObject({ foodCostPaise: 6_00, marginPaise: 74_00, recipeSharePercent: 80 });
   });
 
   test('is unknown when no sale had a recipe', () => {
