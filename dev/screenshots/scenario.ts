@@ -10,10 +10,12 @@ import { I18N_INSTANCES } from '@/locales';
 import { ROOT_DIRECTORY } from '@/test/e2e/support/environment';
 import { expect, test } from '@/test/e2e/support/fixtures';
 
+import { listSmallControls, listTextOverflows } from './layout-checks';
 import { SELECTED_THEMES } from './variants';
 
 // Long enough for a sheet to slide in and for a list to measure its rows again.
 const SETTLE_MS = 450;
+const MIN_TARGET_SIZE = 48;
 
 export interface ScenarioOptions {
   language: Language;
@@ -28,12 +30,19 @@ interface ScenarioFixtures {
   capture(name: string): Promise<void>;
 }
 
-async function checkAccessibility(page: Page, fileName: string): Promise<void> {
+async function listAxeViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
-  const messages = violations.flatMap(({ id, nodes }) =>
-    nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
-  );
-  expect.soft(messages, `accessibility violations in ${fileName}`).toEqual([]);
+  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+}
+
+/** The layout checks take milliseconds and always run. axe takes seconds and needs SCREENSHOT_AXE. */
+async function checkAccessibility(page: Page, fileName: string): Promise<void> {
+  const messages = new Set([
+    ...(await page.evaluate(listSmallControls, MIN_TARGET_SIZE)),
+    ...(await page.evaluate(listTextOverflows)),
+    ...(process.env.SCREENSHOT_AXE ? await listAxeViolations(page) : []),
+  ]);
+  expect.soft([...messages], `accessibility violations in ${fileName}`).toEqual([]);
 }
 
 export const defineScenario = test.extend<ScenarioOptions & ScenarioFixtures>({
@@ -53,7 +62,7 @@ export const defineScenario = test.extend<ScenarioOptions & ScenarioFixtures>({
           await page.screenshot({
             path: join(ROOT_DIRECTORY, 'screenshots', basename(file, '.ts'), fileName),
           });
-          if (process.env.SCREENSHOT_AXE) await checkAccessibility(page, fileName);
+          await checkAccessibility(page, fileName);
         }
       }
       if (initialViewport) await page.setViewportSize(initialViewport);
