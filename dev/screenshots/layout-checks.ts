@@ -2,15 +2,20 @@
 
 /** Lists the rendered controls that are narrower or shorter than `minSize` pixels. */
 export function listSmallControls(minSize: number): string[] {
+  // A chart's bars may be narrow, because full-size Previous and Next buttons select them too.
+  const MIN_CHART_BAR_HEIGHT = 120;
   const roles = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch', 'menuitem', 'option'];
   const selector = ['button', 'input', 'textarea', ...roles.map((role) => `[role=${role}]`)].join();
   return [...document.querySelectorAll(selector)]
     .filter((control) => control.checkVisibility() && !control.closest('[aria-hidden=true]'))
     .flatMap((control) => {
-      // The offset size ignores transforms, so an animation does not change the result.
-      const { offsetWidth, offsetHeight, ariaLabel, textContent } = control as HTMLElement;
-      return Math.min(offsetWidth, offsetHeight) < minSize
-        ? [`target-size: ${offsetWidth}x${offsetHeight} ${ariaLabel ?? textContent}`]
+      // A text field's frame focuses its input. The offset size ignores an animation's transform.
+      const frame = control.matches('input, textarea') ? control.parentElement?.parentElement : null;
+      const { offsetWidth, offsetHeight } = (
+        frame?.hasAttribute('tabindex') ? frame : control
+      ) as HTMLElement;
+      return Math.min(offsetWidth, offsetHeight) < minSize && offsetHeight < MIN_CHART_BAR_HEIGHT
+        ? [`target-size: ${offsetWidth}x${offsetHeight} ${control.ariaLabel ?? control.textContent}`]
         : [];
     });
 }
@@ -46,11 +51,21 @@ export function listTextOverflows(): string[] {
       textOverflow === 'ellipsis' &&
       (element.scrollWidth > element.clientWidth || element.scrollHeight > element.clientHeight * 1.25);
     if (isTruncated) return text.includes('₹') || text.length <= MAX_LABEL_LENGTH ? 'text-truncated' : null;
-    if (isOutsideContainer(element, listLineBoxes(node, 0, text.length))) return 'text-overflow';
-    const hasBrokenWord = [...text.matchAll(/[^\s/–-]+/g)].some(({ 0: word, index }) => {
-      const lineTops = listLineBoxes(node, index, index + word.length).map(({ top }) => top);
-      return word.length <= MAX_LABEL_LENGTH && new Set(lineTops).size > 1;
-    });
+    // Each word is measured alone, because the space at the end of a line may hang outside its container.
+    const words = [...text.matchAll(/[^\s/–-]+/g)].map(({ 0: { length }, index }) => ({
+      length,
+      boxes: listLineBoxes(node, index, index + length),
+    }));
+    if (
+      isOutsideContainer(
+        element,
+        words.flatMap(({ boxes }) => boxes),
+      )
+    )
+      return 'text-overflow';
+    const hasBrokenWord = words.some(
+      ({ length, boxes }) => length <= MAX_LABEL_LENGTH && new Set(boxes.map(({ top }) => top)).size > 1,
+    );
     return hasBrokenWord ? 'word-break' : null;
   }
 
@@ -59,6 +74,7 @@ export function listTextOverflows(): string[] {
   for (let node = walker.nextNode(); node; node = walker.nextNode()) {
     const { parentElement, textContent } = node;
     if (!textContent?.trim() || !parentElement?.checkVisibility({ opacityProperty: true })) continue;
+    if (parentElement.parentElement?.closest('[aria-hidden=true]')) continue;
     const violation = findViolation(node, parentElement, textContent);
     if (violation) messages.push(`${violation}: ${textContent}`);
   }

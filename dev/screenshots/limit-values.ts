@@ -45,8 +45,16 @@ const BUFFET_ITEM: MenuItem = {
   pricePaise: null,
   sortOrder: 1,
   variations: [
-    { id: 'hundred', names: { en: 'For 100 guests', ta: '100 பேருக்கு', hi: '100 लोगों के लिए' }, pricePaise: 45_000_00 },
-    { id: 'thousand', names: { en: 'For 1,000 guests', ta: '1,000 பேருக்கு', hi: '1,000 लोगों के लिए' }, pricePaise: 4_25_000_00 },
+    {
+      id: 'hundred',
+      names: { en: 'For 100 guests', ta: '100 பேருக்கு', hi: '100 लोगों के लिए' },
+      pricePaise: 45_000_00,
+    },
+    {
+      id: 'thousand',
+      names: { en: 'For 1,000 guests', ta: '1,000 பேருக்கு', hi: '1,000 लोगों के लिए' },
+      pricePaise: 4_25_000_00,
+    },
   ],
 };
 

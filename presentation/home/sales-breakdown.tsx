@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { getLocalizedName } from '@/core/locale/language';
 import { MEAL_TIMES } from '@/core/meal-times/meal-time-tables';
-import { formatRupees } from '@/core/money/format-money';
+import { formatCount, formatRupees } from '@/core/money/format-money';
 import type { Dashboard } from '@/core/sales/dashboard';
 import { useLanguage } from '@/presentation/i18n';
 import { Card, type RankedBarRow, RankedBars, SectionTitle, useTheme } from '@/presentation/theme';
@@ -41,7 +41,7 @@ export function SalesBreakdown({ dashboard }: { dashboard: Dashboard }): ReactEl
     label: names ? getLocalizedName(names, language) : '',
     caption: formatRupees(Math.round(amountPaise / 100) * 100),
     value: count,
-    valueText: t('sold', { quantity: count }),
+    valueText: t('sold', { quantity: formatCount(count) }),
   }));
 
   return (

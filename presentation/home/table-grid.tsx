@@ -12,8 +12,12 @@ import { ListGroup, ListRow, SectionTitle, Text, useTheme } from '@/presentation
 
 import { TableTile } from './table-tile';
 
-function getColumnCount(windowWidth: number): number {
-  if (windowWidth >= 1100) return 6;
+const LARGE_TABLET_WIDTH = 1100;
+/** Four columns of large tiles show this many tables on a tablet without scrolling. */
+const MAX_LARGE_TILE_COUNT = 16;
+
+function getColumnCount(windowWidth: number, tableCount: number): number {
+  if (windowWidth >= LARGE_TABLET_WIDTH && tableCount > MAX_LARGE_TILE_COUNT) return 6;
   return windowWidth >= 520 ? 4 : 3;
 }
 
@@ -24,7 +28,9 @@ export function TableGrid(): ReactElement {
   const { openOrder } = useOrderNavigation();
   const states = useLiveQuery(listTableStates);
   const timeMs = useCurrentMinute();
-  const columnCount = getColumnCount(useWindowDimensions().width);
+  const { width } = useWindowDimensions();
+  const columnCount = getColumnCount(width, states.length);
+  const hasLargeTiles = width >= LARGE_TABLET_WIDTH && states.length <= MAX_LARGE_TILE_COUNT;
   const [sheetTableId, setSheetTableId] = useState<string | null>(null);
 
   function openTable({ table, orders: [order, ...otherOrders], freeSeats }: TableState): void {
@@ -58,7 +64,12 @@ export function TableGrid(): ReactElement {
             key={state.table.id}
             style={[tw`p-1`, { width: `${Math.floor(10_000 / columnCount) / 100}%` }]}
           >
-            <TableTile state={state} timeMs={timeMs} onPress={() => openTable(state)} />
+            <TableTile
+              state={state}
+              timeMs={timeMs}
+              isLarge={hasLargeTiles}
+              onPress={() => openTable(state)}
+            />
           </View>
         ))}
       </View>

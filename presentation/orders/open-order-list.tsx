@@ -43,7 +43,7 @@ export function OpenOrderList({
       numColumns={isWide ? 3 : 1}
       keyExtractor={(order) => order.id}
       renderItem={({ item }) => (
-        <View style={tw`p-1`}>
+        <View style={tw`flex-1 p-1`}>
           <OpenOrderCard order={item} onPress={() => openOrder(item)} />
         </View>
       )}
