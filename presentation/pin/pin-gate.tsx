@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { isAreaProtected, type PinArea } from '@/core/pin/pin-areas';
 import { useServices } from '@/presentation/database/services-context';
 import { useLiveQuery } from '@/presentation/database/use-live-query';
-import { Screen, useTheme } from '@/presentation/theme';
+import { Screen, SheetsHiddenContext, useTheme } from '@/presentation/theme';
 
 import { PinChallenge } from './pin-challenge';
 import { PinHeading } from './pin-heading';
@@ -31,7 +31,11 @@ export function PinGate({ area, isTab, children }: PinGateProps): ReactElement {
 
   return (
     <>
-      {hasBeenUnlocked && <View style={tw.style('flex-1', isLocked && 'hidden')}>{children}</View>}
+      {hasBeenUnlocked && (
+        <SheetsHiddenContext value={isLocked}>
+          <View style={tw.style('flex-1', isLocked && 'hidden')}>{children}</View>
+        </SheetsHiddenContext>
+      )}
       {isLocked && (
         <Screen title={t(`areas.${area}`)} isTab={isTab}>
           <PinHeading title={t('enterPin')} />

@@ -62,6 +62,21 @@ test('a gate locks again after five minutes and keeps the typed text', async () 
   expect(await screen.findByLabelText('Outlet name')).toHaveDisplayValue('Sample Bhavan 2');
 });
 
+test('a gate hides its open sheet while it is locked', async () => {
+  const { user, services } = await renderApp({ path: '/more/outlet' });
+  await enterPin(user, OWNER_PIN);
+  await user.press(await screen.findByRole('button', { name: /^State/ }));
+  await screen.findByText('Assam');
+
+  await advanceClock(services, UNLOCK_MS);
+
+  await waitFor(() =>
+    expect(screen.queryByText('Assam', { includeHiddenElements: true })).not.toBeOnTheScreen(),
+  );
+  await enterPin(user, OWNER_PIN);
+  expect(await screen.findByText('Assam')).toBeOnTheScreen();
+});
+
 test('Change PIN takes the current PIN and then the new one twice', async () => {
   const { user, context } = await renderApp({ path: '/more/pin' });
 

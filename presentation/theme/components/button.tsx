@@ -64,7 +64,7 @@ export function Button({
       onPress={() => onPress()}
       style={[
         tw.style(
-          'content-center items-center justify-center rounded-2xl py-1',
+          'min-w-12 content-center items-center justify-center rounded-2xl py-1',
           isStacked ? 'px-1' : ['flex-row gap-x-2 px-3', wrapsContent ? 'flex-wrap' : 'flex-nowrap'],
           size === 'small' ? 'min-h-12' : 'min-h-14',
           container,

@@ -67,6 +67,8 @@ export function Screen({
       <View style={tw`flex-1`}>
         {isScrollable ? (
           <KeyboardAwareScrollView
+            // Lets a hardware keyboard scroll a screen that holds no control.
+            tabIndex={0}
             bottomOffset={dockedHeight + FOCUSED_FIELD_MARGIN}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={tw`grow`}

@@ -12,7 +12,7 @@ import {
 } from 'react';
 import { View } from 'react-native';
 
-import { FLOATING_SHADOW } from '../dimensions';
+import { FLOATING_SHADOW, MAX_SHEET_WIDTH } from '../dimensions';
 import { useTheme } from '../theme-context';
 import { SheetContent, type SheetContentProps } from './sheet-content';
 import { SheetsHiddenContext } from './sheets-hidden-context';
@@ -88,6 +88,9 @@ export function BottomSheet({
       backgroundStyle={{
         backgroundColor: colors.raised,
         padding: 0,
+        maxWidth: MAX_SHEET_WIDTH,
+        marginLeft: 'auto',
+        marginRight: 'auto',
         borderTopLeftRadius: 28,
         borderTopRightRadius: 28,
         outlineWidth: 0,

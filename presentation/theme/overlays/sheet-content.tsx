@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { Banner } from '../components/banner';
 import { IconButton } from '../components/icon-button';
 import { Text } from '../components/text';
+import { MAX_SHEET_WIDTH } from '../dimensions';
 import { useTheme } from '../theme-context';
 import { ConfirmPrompt } from './confirm-prompt';
 import { useOverlayStore } from './overlay-store';
@@ -22,9 +23,6 @@ export interface SheetContentProps extends PropsWithChildren {
   isPadded?: boolean;
   onRequestClose: () => void;
 }
-
-/** Material's limit for a sheet. On a wider Android window, @expo/ui centres window-wide content in it. */
-const MAX_SHEET_WIDTH = 640;
 
 export function SheetContent({
   sheetId,
@@ -76,6 +74,7 @@ export function SheetContent({
         {isScrollable ? (
           <ScrollView
             nestedScrollEnabled
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             style={tw`shrink grow-0`}
             contentContainerStyle={bodyStyle}
