@@ -31,6 +31,8 @@ export type Activity =
   | { kind: 'cashPaidOut'; amountPaise: number; note: string | null }
   | { kind: 'cashInRemoval' | 'cashOutRemoval'; amountPaise: number; note: string | null }
   | { kind: 'openingCashChange'; previousAmountPaise: number; amountPaise: number }
+  | { kind: 'upiIdChange' | 'gstinChange'; previousValue: string | null; value: string | null }
+  | { kind: 'backOfficeLock' | 'backOfficeUnlock' }
   | { kind: 'deviceSignOut'; deviceName: string }
   | { kind: 'pinChange' }
   | { kind: 'pinReset' };

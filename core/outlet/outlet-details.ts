@@ -1,3 +1,4 @@
+import { logActivity } from '@/core/activity/log-activity';
 import type { AccountContext } from '@/core/database/account-context';
 import type { Database } from '@/core/database/database';
 import { formatAmountInput } from '@/core/money/format-money';
@@ -27,9 +28,21 @@ export function completeSetup(
 export function saveOutletDetails(context: AccountContext, { logoBase64, ...fields }: OutletDetails): void {
   const { database } = context;
   database.runTransaction(() => {
-    const { logoId } = getOutlet(database);
+    const { logoId, upiId, gstin } = getOutlet(database);
+    if (fields.upiId !== upiId)
+      logActivity(context, { kind: 'upiIdChange', previousValue: upiId, value: fields.upiId });
+    if (fields.gstin !== gstin)
+      logActivity(context, { kind: 'gstinChange', previousValue: gstin, value: fields.gstin });
     const isLogoUnchanged = logoBase64 === findLogoBase64(database, logoId);
     updateOutlet(context, { ...fields, logoId: isLogoUnchanged ? logoId : storeLogo(context, logoBase64) });
+  });
+}
+
+/** The caller has verified the owner PIN. */
+export function setBackOfficeLock(context: AccountContext, isBackOfficeLocked: boolean): void {
+  context.database.runTransaction(() => {
+    updateOutlet(context, { isBackOfficeLocked });
+    logActivity(context, { kind: isBackOfficeLocked ? 'backOfficeLock' : 'backOfficeUnlock' });
   });
 }
 

@@ -50,6 +50,14 @@ function listDetails(activity: Activity, t: Translate, language: Language): (str
       return [t('previousValue', { value: formatRupees(activity.previousAmountPaise) })];
     case 'deviceSignOut':
       return [activity.deviceName];
+    case 'upiIdChange':
+    case 'gstinChange':
+      return [
+        activity.value,
+        activity.previousValue && t('previousValue', { value: activity.previousValue }),
+      ];
+    case 'backOfficeLock':
+    case 'backOfficeUnlock':
     case 'pinChange':
       return [];
     case 'pinReset':

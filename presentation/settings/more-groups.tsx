@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { countLowStockItems } from '@/core/inventory/stock-levels';
 import { isDailySummaryEnabled } from '@/core/notifications/summary-scheduler';
-import { getOutlet, updateOutlet } from '@/core/outlet/outlet';
+import { getOutlet } from '@/core/outlet/outlet';
+import { setBackOfficeLock } from '@/core/outlet/outlet-details';
 import { countActiveStaff } from '@/core/staff/staff-members';
 import { listTables } from '@/core/tables/table-commands';
 import { useBackupSummary } from '@/presentation/backup';
@@ -65,9 +66,9 @@ export function PinGroup(): ReactElement {
   const context = useAccountContext();
   const requestPin = usePinPrompt();
   const outlet = useLiveQuery(getOutlet);
-  const setBackOfficeLock = useCommand(async (isBackOfficeLocked: boolean) => {
+  const toggleLock = useCommand(async (isBackOfficeLocked: boolean) => {
     if (await requestPin('backOfficeLock', t('more.backOfficeLockHint')))
-      updateOutlet(context, { isBackOfficeLocked });
+      setBackOfficeLock(context, isBackOfficeLocked);
   });
 
   return (
@@ -78,7 +79,7 @@ export function PinGroup(): ReactElement {
         label={t('more.backOfficeLock')}
         description={t('more.backOfficeLockHint')}
         value={outlet.isBackOfficeLocked}
-        onChange={setBackOfficeLock.run}
+        onChange={toggleLock.run}
       />
       <LinkRow href="/more/activity" icon="history" label={t('activity:title')} />
     </ListGroup>
