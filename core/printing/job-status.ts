@@ -3,7 +3,7 @@ import { eq, inArray, isNotNull, type SQL } from 'drizzle-orm';
 import type { Database } from '@/core/database/database';
 import { defineLocalSetting } from '@/core/database/local-settings';
 
-import { type PrintFailureCode, type PrintJob, printJobs } from './print-tables';
+import { type PrintFailureCode, type PrintJob, printedBills, printJobs } from './print-tables';
 
 const IS_ACTIVE = inArray(printJobs.status, ['queued', 'printing']);
 
@@ -29,10 +29,12 @@ export function claimNextJob({ orm }: Database): PrintJob | undefined {
 }
 
 /** Also clears the earlier jobs' failure codes, which no longer describe the printer. */
-export function completeJob(database: Database, jobId: number): void {
+export function completeJob(database: Database, { id: jobId, content }: PrintJob): void {
   const { orm } = database;
   database.runTransaction(() => {
     orm.delete(printJobs).where(eq(printJobs.id, jobId)).run();
+    if (content.kind === 'bill')
+      orm.insert(printedBills).values({ billId: content.billId }).onConflictDoNothing().run();
     orm.update(printJobs).set({ failureCode: null }).where(isNotNull(printJobs.failureCode)).run();
   });
 }

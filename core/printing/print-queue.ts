@@ -99,7 +99,7 @@ export class PrintQueue {
     } catch (error) {
       return this.isStopped ? null : failActiveJobs(database, getPrinterErrorCode(error));
     }
-    if (!this.isStopped) completeJob(database, job.id);
+    if (!this.isStopped) completeJob(database, job);
     return null;
   }
 

@@ -30,4 +30,7 @@ export const printJobs = sqliteTable(
   (table) => [index('print_jobs_status').on(table.status), index('print_jobs_subject').on(table.subjectKey)],
 );
 
+/** The bills that this phone has put on paper. */
+export const printedBills = sqliteTable('printed_bills', { billId: text().primaryKey() });
+
 export type PrintJob = typeof printJobs.$inferSelect;

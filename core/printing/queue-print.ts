@@ -9,7 +9,7 @@ import type { KotTicket } from '@/core/orders/order-tables';
 import type { ReceiptDocument } from '@/core/receipts/receipt-document';
 
 import { findPairedPrinter } from './print-settings';
-import { type PrintContent, type PrintJob, printJobs } from './print-tables';
+import { type PrintContent, type PrintJob, printedBills, printJobs } from './print-tables';
 
 function listSubjectJobs({ orm }: Database, subjectKey: string): PrintJob[] {
   return orm.select().from(printJobs).where(eq(printJobs.subjectKey, subjectKey)).all();
@@ -35,17 +35,19 @@ function getOrderKey({ orderId }: BillDraft): string {
   return `order:${orderId}`;
 }
 
-export function queueBill(context: AccountContext, bill: Bill, { isDuplicate = false } = {}): void {
-  const { id: billId, billNumber, totalPaise } = bill;
-  queueJob(context, getOrderKey(bill), { kind: 'bill', billId, billNumber, totalPaise, isDuplicate });
+/** Another phone's bill counts as printed, because this phone cannot know. */
+function hasBeenPrinted({ database, identity }: AccountContext, bill: Bill): boolean {
+  return (
+    bill.series !== identity.billSeries ||
+    database.orm.select().from(printedBills).where(eq(printedBills.billId, bill.id)).get() !== undefined
+  );
 }
 
-/** Marks the copy "Duplicate", unless the original is still unprinted. */
-export function queueBillReprint(context: AccountContext, bill: Bill): void {
-  const isOriginalUnprinted = listSubjectJobs(context.database, getOrderKey(bill)).some(
-    ({ content }) => content.kind === 'bill' && !content.isDuplicate,
-  );
-  queueBill(context, bill, { isDuplicate: !isOriginalUnprinted });
+/** Every copy after the first is marked "Duplicate". */
+export function queueBill(context: AccountContext, bill: Bill): void {
+  const { id: billId, billNumber, totalPaise } = bill;
+  const isDuplicate = hasBeenPrinted(context, bill);
+  queueJob(context, getOrderKey(bill), { kind: 'bill', billId, billNumber, totalPaise, isDuplicate });
 }
 
 export function queueEstimate(context: AccountContext, draft: BillDraft): void {

@@ -19,7 +19,7 @@ import { categories, menuItems } from '@/core/menu/menu-tables';
 import { kotTickets, openOrders } from '@/core/orders/order-tables';
 import { logos, outlets } from '@/core/outlet/outlet-tables';
 import { ownerPins } from '@/core/pin/pin-tables';
-import { printJobs } from '@/core/printing/print-tables';
+import { printedBills, printJobs } from '@/core/printing/print-tables';
 import { dailyTotals } from '@/core/sales/sales-tables';
 import { salaryEntries, salaryMonths, staffMembers } from '@/core/staff/staff-tables';
 import { diningTables } from '@/core/tables/dining-tables';
@@ -63,6 +63,7 @@ export const LOCAL_TABLES: SQLiteTable[] = [
   dailyTotals,
   kotTickets,
   printJobs,
+  printedBills,
   stockDays,
   stockBalances,
   salaryMonths,

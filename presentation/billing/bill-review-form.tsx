@@ -21,13 +21,7 @@ import { useSaveBill } from './use-save-bill';
 
 type Delivery = 'print' | 'whatsApp' | 'none';
 
-interface BillReviewFormProps {
-  order: OpenOrder;
-  /** Called after a save that queued no print job. */
-  onSavedUnprinted: () => void;
-}
-
-export function BillReviewForm({ order, onSavedUnprinted }: BillReviewFormProps): ReactElement {
+export function BillReviewForm({ order }: { order: OpenOrder }): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation(['billing', 'common']);
   const { services } = useAccountContext();
@@ -43,7 +37,7 @@ export function BillReviewForm({ order, onSavedUnprinted }: BillReviewFormProps)
   const save = useCommand(async (payment: PaymentInput, delivery: Delivery) => {
     const bill = await saveBill(order.id, payment, { isPrinted: delivery === 'print' });
     if (!bill) return;
-    if (delivery !== 'print' || !requirePrinter()) onSavedUnprinted();
+    if (delivery === 'print') requirePrinter();
     if (delivery === 'whatsApp') await whatsApp.run(services, { bill, cancellation: null, correction: null });
   });
 

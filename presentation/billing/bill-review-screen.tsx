@@ -1,10 +1,9 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import { type ReactElement, useRef } from 'react';
+import type { ReactElement } from 'react';
 
 import { findBillForOrder } from '@/core/billing/bill-queries';
-import type { Bill } from '@/core/billing/bill-tables';
 import { findOpenOrder } from '@/core/orders/order-queries';
-import { queueBill, queueBillReprint } from '@/core/printing/queue-print';
+import { queueBill } from '@/core/printing/queue-print';
 import { useLiveQuery } from '@/presentation/database/use-live-query';
 import { ClosedOrderScreen } from '@/presentation/ordering/closed-order-screen';
 import { usePrint } from '@/presentation/printing/use-print';
@@ -21,26 +20,17 @@ export function BillReviewScreen(): ReactElement {
   const print = usePrint();
   const order = useLiveQuery(findOpenOrder, id);
   const bill = useLiveQuery(findBillForOrder, id);
-  const isOriginalUnprinted = useRef(false);
-
-  function printBill(savedBill: Bill): void {
-    void print((context) => {
-      if (isOriginalUnprinted.current) queueBill(context, savedBill);
-      else queueBillReprint(context, savedBill);
-      isOriginalUnprinted.current = false;
-    });
-  }
 
   if (bill) {
     const returnsToOrdering = bill.tableLabel === null || isSplitPart !== undefined;
     return (
       <SavedBillView
         bill={bill}
-        onPrint={() => printBill(bill)}
+        onPrint={() => print((context) => queueBill(context, bill))}
         onDone={returnsToOrdering ? goBack : () => router.dismissTo('/')}
       />
     );
   }
   if (!order) return <ClosedOrderScreen />;
-  return <BillReviewForm order={order} onSavedUnprinted={() => (isOriginalUnprinted.current = true)} />;
+  return <BillReviewForm order={order} />;
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { type BillDetail, findBillDetail } from '@/core/billing/bill-queries';
 import { listDuplicateBills } from '@/core/billing/search-bills';
-import { queueBillReprint } from '@/core/printing/queue-print';
+import { queueBill } from '@/core/printing/queue-print';
 import { createBillReceipt } from '@/core/receipts/bill-receipt';
 import { BillShareButtons } from '@/presentation/billing/bill-share-buttons';
 import { useLiveQuery } from '@/presentation/database/use-live-query';
@@ -73,7 +73,7 @@ export function BillDetailView({
         <BillShareButtons
           detail={detail}
           printLabel={t('reprint')}
-          onPrint={() => print((context) => queueBillReprint(context, bill))}
+          onPrint={() => print((context) => queueBill(context, bill))}
         />
       }
     >
