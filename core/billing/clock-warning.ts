@@ -1,10 +1,6 @@
-import { desc } from 'drizzle-orm';
-
 import type { AccountContext } from '@/core/database/account-context';
 import { defineLocalSetting } from '@/core/database/local-settings';
 import { getIndiaDate, type IsoDate, MINUTE_MS } from '@/core/time/india-time';
-
-import { bills } from './bill-tables';
 
 const MAX_CLOCK_OFFSET_MS = 30 * MINUTE_MS;
 
@@ -18,6 +14,12 @@ const serverTimeSample = defineLocalSetting<{ phoneTimeMs: number; serverTimeMs:
 );
 /** The phone's date on which the cashier confirmed that its clock is right. */
 const confirmedDate = defineLocalSetting<IsoDate | null>('confirmedClockDate', null);
+/** The date of this phone's last save. The greatest invoice date could be a mistake that lies a year ahead. */
+const lastInvoiceDate = defineLocalSetting<IsoDate | null>('lastInvoiceDate', null);
+
+export function recordInvoiceDate({ database }: AccountContext, invoiceDate: IsoDate): void {
+  lastInvoiceDate.setValue(database, invoiceDate);
+}
 
 export function recordServerTime({ database, services }: AccountContext, serverTimeMs: number): void {
   serverTimeSample.setValue(database, { phoneTimeMs: services.clock.getTimeMs(), serverTimeMs });
@@ -34,12 +36,7 @@ export function getClockWarning({ database, services }: AccountContext): ClockWa
   if (Math.abs(offsetMs) > MAX_CLOCK_OFFSET_MS)
     return { kind: 'differsFromServer', serverTimeMs: now + offsetMs };
 
-  const lastBillDate = database.orm
-    .select({ date: bills.invoiceDate })
-    .from(bills)
-    .orderBy(desc(bills.invoiceDate))
-    .limit(1)
-    .get()?.date;
+  const lastBillDate = lastInvoiceDate.getValue(database);
   return lastBillDate && today < lastBillDate ? { kind: 'beforeLastBill', lastBillDate } : null;
 }
 

@@ -2,6 +2,7 @@ import type { AccountContext } from '@/core/database/account-context';
 import { deleteRecord, putRecord } from '@/core/database/records';
 import { addStockUsage, deductBillStock } from '@/core/inventory/bill-stock';
 import { createKotTicket, getUnsentQuantity } from '@/core/orders/kot';
+import { logDiscount } from '@/core/orders/log-discount';
 import { getEditableOrder } from '@/core/orders/order-queries';
 import { openOrders } from '@/core/orders/order-tables';
 import { getOutlet } from '@/core/outlet/outlet';
@@ -14,6 +15,7 @@ import { createBillDraft } from './bill-draft';
 import { allocateBillNumber } from './bill-number';
 import { findBillForOrder } from './bill-queries';
 import { type Bill, bills } from './bill-tables';
+import { recordInvoiceDate } from './clock-warning';
 import { type PaymentInput, resolvePayments } from './payments';
 
 /** Numbers the order's bill and closes the order. For an order that already has a bill, returns that bill. */
@@ -48,6 +50,8 @@ export function saveBill(
     deleteRecord(context, openOrders, orderId);
     addBillToDailyTotals(database, bill);
     deductBillStock(database, bill);
+    logDiscount(context, order);
+    recordInvoiceDate(context, invoiceDate);
     if (order.tableId === null && getPrintSettings(database).printsKotWithCounterBill) {
       createKotTicket(context, order, 'order', getUnsentQuantity);
     }

@@ -11,5 +11,8 @@ export function normalizeText(text: string): string {
 
 /** Names with the same key are the same name: case, spacing, Unicode composition and a final full stop are ignored. */
 export function getNameKey(name: string): string {
-  return normalizeText(name).normalize('NFC').toLowerCase().replace(/([^.\s])\.$/, '$1');
+  return normalizeText(name)
+    .normalize('NFC')
+    .toLowerCase()
+    .replace(/([^.\s])\.$/, '$1');
 }

@@ -17,6 +17,10 @@ export interface ItemSelection {
   seatNumber?: number | null;
 }
 
+/** Where a new order is served. An order that was emptied passes itself, and so keeps its token and customer. */
+export type OrderOrigin = OrderLocation &
+  Partial<Pick<OpenOrder, 'tokenNumber' | 'customerName' | 'customerPhone'>>;
+
 function createLine(
   { database, services }: AccountContext,
   { itemId, variationId = null, seatNumber = null }: ItemSelection,
@@ -64,19 +68,27 @@ function appendLine(lines: OrderLine[], newLine: OrderLine): OrderLine[] {
   return lines.map((line) => (line === match ? { ...line, quantity: line.quantity + 1 } : line));
 }
 
-/** Adds one of an item. The first line creates the order `orderId` at `location`. */
+/** Adds one of an item. The first line creates the order `orderId` at `origin`. */
 export function addItem(
   context: AccountContext,
   orderId: string,
-  location: OrderLocation,
+  origin: OrderOrigin,
   selection: ItemSelection,
 ): OpenOrder {
   const { database } = context;
   return database.runTransaction(() => {
     const line = createLine(context, selection);
     const isNewOrder = !findOpenOrder(database, orderId) && !findBillForOrder(database, orderId);
-    if (isNewOrder)
-      return storeOrder(context, { ...createEmptyOrder(context, orderId, location), lines: [line] });
+    if (isNewOrder) {
+      const { tokenNumber = null, customerName = null, customerPhone = null } = origin;
+      return storeOrder(context, {
+        ...createEmptyOrder(context, orderId, origin),
+        tokenNumber,
+        customerName,
+        customerPhone,
+        lines: [line],
+      });
+    }
     return updateOrder(context, orderId, ({ lines }) => ({ status: 'open', lines: appendLine(lines, line) }));
   });
 }

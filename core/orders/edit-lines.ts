@@ -2,6 +2,9 @@ import { logActivity } from '@/core/activity/log-activity';
 import { createBillDraft } from '@/core/billing/bill-draft';
 import { MAX_LINE_QUANTITY } from '@/core/billing/calculate-bill';
 import type { AccountContext } from '@/core/database/account-context';
+import { CommandError } from '@/core/database/command-error';
+import { findRecord } from '@/core/database/records';
+import { menuItems } from '@/core/menu/menu-tables';
 import { getOutlet } from '@/core/outlet/outlet';
 
 import { createKotTicket } from './kot';
@@ -48,6 +51,12 @@ export function setLineQuantity(
   }
   return updateOrder(context, orderId, (order) => {
     const line = getLine(order, lineId);
+    if (
+      quantity > line.quantity &&
+      findRecord(context.database, menuItems, line.itemId)?.isInStock === false
+    ) {
+      throw new CommandError('itemUnavailable', `item ${line.itemId} is out of stock`);
+    }
     const reduction = getProtectedQuantity(line) - quantity;
     if (reduction > 0) {
       createKotTicket(context, order, 'cancellation', ({ id }) =>

@@ -1,6 +1,5 @@
-import { logActivity } from '@/core/activity/log-activity';
 import { createBillDraft } from '@/core/billing/bill-draft';
-import { calculateDiscountPaise, type Discount } from '@/core/billing/calculate-bill';
+import { type Discount } from '@/core/billing/calculate-bill';
 import type { AccountContext } from '@/core/database/account-context';
 import { CommandError } from '@/core/database/command-error';
 import { getRecord } from '@/core/database/records';
@@ -8,15 +7,10 @@ import { getOutlet } from '@/core/outlet/outlet';
 import { queueEstimate } from '@/core/printing/queue-print';
 import { diningTables } from '@/core/tables/dining-tables';
 
+import { logDiscount } from './log-discount';
 import { getOpenOrder, listTableOrders } from './order-queries';
 import type { OpenOrder, OrderType } from './order-tables';
-import {
-  getOrderReference,
-  getPackingChargePaise,
-  getSubtotalPaise,
-  storeOrder,
-  updateOrder,
-} from './store-order';
+import { getPackingChargePaise, storeOrder, updateOrder } from './store-order';
 import { listFreeSeats } from './table-status';
 
 export function setCustomer(
@@ -43,17 +37,10 @@ export function setPackingCharge(context: AccountContext, orderId: string, isCha
 
 /** Null removes the discount. For any other value, the caller has verified the owner PIN. */
 export function setDiscount(context: AccountContext, orderId: string, discount: Discount | null): OpenOrder {
-  return updateOrder(context, orderId, (order) => {
-    if (discount) {
-      logActivity(context, {
-        kind: 'discount',
-        order: getOrderReference(order),
-        amountPaise: calculateDiscountPaise(discount, getSubtotalPaise(order)),
-        percent: discount.type === 'percent' ? discount.percent : null,
-      });
-    }
-    return { discount };
-  });
+  return updateOrder(context, orderId, (order) => ({
+    discount,
+    loggedDiscountPaise: logDiscount(context, { ...order, discount, loggedDiscountPaise: null }),
+  }));
 }
 
 export function requestPayment(context: AccountContext, orderId: string): OpenOrder {

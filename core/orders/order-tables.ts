@@ -65,6 +65,8 @@ export const openOrders = sqliteTable('open_orders', {
   openedAt: integer().notNull(),
   packingChargePaise: integer().notNull(),
   discount: text({ mode: 'json' }).$type<Discount>(),
+  /** What `discount` was worth when the activity log recorded it. A percentage changes with the order. */
+  loggedDiscountPaise: integer(),
   lines: text({ mode: 'json' }).$type<OrderLine[]>().notNull(),
 });
 

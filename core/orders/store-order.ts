@@ -47,6 +47,7 @@ export function createEmptyOrder(
     openedAt,
     packingChargePaise: getPackingChargePaise(context, orderType),
     discount: null,
+    loggedDiscountPaise: null,
     lines: [],
   };
 }

@@ -51,6 +51,7 @@ export function createSampleBill(outlet: Outlet, createdAt: number, items = SAMP
     openedAt: createdAt,
     packingChargePaise: outlet.packingChargePaise,
     discount: null,
+    loggedDiscountPaise: null,
     lines: createSampleLines(items, outlet.defaultGstRate),
   });
   const invoiceDate = getIndiaDate(createdAt);

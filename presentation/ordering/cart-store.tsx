@@ -12,9 +12,9 @@ import { createStore, type StoreApi, useStore } from 'zustand';
 
 import type { Bill } from '@/core/billing/bill-tables';
 import type { Database } from '@/core/database/database';
+import type { OrderOrigin } from '@/core/orders/add-item';
 import { findOpenOrder } from '@/core/orders/order-queries';
 import type { OpenOrder } from '@/core/orders/order-tables';
-import type { OrderLocation } from '@/core/orders/store-order';
 import { useAccountContext } from '@/presentation/database/account-context';
 import { useLiveQuery } from '@/presentation/database/use-live-query';
 
@@ -23,7 +23,8 @@ import { findRouteLocation, getOrderParams, type OrderRouteParams } from './orde
 /** A view of the stored order, from which each tile selects only its own quantity. */
 export interface CartState {
   orderId: string;
-  location: OrderLocation;
+  /** The order itself once it has a line, and still after its last line is removed. */
+  location: OrderOrigin;
   /** Undefined until the first line is added. */
   order: OpenOrder | undefined;
   /** The bill of the previous customer at the counter. */

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
 import { setOrderType } from '@/core/orders/edit-order';
-import { getCounterLocation } from '@/core/orders/store-order';
 import { useAccountContext } from '@/presentation/database/account-context';
 import {
   Chip,
@@ -47,7 +46,7 @@ export function OrderingHeader(): ReactElement {
   const switchType = useCommand(
     () => {
       if (store.getState().order) changeOrder(orderId, () => setOrderType(context, orderId, otherType));
-      else store.setState({ location: getCounterLocation(otherType) });
+      else store.setState(({ location }) => ({ location: { ...location, orderType: otherType } }));
     },
     { isRepeatable: true },
   );

@@ -129,6 +129,23 @@ test('moves an order to another table', async () => {
   expect(await screen.findByRole('heading', { name: 'T3' })).toBeOnTheScreen();
 });
 
+test('stays at the new table when a moved order is emptied and refilled', async () => {
+  const { user, context } = await renderTableOrder();
+  for (const name of ['More options', 'Move table', 'T3', 'Move to T3']) await pressButton(user, name);
+
+  for (const name of [/^Remove one Idli/, /^Remove one Idli/, 'Tea, ₹15']) await pressButton(user, name);
+
+  expect(listOpenOrders(context.database)).toMatchObject([{ tableLabel: 'T3' }]);
+});
+
+test('keeps the token when a mistaken first item is replaced', async () => {
+  const { user, context } = await renderApp({ path: COUNTER_PATH });
+
+  for (const name of ['Idli, ₹40', /^Remove one Idli/, 'Tea, ₹15']) await pressButton(user, name);
+
+  expect(listOpenOrders(context.database)).toMatchObject([{ tokenNumber: 1 }]);
+});
+
 test('merges a counter order into the table', async () => {
   const { user } = await renderTableOrder((context) => createOrder(context, [[ITEMS.idli, 1]]));
 

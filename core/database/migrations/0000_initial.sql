@@ -218,6 +218,7 @@ CREATE TABLE `open_orders` (
 	`opened_at` integer NOT NULL,
 	`packing_charge_paise` integer NOT NULL,
 	`discount` text,
+	`logged_discount_paise` integer,
 	`lines` text NOT NULL
 );
 --> statement-breakpoint
@@ -266,6 +267,10 @@ CREATE TABLE `print_jobs` (
 --> statement-breakpoint
 CREATE INDEX `print_jobs_status` ON `print_jobs` (`status`);--> statement-breakpoint
 CREATE INDEX `print_jobs_subject` ON `print_jobs` (`subject_key`);--> statement-breakpoint
+CREATE TABLE `printed_bills` (
+	`bill_id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `daily_totals` (
 	`dimension` text NOT NULL,
 	`business_date` text NOT NULL,

@@ -39,9 +39,9 @@ export const priceCellSchema = z
 
 /** A spreadsheet formats the code as a number: "2,201" or "2201.0". */
 const hsnCellSchema = z
-.string()
-.transform((text) => text.replace(/,|\.0+$/g, ''))
-.pipe(allowBlank(hsnCodeSchema));
+  .string()
+  .transform((text) => text.replace(/,|\.0+$/g, ''))
+  .pipe(allowBlank(hsnCodeSchema));
 
 export const rowSchema = z.object({
   category: allowBlank(nameSchema),

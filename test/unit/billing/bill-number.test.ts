@@ -109,6 +109,16 @@ describe('the clock warning', () => {
     expect(getClockWarning(context)).toEqual({ kind: 'beforeLastBill', lastBillDate: '2026-10-14' });
   });
 
+  test('does not return after a bill on a future date was followed by one on the right date', () => {
+    const context = createOutletContext();
+    createBillAt(context, '2027-10-14T13:00:00+05:30');
+    createBillAt(context, '2026-10-14T13:00:00+05:30');
+
+    context.services.clock.setTime('2026-10-15T09:00:00+05:30');
+
+    expect(getClockWarning(context)).toBeNull();
+  });
+
   test('does not appear for an earlier time on the same date', () => {
     const context = createOutletContext();
     createBillAt(context, '2026-10-14T13:00:00+05:30');

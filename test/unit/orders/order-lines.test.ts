@@ -1,5 +1,5 @@
 import { saveBill } from '@/core/billing/save-bill';
-import { deleteRecord } from '@/core/database/records';
+import { deleteRecord, putRecord } from '@/core/database/records';
 import { menuItems } from '@/core/menu/menu-tables';
 import { addItem } from '@/core/orders/add-item';
 import { getProtectedQuantity, setLineQuantity, voidOrder } from '@/core/orders/edit-lines';
@@ -42,6 +42,12 @@ test('refuses an item that is out of stock', () => {
   const vada = createItem(context, 'Vada', 2000, { isInStock: false });
 
   expect(() => addItem(context, order.id, order, { itemId: vada.id })).toThrow('is not available');
+});
+
+test('refuses a higher quantity of an item that went out of stock', () => {
+  putRecord(context, menuItems, { ...idli, isInStock: false });
+
+  expect(() => setLineQuantity(context, order.id, order.lines[0].id, 3)).toThrow('is out of stock');
 });
 
 test('refuses a line for an order that has a bill', () => {
