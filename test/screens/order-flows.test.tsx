@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { findBillForOrder } from '@/core/billing/bill-queries';
+import { setCustomer } from '@/core/orders/edit-order';
 import { sendKot } from '@/core/orders/kot';
 import { listOpenOrders } from '@/core/orders/order-queries';
 import { listTables } from '@/core/tables/table-commands';
@@ -76,3 +77,22 @@ test("keeps the outlet's place of supply for a customer with another state's GST
     { businessCustomer: { gstin: '29AAAAA0000A1ZY', placeOfSupply: '33' } },
   ]);
 });
+
+test.each([['Cash'], ['More options', 'Hold for later'], ['More options', 'Void order', 'Void order']])(
+  'gives the next order neither the token nor the customer of the previous one (case %#)',
+  async (...buttonNames) => {
+    const { user, context, result } = await renderApp({
+      arrange: (context) =>
+        setCustomer(context, createOrder(context, [[ITEMS.idli, 1]]).id, { customerPhone: '9876543210' }),
+      path: (order) => `/order?id=${order.id}`,
+    });
+
+    for (const name of buttonNames) await pressButton(user, name);
+    await screen.findByText('New order');
+    await pressButton(user, 'Tea, ₹15');
+
+    expect(listOpenOrders(context.database).filter(({ id }) => id !== result.id)).toMatchObject([
+      { tokenNumber: 2, customerPhone: null },
+    ]);
+  },
+);
