@@ -46,8 +46,8 @@ export function BillAmendments({ detail }: { detail: BillDetail }): ReactElement
         currentMode={getPaymentMode(getCurrentPayments(detail))}
         sheet={correctionSheet}
       />
-      <CancelSheet bill={bill} sheet={rebillSheet} isRebill />
-      <CancelSheet bill={bill} sheet={cancelSheet} />
+      <CancelSheet detail={detail} sheet={rebillSheet} isRebill />
+      <CancelSheet detail={detail} sheet={cancelSheet} />
     </>
   );
 }

@@ -6,15 +6,18 @@ import { View } from 'react-native';
 import type { z } from 'zod';
 
 import { cancelAndRebill, cancelBill } from '@/core/billing/amend-bill';
-import type { Bill } from '@/core/billing/bill-tables';
+import { type BillDetail, getCurrentPayments } from '@/core/billing/bill-queries';
 import { cancellationSchema } from '@/core/billing/billing-schemas';
 import { formatRupees } from '@/core/money/format-money';
 import { getOpenOrder } from '@/core/orders/order-queries';
 import { useAccountContext } from '@/presentation/database/account-context';
+import { useBusinessDate } from '@/presentation/database/use-business-date';
+import { useDateFormat } from '@/presentation/i18n';
 import { FormSheet } from '@/presentation/ordering/form-sheet';
 import { useOrderNavigation } from '@/presentation/ordering/use-order-navigation';
 import { usePinPrompt } from '@/presentation/pin';
 import {
+  Banner,
   Chip,
   ChipRow,
   type Disclosure,
@@ -29,13 +32,39 @@ import {
 const REASON_PRESETS = ['wrongItems', 'customerLeft', 'duplicate'] as const;
 
 interface CancelSheetProps {
-  bill: Bill;
+  detail: BillDetail;
   sheet: Disclosure;
   /** Also opens a new order with the bill's lines. */
   isRebill?: boolean;
 }
 
-export function CancelSheet({ bill, sheet, isRebill = false }: CancelSheetProps): ReactElement {
+/** A cancellation counts on the bill's own day, so today's drawer needs an entry for that bill's cash. */
+function EarlierCashNotice({
+  detail,
+  isRebill,
+}: {
+  detail: BillDetail;
+  isRebill: boolean;
+}): ReactElement | null {
+  const { t } = useTranslation('orders');
+  const { formatDayMonth } = useDateFormat();
+  const { businessDate } = detail.bill;
+  const isEarlierDay = businessDate < useBusinessDate();
+  const cashPayment = getCurrentPayments(detail).find(({ mode }) => mode === 'cash');
+  if (!isEarlierDay || !cashPayment) return null;
+  return (
+    <Banner
+      tone="warning"
+      message={t(isRebill ? 'cancel.earlierCashRebill' : 'cancel.earlierCash', {
+        date: formatDayMonth(businessDate),
+        amount: formatRupees(cashPayment.amountPaise),
+      })}
+    />
+  );
+}
+
+export function CancelSheet({ detail, sheet, isRebill = false }: CancelSheetProps): ReactElement {
+  const { bill } = detail;
   const { tw } = useTheme();
   const { t } = useTranslation('orders');
   const context = useAccountContext();
@@ -71,6 +100,7 @@ export function CancelSheet({ bill, sheet, isRebill = false }: CancelSheetProps)
       isDestructive
       onSubmit={cancel.run}
     >
+      <EarlierCashNotice detail={detail} isRebill={isRebill} />
       <View>
         <FormTextField control={form.control} name="reason" label={t('cancel.reason')} />
         <ChipRow isWrapped>

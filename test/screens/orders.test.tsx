@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { findBillDetail } from '@/core/billing/bill-queries';
+import { MINUTE_MS } from '@/core/time/india-time';
 import { createBill } from '@/test/support/billing-factories';
 import { renderApp } from '@/test/support/render-app';
 import { enterPin, pressButton } from '@/test/support/screen-actions';
@@ -29,6 +30,26 @@ test('cancels a bill with a reason and the PIN', async () => {
   await enterPin(user);
 
   expect(await screen.findByText('Reason: Customer left')).toBeOnTheScreen();
+});
+
+test.each([
+  ['cash', 1, true],
+  ['upi', 1, false],
+  ['cash', 0, false],
+])('cancelling a %s bill from %d days ago mentions the drawer: %s', async (mode, dayCount, hasNotice) => {
+  const { user } = await renderApp({
+    arrange: (context) => {
+      const bill = createBill(context, [[ITEMS.idli, 2]], { mode });
+      context.services.clock.advanceTime(dayCount * 24 * 60 * MINUTE_MS);
+      return bill;
+    },
+    path: (bill) => `/bill/${bill.id}`,
+  });
+
+  for (const name of ['More options', 'Cancel bill']) await pressButton(user, name);
+
+  await screen.findByLabelText('Reason');
+  expect(screen.queryByText(/14 Oct\. If you return the ₹84 cash/) !== null).toBe(hasNotice);
 });
 
 test('corrects the payment mode with the PIN', async () => {
