@@ -18,14 +18,16 @@ export function SignInHighlights(): ReactElement {
   return (
     <View style={tw`grow justify-center gap-2 rounded-2xl bg-selected p-4`}>
       <ReceiptIllustration />
-      {HIGHLIGHTS.map(({ key, icon }) => (
-        <View key={key} style={tw`flex-row items-center gap-3`}>
-          <Icon name={icon} size={18} color="primary" />
-          <Text variant="secondary" style={tw`flex-1`}>
-            {t(`signIn.highlights.${key}`)}
-          </Text>
-        </View>
-      ))}
+      <View style={tw`max-w-full gap-2 self-center`}>
+        {HIGHLIGHTS.map(({ key, icon }) => (
+          <View key={key} style={tw`flex-row items-center gap-3`}>
+            <Icon name={icon} size={18} color="primary" />
+            <Text variant="secondary" style={tw`shrink`}>
+              {t(`signIn.highlights.${key}`)}
+            </Text>
+          </View>
+        ))}
+      </View>
     </View>
   );
 }

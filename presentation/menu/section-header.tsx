@@ -15,7 +15,7 @@ export function SectionHeader({ title, count, tone, trailing }: SectionHeaderPro
   const { tw } = useTheme();
   return (
     <View style={tw`min-h-14 flex-row items-center pl-5 pr-2 pt-2`}>
-      <View style={tw`flex-1 flex-row items-center gap-2`}>
+      <View style={tw`flex-1 flex-row items-center gap-2 py-2`}>
         <Text role="heading" aria-level={2} variant="subtitle" style={tw`shrink`}>
           {title}
         </Text>

@@ -14,7 +14,6 @@ import { useAccountContext } from '@/presentation/database/account-context';
 import {
   Button,
   Screen,
-  showFailure,
   showToast,
   Text,
   useCommand,
@@ -23,6 +22,7 @@ import {
 } from '@/presentation/theme';
 
 import { MealTimeCard } from './meal-time-card';
+import { useLongFormSubmit } from './use-long-form-submit';
 import { useRevalidation } from './use-revalidation';
 
 export function MealTimesScreen(): ReactElement {
@@ -41,7 +41,7 @@ export function MealTimesScreen(): ReactElement {
     allowLeave();
     goBack();
   });
-  const submit = form.handleSubmit(save.run, () => showFailure(t('outlet.checkFields')));
+  const submit = useLongFormSubmit(form, save.run);
   const windows = fields.map(({ id, mealTime }, index) => ({ id, mealTime, index }));
 
   return (

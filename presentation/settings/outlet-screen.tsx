@@ -11,7 +11,6 @@ import {
   Button,
   Screen,
   SectionTitle,
-  showFailure,
   showToast,
   useCommand,
   useDiscardGuard,
@@ -23,6 +22,7 @@ import { CounterFields } from './counter-fields';
 import { PrintingFields } from './printing-fields';
 import { ProfileFields } from './profile-fields';
 import { TaxFields } from './tax-fields';
+import { useLongFormSubmit } from './use-long-form-submit';
 import { useRevalidation } from './use-revalidation';
 
 export function OutletScreen(): ReactElement {
@@ -41,7 +41,7 @@ export function OutletScreen(): ReactElement {
     allowLeave();
     goBack();
   });
-  const submit = form.handleSubmit(save.run, () => showFailure(t('outlet.checkFields')));
+  const submit = useLongFormSubmit(form, save.run);
   const sectionStyle = tw`mt-3 gap-4`;
 
   return (

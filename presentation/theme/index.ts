@@ -69,7 +69,7 @@ export { OptionSheet } from './overlays/option-sheet';
 export { type ConfirmOptions, runAfterSheetsClose } from './overlays/overlay-store';
 export { SheetsHiddenContext } from './overlays/sheets-hidden-context';
 export { showFailure } from './overlays/show-failure';
-export { type ToastOptions, showToast } from './overlays/toast';
+export { dismissToast, type ToastOptions, showToast } from './overlays/toast';
 export { useConfirm, useConfirmDiscard } from './overlays/use-confirm';
 export { type Theme, useTheme } from './theme-context';
 export { THEME_PREFERENCES, type ThemePreference, useThemePreference } from './theme-preference';

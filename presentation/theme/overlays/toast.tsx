@@ -36,7 +36,10 @@ function ToastCard({
       <View
         role="status"
         style={[
-          tw.style('flex-row flex-wrap items-center justify-end rounded-2xl p-1', `bg-${fill}`),
+          tw.style(
+            'flex-row flex-wrap items-center justify-end rounded-2xl border border-border p-1',
+            `bg-${fill}`,
+          ),
           FLOATING_SHADOW,
         ]}
       >
@@ -81,4 +84,8 @@ export function showToast(message: string, { id = message, ...options }: ToastOp
     onPress: options.action ? undefined : () => toast.dismiss(id),
     duration: needsAttention ? LONG_DURATION_MS : SHORT_DURATION_MS,
   });
+}
+
+export function dismissToast(id: string): void {
+  toast.dismiss(id);
 }
