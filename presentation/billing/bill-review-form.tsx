@@ -3,43 +3,47 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { PaymentInput } from '@/core/billing/payments';
+import { saveBill } from '@/core/billing/save-bill';
 import { issueEstimate } from '@/core/orders/edit-order';
 import type { OpenOrder } from '@/core/orders/order-tables';
 import { sendBillOnWhatsApp } from '@/core/whatsapp/send-whatsapp';
 import { useAccountContext } from '@/presentation/database/account-context';
 import { useOrderTitle } from '@/presentation/ordering/use-order-title';
 import { usePrint, useRequirePrinter } from '@/presentation/printing/use-print';
-import { Button, Screen, useCommand, useIsWide, useTheme } from '@/presentation/theme';
+import { Button, playSuccessHaptic, Screen, useCommand, useIsWide, useTheme } from '@/presentation/theme';
 
 import { BillOptions } from './bill-options';
 import { BillSummary } from './bill-summary';
 import { PaymentBalance } from './payment-balance';
 import { PaymentSection } from './payment-section';
 import { useBillDraft } from './use-bill-draft';
+import { useClockCheck } from './use-clock-check';
 import { usePaymentForm } from './use-payment-form';
-import { useSaveBill } from './use-save-bill';
 
 type Delivery = 'print' | 'whatsApp' | 'none';
 
 export function BillReviewForm({ order }: { order: OpenOrder }): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation(['billing', 'common']);
-  const { services } = useAccountContext();
+  const context = useAccountContext();
   const isWide = useIsWide();
   const draft = useBillDraft(order);
   const form = usePaymentForm(draft.totalPaise);
-  const saveBill = useSaveBill();
+  const runWithCheckedClock = useClockCheck();
   const print = usePrint();
   const requirePrinter = useRequirePrinter();
   const { fullTitle } = useOrderTitle()(order);
   const whatsApp = useCommand(sendBillOnWhatsApp, { failureMessage: t('errors.shareFailed') });
 
-  const save = useCommand(async (payment: PaymentInput, delivery: Delivery) => {
-    const bill = await saveBill(order.id, payment, { isPrinted: delivery === 'print' });
-    if (!bill) return;
-    if (delivery === 'print') requirePrinter();
-    if (delivery === 'whatsApp') await whatsApp.run(services, { bill, cancellation: null, correction: null });
-  });
+  const save = useCommand((payment: PaymentInput, delivery: Delivery) =>
+    runWithCheckedClock(() => {
+      const bill = saveBill(context, order.id, payment, { isPrinted: delivery === 'print' });
+      playSuccessHaptic();
+      if (delivery === 'print') requirePrinter();
+      if (delivery === 'whatsApp')
+        void whatsApp.run(context.services, { bill, cancellation: null, correction: null });
+    }),
+  );
 
   function submitPayment(delivery: Delivery): void {
     void form.handleSubmit((payment) => save.run(payment, delivery))();
@@ -96,7 +100,7 @@ export function BillReviewForm({ order }: { order: OpenOrder }): ReactElement {
               size="small"
               icon="printer"
               label={t('printEstimate')}
-              onPress={() => print((context) => issueEstimate(context, order.id))}
+              onPress={() => print(() => issueEstimate(context, order.id))}
               style={tw`mb-2`}
             />
           )}

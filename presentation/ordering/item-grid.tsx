@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { getLocalizedName } from '@/core/locale/language';
 import type { MenuItem } from '@/core/menu/menu-tables';
 import { findLineToReduce } from '@/core/orders/edit-lines';
+import { useServices } from '@/presentation/database/services-context';
 import { useLanguage } from '@/presentation/i18n';
 import { playLightHaptic, showToast, useTheme } from '@/presentation/theme';
 
@@ -12,6 +13,8 @@ import { useCartStore } from './cart-store';
 import { ItemTile } from './item-tile';
 import { useLineCommands } from './use-line-commands';
 import { VariationSheet } from './variation-sheet';
+
+const REPEAT_TAP_INTERVAL_MS = 500;
 
 interface ItemGridProps {
   items: readonly MenuItem[];
@@ -27,6 +30,8 @@ export function ItemGrid({ items, columnCount, filterKey }: ItemGridProps): Reac
   const store = useCartStore();
   const { addOne, changeQuantity } = useLineCommands();
   const [variationItem, setVariationItem] = useState<MenuItem | null>(null);
+  const { clock } = useServices();
+  const lastAdd = useRef({ itemId: '', timeMs: 0 });
   const listRef = useRef<FlashListRef<MenuItem>>(null);
 
   useEffect(() => listRef.current?.scrollToTop(), [filterKey]);
@@ -36,19 +41,27 @@ export function ItemGrid({ items, columnCount, filterKey }: ItemGridProps): Reac
       if (!item.isInStock)
         showToast(t('itemOutOfStock', { name: getLocalizedName(item.names, language) }), { tone: 'warning' });
       else if (item.pricePaise === null) setVariationItem(item);
-      else void addOne(item.id, null);
+      else {
+        lastAdd.current = { itemId: item.id, timeMs: clock.getMonotonicTimeMs() };
+        void addOne(item.id, null);
+      }
     },
-    [addOne, language, t],
+    [addOne, clock, language, t],
   );
 
   const handleReduce = useCallback(
     (item: MenuItem) => {
+      // The minus button appears under the finger, so a quick repeat of the tap that added the item adds another.
+      const { itemId, timeMs } = lastAdd.current;
+      if (itemId === item.id && clock.getMonotonicTimeMs() - timeMs < REPEAT_TAP_INTERVAL_MS)
+        return handleAdd(item);
+
       const { order } = store.getState();
       const line = order && findLineToReduce(order, item.id);
       playLightHaptic();
       if (line) void changeQuantity(line, line.quantity - 1);
     },
-    [changeQuantity, store],
+    [changeQuantity, clock, handleAdd, store],
   );
 
   return (

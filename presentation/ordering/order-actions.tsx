@@ -3,12 +3,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { saveBill } from '@/core/billing/save-bill';
 import { claimOrder, requestPayment } from '@/core/orders/edit-order';
 import { countUnsentItems } from '@/core/orders/kot';
 import { getPrintSettings } from '@/core/printing/print-settings';
-import { useSaveBill } from '@/presentation/billing/use-save-bill';
+import { useClockCheck } from '@/presentation/billing/use-clock-check';
 import { useAccountContext } from '@/presentation/database/account-context';
-import { Button, runAfterSheetsClose, showToast, useCommand, useTheme } from '@/presentation/theme';
+import {
+  Button,
+  playSuccessHaptic,
+  runAfterSheetsClose,
+  showToast,
+  useCommand,
+  useTheme,
+} from '@/presentation/theme';
 
 import { useCart, useCartStore } from './cart-store';
 import { getReviewHref } from './order-routes';
@@ -21,10 +29,10 @@ export function OrderActions({ onAction }: { onAction?: () => void }): ReactElem
   const context = useAccountContext();
   const router = useRouter();
   const store = useCartStore();
-  const saveBill = useSaveBill();
+  const runWithCheckedClock = useClockCheck();
   const sendKot = useSendKot();
   const isCounter = useCart(({ location }) => location.tableLabel === null);
-  const hasUnsentItems = useCart(({ order }) => !order || countUnsentItems(order) > 0);
+  const hasUnsentItems = useCart(({ order }) => !order?.tableId || countUnsentItems(order) > 0);
   const isOnOtherPhone = useCart(
     ({ order }) => order !== undefined && order.deviceId !== context.identity.deviceId,
   );
@@ -50,6 +58,14 @@ export function OrderActions({ onAction }: { onAction?: () => void }): ReactElem
     router.navigate(getReviewHref(orderId));
   }
 
+  function payAtCounter(orderId: string, mode: 'cash' | 'upi'): unknown {
+    const isPrinted = getPrintSettings(context.database).printsOneTapBills;
+    return runWithCheckedClock(() => {
+      saveBill(context, orderId, { mode }, { isPrinted });
+      playSuccessHaptic();
+    });
+  }
+
   if (isOnOtherPhone) {
     return (
       <Button
@@ -73,15 +89,7 @@ export function OrderActions({ onAction }: { onAction?: () => void }): ReactElem
             key={mode}
             icon={mode === 'cash' ? 'banknote' : 'qr-code'}
             label={t(`common:paymentModes.${mode}`)}
-            onPress={() =>
-              runAction((orderId) =>
-                saveBill(
-                  orderId,
-                  { mode },
-                  { isPrinted: getPrintSettings(context.database).printsOneTapBills },
-                ),
-              )
-            }
+            onPress={() => runAction((orderId) => payAtCounter(orderId, mode))}
             style={tw`grow`}
           />
         ))}

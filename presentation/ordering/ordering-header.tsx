@@ -19,64 +19,73 @@ import { OrderOptions } from './order-options';
 import { useOrderChange } from './use-order-change';
 import { useOrderTitle } from './use-order-title';
 
-function CartOrderOptions({ sheet }: { sheet: Disclosure }): ReactElement | null {
-  const order = useCart((state) => state.order);
+/** Mounts the option sheets only for the order that has used them, so that adding items does not render them. */
+function CartOrderOptions({
+  orderId,
+  sheet,
+}: {
+  orderId: string | null;
+  sheet: Disclosure;
+}): ReactElement | null {
+  const order = useCart((state) => (state.orderId === orderId ? state.order : undefined));
   return order ? <OrderOptions order={order} sheet={sheet} /> : null;
 }
 
-export function OrderingHeader(): ReactElement {
-  const { t } = useTranslation(['ordering', 'common']);
+function OrderTypeChip(): ReactElement | null {
+  const { t } = useTranslation('ordering');
   const context = useAccountContext();
   const store = useCartStore();
   const changeOrder = useOrderChange();
-  const getOrderTitle = useOrderTitle();
-  const optionsSheet = useDisclosure();
-  // The option sheets mount on first use, so that adding items does not render them.
-  const [optionsOrderId, setOptionsOrderId] = useState<string | null>(null);
-  const { title, detail, orderId, orderType, isCounter } = useCart(
-    useShallow(({ orderId, location }) => ({
-      ...getOrderTitle(location),
-      orderId,
-      orderType: location.orderType,
-      isCounter: location.tableLabel === null,
-    })),
-  );
-  const otherType = orderType === 'parcel' ? 'dine' : 'parcel';
+  const isCounter = useCart(({ location }) => location.tableLabel === null);
+  const otherType = useCart(({ location }) => (location.orderType === 'parcel' ? 'dine' : 'parcel'));
 
   const switchType = useCommand(
     () => {
-      if (store.getState().order) changeOrder(orderId, () => setOrderType(context, orderId, otherType));
-      else store.setState(({ location }) => ({ location: { ...location, orderType: otherType } }));
+      const { order, location } = store.getState();
+      if (order) changeOrder(order.id, () => setOrderType(context, order.id, otherType));
+      else store.setState({ location: { ...location, orderType: otherType } });
     },
     { isRepeatable: true },
   );
 
+  if (!isCounter) return null;
+  return <Chip icon="arrow-right-left" label={t(`counterTypes.${otherType}`)} onPress={switchType.run} />;
+}
+
+function OptionsButton(): ReactElement {
+  const { t } = useTranslation(['ordering', 'common']);
+  const store = useCartStore();
+  const sheet = useDisclosure();
+  const [optionsOrderId, setOptionsOrderId] = useState<string | null>(null);
+
   function openOptions(): void {
-    if (!store.getState().order) return showToast(t('addItemFirst'), { tone: 'info', id: 'addItemFirst' });
-    setOptionsOrderId(orderId);
-    optionsSheet.open();
+    const { order } = store.getState();
+    if (!order) return showToast(t('addItemFirst'), { tone: 'info', id: 'addItemFirst' });
+    setOptionsOrderId(order.id);
+    sheet.open();
   }
 
   return (
     <>
-      <ScreenHeader
-        hasBackButton
-        title={title}
-        subtitle={detail ?? t('newOrder')}
-        actions={
-          <>
-            {isCounter && (
-              <Chip icon="arrow-right-left" label={t(`counterTypes.${otherType}`)} onPress={switchType.run} />
-            )}
-            <IconButton
-              icon="ellipsis-vertical"
-              label={t('common:actions.moreOptions')}
-              onPress={openOptions}
-            />
-          </>
-        }
-      />
-      {optionsOrderId === orderId && <CartOrderOptions sheet={optionsSheet} />}
+      <IconButton icon="ellipsis-vertical" label={t('common:actions.moreOptions')} onPress={openOptions} />
+      <CartOrderOptions orderId={optionsOrderId} sheet={sheet} />
     </>
+  );
+}
+
+// One element for every render, so that a new token number renders only the title.
+const HEADER_ACTIONS = (
+  <>
+    <OrderTypeChip />
+    <OptionsButton />
+  </>
+);
+
+export function OrderingHeader(): ReactElement {
+  const { t } = useTranslation('ordering');
+  const getOrderTitle = useOrderTitle();
+  const { title, detail } = useCart(useShallow(({ location }) => getOrderTitle(location)));
+  return (
+    <ScreenHeader hasBackButton title={title} subtitle={detail ?? t('newOrder')} actions={HEADER_ACTIONS} />
   );
 }

@@ -1,33 +1,16 @@
-import { Redirect, useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { memo, type ReactElement, useCallback } from 'react';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { findBillForOrder } from '@/core/billing/bill-queries';
-import { useLiveQuery } from '@/presentation/database/use-live-query';
 import { Screen, useIsWide, useTheme } from '@/presentation/theme';
 
 import { CartBar } from './cart-bar';
 import { CartPane } from './cart-pane';
-import { CartProvider, useCart } from './cart-store';
+import { CartProvider } from './cart-store';
+import { CartSync } from './cart-sync';
 import { MenuBrowser } from './menu-browser';
 import type { OrderRouteParams } from './order-routes';
 import { OrderingHeader } from './ordering-header';
-import { useFinishOrder } from './use-finish-order';
-
-/** Moves on once the order has a bill, whether it was saved here, on Bill review or on another phone. */
-function BilledOrderWatcher(): null {
-  const finishOrder = useFinishOrder();
-  const bill = useLiveQuery(
-    findBillForOrder,
-    useCart((state) => state.orderId),
-  );
-  useFocusEffect(
-    useCallback(() => {
-      if (bill) finishOrder(bill);
-    }, [bill, finishOrder]),
-  );
-  return null;
-}
 
 const OrderingLayout = memo(function OrderingLayout(): ReactElement {
   const { tw } = useTheme();
@@ -50,7 +33,7 @@ export function OrderingScreen(): ReactElement {
   if (!params.id) return <Redirect href="/" />;
   return (
     <CartProvider params={params}>
-      <BilledOrderWatcher />
+      <CartSync params={params} />
       <OrderingLayout />
     </CartProvider>
   );

@@ -138,12 +138,24 @@ test('stays at the new table when a moved order is emptied and refilled', async 
   expect(listOpenOrders(context.database)).toMatchObject([{ tableLabel: 'T3' }]);
 });
 
+test('adds another when a quick second tap lands on the new minus button', async () => {
+  const { user } = await renderApp({ path: COUNTER_PATH });
+
+  for (const name of ['Idli, ₹40', /^Remove one Idli/]) await pressButton(user, name);
+
+  expect(screen.getByRole('button', { name: 'View order: 2 items, ₹84' })).toBeOnTheScreen();
+});
+
 test('keeps the token when a mistaken first item is replaced', async () => {
-  const { user, context } = await renderApp({ path: COUNTER_PATH });
+  const { user, context, services } = await renderApp({ path: COUNTER_PATH });
+  await pressButton(user, 'Idli, ₹40');
+  services.clock.advanceTime(1000);
 
-  for (const name of ['Idli, ₹40', /^Remove one Idli/, 'Tea, ₹15']) await pressButton(user, name);
+  for (const name of [/^Remove one Idli/, 'Tea, ₹15']) await pressButton(user, name);
 
-  expect(listOpenOrders(context.database)).toMatchObject([{ tokenNumber: 1 }]);
+  expect(listOpenOrders(context.database)).toMatchObject([
+    { tokenNumber: 1, lines: [{ names: { en: 'Tea' } }] },
+  ]);
 });
 
 test('merges a counter order into the table', async () => {
