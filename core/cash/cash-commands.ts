@@ -1,9 +1,8 @@
 import { logActivity } from '@/core/activity/log-activity';
 import type { AccountContext } from '@/core/database/account-context';
-import { CommandError } from '@/core/database/command-error';
 import { deleteRecord, findRecord, putRecord } from '@/core/database/records';
-import { getCurrentBusinessDate } from '@/core/outlet/outlet';
-import { isHistoryIncomplete } from '@/core/sync/sync-progress';
+import { assertNotFuture } from '@/core/outlet/assert-not-future';
+import { assertHistoryComplete } from '@/core/sync/sync-progress';
 import type { IsoDate } from '@/core/time/india-time';
 
 import { getCashDay, getClosingId } from './cash-day';
@@ -16,25 +15,12 @@ import {
   type EarlierCount,
 } from './cash-tables';
 
-function assertDayStarted(context: AccountContext, businessDate: IsoDate): void {
-  const today = getCurrentBusinessDate(context);
-  if (businessDate > today) {
-    throw new CommandError('futureDate', `businessDate must be at most ${today}, got ${businessDate}`);
-  }
-}
-
-/** A record with a derived id would replace one that is not restored yet, and the figures may be too low. */
-function assertHistoryComplete({ database }: AccountContext): void {
-  if (isHistoryIncomplete(database)) {
-    throw new CommandError('historyIncomplete', 'restoreStage must be "complete"');
-  }
-}
-
 /** When the day already has a different opening, the caller has verified the owner PIN. */
 export function setOpeningCash(context: AccountContext, businessDate: IsoDate, amountPaise: number): void {
   context.database.runTransaction(() => {
-    assertDayStarted(context, businessDate);
-    assertHistoryComplete(context);
+    assertNotFuture(context, businessDate);
+    // The derived id would replace a record that is not restored yet.
+    assertHistoryComplete(context.database);
     const id = `opening:${businessDate}`;
     const previousAmountPaise = findRecord(context.database, cashEntries, id)?.amountPaise;
     if (previousAmountPaise === amountPaise) return;
@@ -61,7 +47,7 @@ export function addCashMovement(
   { kind, amountPaise, note }: CashMovement,
 ): string {
   return context.database.runTransaction(() => {
-    assertDayStarted(context, businessDate);
+    assertNotFuture(context, businessDate);
     const { clock, cryptography } = context.services;
     const id = cryptography.createUuid();
     putRecord(context, cashEntries, {
@@ -112,8 +98,9 @@ function listEarlierCounts(
 /** Stores the day's current figures with `count`. A recount replaces the closing and keeps its earlier counts. */
 export function closeDay(context: AccountContext, businessDate: IsoDate, count: CashCount): DayClosing {
   return context.database.runTransaction(() => {
-    assertDayStarted(context, businessDate);
-    assertHistoryComplete(context);
+    assertNotFuture(context, businessDate);
+    // The derived id would replace a record that is not restored yet.
+    assertHistoryComplete(context.database);
     const { figures, movements, closing: previousClosing } = getCashDay(context.database, businessDate);
     const closing = {
       id: getClosingId(businessDate),

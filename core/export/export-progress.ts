@@ -1,4 +1,5 @@
 import type { Clock } from '@/core/platform/clock';
+import { yieldToEventLoop } from '@/core/time/yield-to-event-loop';
 
 import type { ProgressCallback } from './zip-stream';
 
@@ -15,7 +16,7 @@ export function createProgressCallback(
   return async (progress) => {
     if (clock.getMonotonicTimeMs() - sliceStartMs >= TIME_SLICE_MS) {
       onProgress(progress);
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       sliceStartMs = clock.getMonotonicTimeMs();
     }
     if (signal.aborted) throw new Error(`signal was aborted at progress ${progress}`);

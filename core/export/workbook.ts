@@ -1,9 +1,11 @@
 import JSZip from 'jszip';
 
+import { concatenateBytes } from '@/core/bytes/concatenate-bytes';
+
 import { escapeXml, SharedStrings } from './shared-strings';
 import { createStylesXml, SPREADSHEET_NAMESPACE, XML_DECLARATION } from './workbook-styles';
 import { type SheetOptions, Worksheet } from './worksheet';
-import { concatenateBytes, type ProgressCallback, streamZip } from './zip-stream';
+import { type ProgressCallback, streamZip } from './zip-stream';
 
 const CONTENT_TYPE_PREFIX = 'application/vnd.openxmlformats-officedocument.spreadsheetml';
 const PACKAGE_NAMESPACE = 'http://schemas.openxmlformats.org/package/2006';

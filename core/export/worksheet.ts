@@ -1,3 +1,4 @@
+import { concatenateBytes } from '@/core/bytes/concatenate-bytes';
 import { type IsoDate, MINUTES_PER_DAY, parseIsoDate } from '@/core/time/india-time';
 
 import type { SharedStrings } from './shared-strings';
@@ -8,7 +9,6 @@ import {
   SPREADSHEET_NAMESPACE,
   XML_DECLARATION,
 } from './workbook-styles';
-import { concatenateBytes } from './zip-stream';
 
 /** Null leaves the cell empty. */
 export type CellValue = string | number | null;

@@ -3,16 +3,6 @@ import type JSZip from 'jszip';
 /** Receives a fraction from 0 to 1. The job waits for the result, and a rejection stops the job. */
 export type ProgressCallback = (progress: number) => Promise<void>;
 
-export function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array<ArrayBuffer> {
-  const bytes = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
-}
-
 /** Passes the archive's bytes to `writeChunk` in order, pausing for `onProgress` between chunks. */
 export function streamZip(
   zip: JSZip,
@@ -24,7 +14,7 @@ export function streamZip(
     const stream = zip.generateInternalStream({ ...options, type: 'uint8array' });
     let isPaused = false;
 
-    function resume(): void {
+    function resumeStream(): void {
       isPaused = false;
       stream.resume();
     }
@@ -41,7 +31,7 @@ export function streamZip(
       if (isPaused) return;
       isPaused = true;
       stream.pause();
-      onProgress(percent / 100).then(resume, reject);
+      onProgress(percent / 100).then(resumeStream, reject);
     });
     stream.on('error', reject).on('end', resolve).resume();
   });

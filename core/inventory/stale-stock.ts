@@ -1,14 +1,14 @@
 import { eq, gt, inArray, min } from 'drizzle-orm';
 
-import { type Bill, type BillCancellation, billCancellations, bills } from '@/core/billing/bill-tables';
+import { billCancellations, bills } from '@/core/billing/bill-tables';
 import type { Database } from '@/core/database/database';
 import { defineLocalSetting } from '@/core/database/local-settings';
-import type { RowChange } from '@/core/sync/merge-records';
+import { listChangedRows, type RowChange } from '@/core/sync/row-changes';
 import { getIndiaDate, type IsoDate } from '@/core/time/india-time';
 import { yieldToEventLoop } from '@/core/time/yield-to-event-loop';
 
 import { collectMovements } from './collect-movements';
-import { stockAdjustments, stockDays, type StockPurchase, stockPurchases } from './inventory-tables';
+import { stockAdjustments, stockDays, stockPurchases } from './inventory-tables';
 import { storeDays } from './stock-ledger';
 
 interface RebuildProgress {
@@ -32,20 +32,14 @@ export function markDatesStale(database: Database, dates: IsoDate[]): void {
   });
 }
 
-function listChangedRows<Row>(changes: RowChange[], tables: RowChange['table'][]): Row[] {
-  return changes
-    .filter(({ table }) => tables.includes(table))
-    .flatMap(({ previousRow, row }) => [previousRow, row].flatMap((version) => version ?? [])) as Row[];
-}
-
 /** Call it in the transaction of a pulled page, after its rows are written. */
 export function markStockStale(database: Database, changes: RowChange[]): void {
   const { orm } = database;
-  const entries = listChangedRows<StockPurchase>(changes, [stockPurchases, stockAdjustments]);
-  const stockBills = listChangedRows<Bill>(changes, [bills]).filter(({ lines }) =>
+  const entries = listChangedRows(changes, [stockPurchases, stockAdjustments]);
+  const stockBills = listChangedRows(changes, [bills]).filter(({ lines }) =>
     lines.some(({ stockUsed }) => stockUsed.length > 0),
   );
-  const cancellations = listChangedRows<BillCancellation>(changes, [billCancellations]);
+  const cancellations = listChangedRows(changes, [billCancellations]);
   if (stockBills.length > 0) {
     // A cancellation that arrived before its bill has returned nothing yet.
     const billIds = stockBills.map(({ id }) => id);

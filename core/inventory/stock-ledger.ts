@@ -1,6 +1,7 @@
 import { and, eq, gte, inArray, sql } from 'drizzle-orm';
 
 import type { Database } from '@/core/database/database';
+import { defineUpsert, getInsertedValue } from '@/core/database/prepared-query';
 import type { IsoDate } from '@/core/time/india-time';
 
 import { collectMovements } from './collect-movements';
@@ -15,13 +16,14 @@ import { applyMovement, EMPTY_BALANCE, normalizeMovements } from './movements';
 
 export type DayMovements = Pick<StockDay, 'stockItemId' | 'date' | 'movements'>;
 
-// Keeps one statement below SQLite's limit of 32,766 parameters.
-const ROWS_PER_INSERT = 500;
+const upsertStockDay = defineUpsert(stockDays, [stockDays.stockItemId, stockDays.date]);
 
-const REPLACE_BALANCE = {
-  quantityMilli: sql`excluded.quantity_milli`,
-  averageCostPaise: sql`excluded.average_cost_paise`,
-};
+function deleteStockDay({ orm }: Database, stockItemId: string, date: IsoDate): void {
+  orm
+    .delete(stockDays)
+    .where(and(eq(stockDays.stockItemId, stockItemId), eq(stockDays.date, date)))
+    .run();
+}
 
 /** Each stock item's balance at the start of `date`. One with no earlier movement is absent. */
 function getOpeningBalances(
@@ -54,39 +56,28 @@ function copyLatestBalances({ orm }: Database, stockItemIds: string[]): void {
           select rowid from ${stockDays} where stock_item_id = ids.value order by date desc limit 1)
         where true`,
     )
-    .onConflictDoUpdate({ target: stockBalances.stockItemId, set: REPLACE_BALANCE })
+    .onConflictDoUpdate({
+      target: stockBalances.stockItemId,
+      set: {
+        quantityMilli: getInsertedValue(stockBalances.quantityMilli),
+        averageCostPaise: getInsertedValue(stockBalances.averageCostPaise),
+      },
+    })
     .run();
 }
 
 /** Stores `days` with their closing balances. The days of each stock item are consecutive, from the first date. */
 export function storeDays(database: Database, days: DayMovements[]): void {
   if (!days[0]) return;
-  const { orm } = database;
   const stockItemIds = [...new Set(days.map((day) => day.stockItemId))];
   const balances = getOpeningBalances(database, stockItemIds, days[0].date);
 
-  const rows: StockDay[] = [];
   for (const { stockItemId, date, movements: unsortedMovements } of days) {
     const movements = normalizeMovements(unsortedMovements);
     const balance = movements.reduce(applyMovement, balances.get(stockItemId) ?? EMPTY_BALANCE);
     balances.set(stockItemId, balance);
-    if (movements.length > 0) rows.push({ stockItemId, date, movements, ...balance });
-    else
-      orm
-        .delete(stockDays)
-        .where(and(eq(stockDays.stockItemId, stockItemId), eq(stockDays.date, date)))
-        .run();
-  }
-
-  for (let offset = 0; offset < rows.length; offset += ROWS_PER_INSERT) {
-    orm
-      .insert(stockDays)
-      .values(rows.slice(offset, offset + ROWS_PER_INSERT))
-      .onConflictDoUpdate({
-        target: [stockDays.stockItemId, stockDays.date],
-        set: { ...REPLACE_BALANCE, movements: sql`excluded.movements` },
-      })
-      .run();
+    if (movements.length > 0) upsertStockDay(database, { stockItemId, date, movements, ...balance });
+    else deleteStockDay(database, stockItemId, date);
   }
   copyLatestBalances(database, stockItemIds);
 }

@@ -1,10 +1,11 @@
+import { concatenateBytes } from '@/core/bytes/concatenate-bytes';
 import type { ReceiptDocument } from '@/core/receipts/receipt-document';
 import { yieldToEventLoop } from '@/core/time/yield-to-event-loop';
 
 import type { Bitmap } from './bitmap';
 import { canPrintAsText, encodeCellLine } from './cell-line';
 import { encodeRaster } from './encode-raster';
-import { concatenateBytes, JOB_END, JOB_START } from './escpos';
+import { JOB_END, JOB_START } from './escpos';
 import { layoutReceipt, type PrintLine } from './layout-receipt';
 import { PAPER_WIDTH_DOTS } from './paper';
 import type { PrintSettings } from './print-settings';

@@ -1,3 +1,4 @@
+import { concatenateBytes } from '@/core/bytes/concatenate-bytes';
 import type { ReceiptEmphasis } from '@/core/receipts/receipt-document';
 
 import { getBytesPerRow } from './bitmap';
@@ -21,16 +22,6 @@ export const PAPER_STATUS_REQUEST = Uint8Array.of(DLE, EOT, 4);
 
 // The parameter of `ESC !`: 0x08 is bold, 0x10 double height and 0x20 double width.
 const PRINT_MODES: Record<ReceiptEmphasis, number> = { regular: 0, bold: 0x08, large: 0x18, huge: 0x38 };
-
-export function concatenateBytes(parts: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
-  let offset = 0;
-  for (const part of parts) {
-    bytes.set(part, offset);
-    offset += part.length;
-  }
-  return bytes;
-}
 
 export function isPrintableAscii(text: string): boolean {
   return /^[\x20-\x7e]*$/.test(text);

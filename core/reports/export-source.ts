@@ -2,23 +2,15 @@ import { between, count, eq, max, min } from 'drizzle-orm';
 
 import { type BillDetail, listBillDetails } from '@/core/billing/bill-queries';
 import { bills } from '@/core/billing/bill-tables';
-import { CommandError } from '@/core/database/command-error';
 import type { Database } from '@/core/database/database';
 import type { ProgressCallback } from '@/core/export/zip-stream';
 import { getStateName } from '@/core/outlet/gst-states';
-import { isHistoryIncomplete } from '@/core/sync/sync-progress';
 import type { DateRange, IsoDate } from '@/core/time/india-time';
 
 export type BillDateField = 'businessDate' | 'invoiceDate';
 
 export const EXPORT_ERROR_CODES = ['historyIncomplete', 'noBills', 'noGstBills'] as const;
 export type ExportErrorCode = (typeof EXPORT_ERROR_CODES)[number];
-
-export function assertHistoryComplete(database: Database): void {
-  if (isHistoryIncomplete(database)) {
-    throw new CommandError<ExportErrorCode>('historyIncomplete', 'restoreStage must be "complete" to export');
-  }
-}
 
 /** From the first bill's date to the last bill's. Null without bills. */
 export function findBillDateRange({ orm }: Database, dateField: BillDateField): DateRange | null {

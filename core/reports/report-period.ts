@@ -1,11 +1,7 @@
-import {
-  addDays,
-  type DateRange,
-  getFinancialYear,
-  ISO_DATE_FORMAT,
-  type IsoDate,
-  parseIsoDate,
-} from '@/core/time/india-time';
+import { addMonths, countDays, getMonthRange } from '@/core/time/date-ranges';
+import { addDays, type DateRange, getFinancialYear, type IsoDate } from '@/core/time/india-time';
+
+export { addMonths, getMonthRange, listDates, splitByMonth } from '@/core/time/date-ranges';
 
 export const PERIOD_PRESETS = [
   'today',
@@ -18,38 +14,6 @@ export const PERIOD_PRESETS = [
 export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
 
 export type ReportPeriod = { preset: PeriodPreset } | { preset: 'custom'; range: DateRange };
-
-/** A day that the target month lacks becomes its last day. */
-export function addMonths(date: IsoDate, monthCount: number): IsoDate {
-  return parseIsoDate(date).add(monthCount, 'month').format(ISO_DATE_FORMAT);
-}
-
-export function countDays({ startDate, endDate }: DateRange): number {
-  return parseIsoDate(endDate).diff(parseIsoDate(startDate), 'day') + 1;
-}
-
-export function getMonthRange(date: IsoDate): DateRange {
-  const day = parseIsoDate(date);
-  return {
-    startDate: day.startOf('month').format(ISO_DATE_FORMAT),
-    endDate: day.endOf('month').format(ISO_DATE_FORMAT),
-  };
-}
-
-export function listDates(range: DateRange): IsoDate[] {
-  return Array.from({ length: countDays(range) }, (_, index) => addDays(range.startDate, index));
-}
-
-/** The part of `range` in each calendar month. */
-export function splitByMonth(range: DateRange): DateRange[] {
-  const months: DateRange[] = [];
-  for (let { startDate } = range; startDate <= range.endDate;) {
-    const monthEndDate = getMonthRange(startDate).endDate;
-    months.push({ startDate, endDate: monthEndDate < range.endDate ? monthEndDate : range.endDate });
-    startDate = addDays(monthEndDate, 1);
-  }
-  return months;
-}
 
 /** A period that is still running ends on `today`. */
 export function getPeriodRange(period: ReportPeriod, today: IsoDate): DateRange {

@@ -4,9 +4,10 @@ import { billCancellations, bills } from '@/core/billing/bill-tables';
 import type { Database } from '@/core/database/database';
 import { multiplyByRatio } from '@/core/money/arithmetic';
 import { getSalesTotal, listSales } from '@/core/sales/sales-queries';
+import { countDays } from '@/core/time/date-ranges';
 import { addDays, type DateRange, getTimeMsAt, type IsoDate } from '@/core/time/india-time';
 
-import { countDays, getPeriodRange, getPreviousRange, type ReportPeriod } from './report-period';
+import { getPeriodRange, getPreviousRange, type ReportPeriod } from './report-period';
 
 /** The figures that are compared between periods. */
 export interface SalesFigures {

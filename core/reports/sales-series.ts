@@ -4,9 +4,8 @@ import type { Database } from '@/core/database/database';
 import { sumBy } from '@/core/money/arithmetic';
 import type { SalesRow } from '@/core/sales/sales-queries';
 import { dailyTotals } from '@/core/sales/sales-tables';
+import { countDays, listDates, splitByMonth } from '@/core/time/date-ranges';
 import { addDays, type DateRange } from '@/core/time/india-time';
-
-import { countDays, listDates, splitByMonth } from './report-period';
 
 const MAX_DAY_POINT_COUNT = 45;
 const SINGLE_DAY_POINT_COUNT = 7;

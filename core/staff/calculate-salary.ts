@@ -1,5 +1,5 @@
 import { multiplyByRatio, sumBy } from '@/core/money/arithmetic';
-import { countDays, getMonthRange } from '@/core/reports/report-period';
+import { countDays, getMonthRange } from '@/core/time/date-ranges';
 import type { IsoDate } from '@/core/time/india-time';
 
 import {

@@ -2,10 +2,12 @@ import type { AccountContext } from '@/core/database/account-context';
 import { CommandError } from '@/core/database/command-error';
 import type { Database } from '@/core/database/database';
 import { deleteRecord, findRecord, getRecord, putRecord } from '@/core/database/records';
+import { assertNotFuture } from '@/core/outlet/assert-not-future';
+import { assertHistoryComplete } from '@/core/sync/sync-progress';
 import type { IsoDate } from '@/core/time/india-time';
 
+import { assertPositivePaise } from './assert-positive-paise';
 import { rebuildSalaryMonths } from './salary-months';
-import { assertHistoryRestored, assertNotFuture, assertPositivePaise } from './staff-checks';
 import {
   type AttendanceKind,
   type AttendanceMark,
@@ -73,7 +75,7 @@ export function markAttendance(
 export function markRemainingPresent(context: AccountContext, date: IsoDate): void {
   const { database } = context;
   // A mark that is not restored yet would be overwritten.
-  assertHistoryRestored(database);
+  assertHistoryComplete(database);
   database.runTransaction(() => {
     for (const member of database.orm.select().from(staffMembers).all()) {
       if (isEmployedOn(member, date) && findAttendance(database, member.id, date) === null) {

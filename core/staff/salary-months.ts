@@ -1,8 +1,8 @@
 import { and, between, eq } from 'drizzle-orm';
 
 import type { Database } from '@/core/database/database';
-import { getMonthRange } from '@/core/reports/report-period';
-import type { RowChange } from '@/core/sync/merge-records';
+import { listChangedRows, type RowChange } from '@/core/sync/row-changes';
+import { getMonthRange } from '@/core/time/date-ranges';
 
 import { sumMonthEntries } from './calculate-salary';
 import { type MonthTotals, salaryEntries, type SalaryEntry, salaryMonths } from './staff-tables';
@@ -49,8 +49,5 @@ export function rebuildSalaryMonths(database: Database, changedEntries: EntryKey
 
 /** Call it in the transaction of a pulled page, after its rows are written. */
 export function updateSalaryMonths(database: Database, changes: RowChange[]): void {
-  const changedEntries = changes
-    .filter(({ table }) => table === salaryEntries)
-    .flatMap(({ previousRow, row }) => [previousRow, row].flatMap((version) => version ?? []));
-  rebuildSalaryMonths(database, changedEntries as SalaryEntry[]);
+  rebuildSalaryMonths(database, listChangedRows(changes, [salaryEntries]));
 }

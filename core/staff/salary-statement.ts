@@ -4,6 +4,7 @@ import { getOutlet } from '@/core/outlet/outlet';
 import type { Outlet } from '@/core/outlet/outlet-tables';
 import type { ReceiptDocument } from '@/core/receipts/receipt-document';
 import { createDocument, createPairRow, createTextRow, DIVIDER } from '@/core/receipts/receipt-rows';
+import { assertHistoryComplete } from '@/core/sync/sync-progress';
 import { type IsoDate, parseIsoDate } from '@/core/time/india-time';
 import { formatReceiptText } from '@/core/whatsapp/receipt-text';
 import { sendWhatsAppText } from '@/core/whatsapp/send-whatsapp';
@@ -12,7 +13,6 @@ import { formatDayMonth, formatMonth } from '@/locales/format-dates';
 
 import { getBalanceLabel, listWorkingLines } from './balance-working';
 import { findMonthRegister, type MonthRegister } from './month-register';
-import { assertHistoryRestored } from './staff-checks';
 import { ATTENDANCE_KINDS } from './staff-tables';
 
 /** "1–5, 7, 9–10", from ascending `days`. */
@@ -61,7 +61,7 @@ export async function sendSalaryStatement(
   staffId: string,
   date: IsoDate,
 ): Promise<void> {
-  assertHistoryRestored(database);
+  assertHistoryComplete(database);
   const register = findMonthRegister(database, staffId, date);
   if (!register) throw new Error(`staff_members has no record with id ${staffId}`);
   const text = formatReceiptText(createStatement(register, getOutlet(database)));

@@ -4,11 +4,13 @@ import type { AccountContext } from '@/core/database/account-context';
 import { CommandError } from '@/core/database/command-error';
 import type { Database } from '@/core/database/database';
 import { getRecord, putRecord } from '@/core/database/records';
-import { getMonthRange } from '@/core/reports/report-period';
+import { assertNotFuture } from '@/core/outlet/assert-not-future';
+import { assertHistoryComplete } from '@/core/sync/sync-progress';
+import { getMonthRange } from '@/core/time/date-ranges';
 import type { IsoDate } from '@/core/time/india-time';
 
+import { assertPositivePaise } from './assert-positive-paise';
 import { getSalaryPaise } from './calculate-salary';
-import { assertHistoryRestored, assertNotFuture, assertPositivePaise } from './staff-checks';
 import {
   ATTENDANCE_KINDS,
   type DatedSalary,
@@ -59,7 +61,7 @@ export function updateStaffDetails(context: AccountContext, staffId: string, det
   const member = getRecord(database, staffMembers, staffId);
   if (joinedOn > member.joinedOn) {
     assertNotFuture(context, joinedOn);
-    assertHistoryRestored(database);
+    assertHistoryComplete(database);
     if (hasAttendanceBefore(database, staffId, joinedOn)) {
       throw new CommandError('markedBeforeJoining', `staff ${staffId} has attendance before ${joinedOn}`);
     }

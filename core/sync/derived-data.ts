@@ -3,23 +3,20 @@ import { eq } from 'drizzle-orm';
 import { billCancellations, bills, paymentCorrections } from '@/core/billing/bill-tables';
 import type { AccountContext } from '@/core/database/account-context';
 import type { Database } from '@/core/database/database';
-import { deleteRecord, type RecordTable } from '@/core/database/records';
+import { deleteRecord } from '@/core/database/records';
 import { markStockStale } from '@/core/inventory/stale-stock';
 import { openOrders } from '@/core/orders/order-tables';
 import { rebuildDailyTotals } from '@/core/sales/daily-totals';
 import { updateSalaryMonths } from '@/core/staff/salary-months';
 import type { IsoDate } from '@/core/time/india-time';
 
-import type { RowChange } from './merge-records';
+import { listChangedRows, type RowChange } from './row-changes';
 import { getSyncProgress, updateSyncProgress } from './sync-progress';
 
-const SALES_TABLES: RecordTable[] = [bills, billCancellations, paymentCorrections];
-
 function listBusinessDates(changes: RowChange[]): IsoDate[] {
-  const dates = changes
-    .filter(({ table }) => SALES_TABLES.includes(table))
-    .flatMap(({ previousRow, row }) => [previousRow, row].flatMap((version) => version ?? []))
-    .map((row) => row.businessDate as IsoDate);
+  const dates = listChangedRows(changes, [bills, billCancellations, paymentCorrections]).map(
+    (row) => row.businessDate,
+  );
   return [...new Set(dates)];
 }
 

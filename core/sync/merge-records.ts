@@ -1,20 +1,15 @@
-import { and, eq, getTableName, inArray, sql } from 'drizzle-orm';
+import { and, eq, getTableName, inArray } from 'drizzle-orm';
 
 import type { SyncRecord } from '@/core/api/account-api';
 import { billCancellations, bills } from '@/core/billing/bill-tables';
 import type { Database } from '@/core/database/database';
 import { recordVersions } from '@/core/database/database-tables';
+import { getInsertedValue } from '@/core/database/prepared-query';
 import type { RecordTable } from '@/core/database/records';
 
 import type { RecordVersion } from './pending-records';
 import { decodeRow, encodeRow, type Row } from './record-format';
-
-/** `previousRow` is undefined for a new record, and `row` for a deleted one. */
-export interface RowChange {
-  table: RecordTable;
-  previousRow: Row | undefined;
-  row: Row | undefined;
-}
+import type { RowChange } from './row-changes';
 
 export interface MergeResult {
   changes: RowChange[];
@@ -68,7 +63,11 @@ function writeCleanVersions({ orm }: Database, records: SyncRecord[]): void {
     )
     .onConflictDoUpdate({
       target: [recordVersions.tableName, recordVersions.recordId],
-      set: { updatedAt: sql`excluded.updated_at`, isDeleted: sql`excluded.is_deleted`, ...cleanState },
+      set: {
+        updatedAt: getInsertedValue(recordVersions.updatedAt),
+        isDeleted: getInsertedValue(recordVersions.isDeleted),
+        ...cleanState,
+      },
     })
     .run();
 }

@@ -1,3 +1,4 @@
+import { CommandError } from '@/core/database/command-error';
 import type { Database } from '@/core/database/database';
 import type { IsoDate } from '@/core/time/india-time';
 
@@ -81,4 +82,12 @@ export function isInitialRestorePending(database: Database): boolean {
 /** Whether figures that depend on older bills may still be too low. */
 export function isHistoryIncomplete(database: Database): boolean {
   return getSyncProgress(database).restoreStage !== 'complete';
+}
+
+/** Guards a command whose result would be wrong while older records are missing. */
+export function assertHistoryComplete(database: Database): void {
+  const { restoreStage } = getSyncProgress(database);
+  if (restoreStage !== 'complete') {
+    throw new CommandError('historyIncomplete', `restoreStage must be "complete", got "${restoreStage}"`);
+  }
 }

@@ -1,10 +1,10 @@
 import type { AccountContext } from '@/core/database/account-context';
 import { getCurrentBusinessDate } from '@/core/outlet/outlet';
-import { addMonths, getMonthRange, listDates } from '@/core/reports/report-period';
 import { findMonthRegister } from '@/core/staff/month-register';
 import { markAttendance, saveMoneyEntry } from '@/core/staff/salary-entries';
 import { addStaffMember, changeSalary, setStaffActive } from '@/core/staff/staff-members';
 import type { AttendanceKind, MoneyKind } from '@/core/staff/staff-tables';
+import { addMonths, getMonthRange, listDates } from '@/core/time/date-ranges';
 import { addDays, type IsoDate, parseIsoDate } from '@/core/time/india-time';
 
 import { createDemoRandom, type DemoRandom } from './demo-support';

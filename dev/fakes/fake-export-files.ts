@@ -1,4 +1,4 @@
-import { concatenateBytes } from '@/core/export/zip-stream';
+import { concatenateBytes } from '@/core/bytes/concatenate-bytes';
 import type { ExportFile, ExportFiles } from '@/core/platform/sharing';
 
 export class FakeExportFiles implements ExportFiles {

@@ -1,8 +1,8 @@
 import type { SkFont } from '@shopify/react-native-skia';
 
+import { concatenateBytes } from '@/core/bytes/concatenate-bytes';
 import { type Bitmap, createBitmap, getBytesPerRow, packAlphaChannel } from '@/core/printing/bitmap';
 import { drawPixels } from '@/core/printing/draw-pixels';
-import { concatenateBytes } from '@/core/printing/escpos';
 import { COLUMN_WIDTH_DOTS } from '@/core/printing/paper';
 import type { SkiaApi } from '@/core/printing/skia-runtime';
 

@@ -1,9 +1,9 @@
 import type { AccountContext } from '@/core/database/account-context';
-import { listDates } from '@/core/reports/report-period';
 import { findMonthRegister, type MonthRegister } from '@/core/staff/month-register';
 import { markAttendance, saveMoneyEntry } from '@/core/staff/salary-entries';
 import { addStaffMember, type NewStaffInput } from '@/core/staff/staff-members';
 import type { AttendanceKind, MoneyKind } from '@/core/staff/staff-tables';
+import { listDates } from '@/core/time/date-ranges';
 import type { IsoDate } from '@/core/time/india-time';
 
 /** Adds a member on ₹15,000 a month since 1 September 2026, and returns the id. */

@@ -1,6 +1,6 @@
 import JSZip from 'jszip';
 
-import { concatenateBytes } from '@/core/export/zip-stream';
+import { concatenateBytes } from '@/core/bytes/concatenate-bytes';
 
 import { ImportRefusal, MAX_UNZIPPED_BYTES } from '../import/import-limits';
 

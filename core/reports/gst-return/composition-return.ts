@@ -1,6 +1,7 @@
 import type { BillDetail } from '@/core/billing/bill-queries';
 import { defineAmountColumn, type TotalledColumn, TotalledSheet } from '@/core/export/totalled-sheet';
 import type { Workbook } from '@/core/export/workbook';
+import { getMonthOfDate } from '@/core/time/date-ranges';
 import { formatMonth } from '@/locales/format-dates';
 
 import type { GstReturn } from './gst-return';
@@ -20,7 +21,7 @@ export class CompositionReturn implements GstReturn {
   private readonly totalsByMonth = new Map<string, typeof ZERO_MONTH>();
 
   addBill({ bill, cancellation }: BillDetail): void {
-    const month = bill.invoiceDate.slice(0, 'YYYY-MM'.length);
+    const month = getMonthOfDate(bill.invoiceDate);
     const totals = this.totalsByMonth.get(month) ?? { ...ZERO_MONTH };
     this.totalsByMonth.set(month, totals);
     totals.issuedCount += 1;

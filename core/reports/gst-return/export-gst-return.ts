@@ -6,9 +6,10 @@ import { scaleProgress } from '@/core/export/export-progress';
 import { exportWorkbook, exportWorkbookArchive, type WorkbookJob } from '@/core/export/export-workbooks';
 import { Workbook } from '@/core/export/workbook';
 import type { ProgressCallback } from '@/core/export/zip-stream';
+import { assertHistoryComplete } from '@/core/sync/sync-progress';
 import type { DateRange } from '@/core/time/india-time';
 
-import { assertHistoryComplete, type ExportErrorCode, formatRangeName, visitBills } from '../export-source';
+import { type ExportErrorCode, formatRangeName, visitBills } from '../export-source';
 import { CompositionReturn } from './composition-return';
 import type { GstReturn } from './gst-return';
 import { Gstr1Return } from './gstr1-return';

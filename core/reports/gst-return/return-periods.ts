@@ -1,8 +1,8 @@
 import type { Database } from '@/core/database/database';
+import { addMonths, getMonthRange } from '@/core/time/date-ranges';
 import { addDays, type DateRange, type IsoDate, parseIsoDate } from '@/core/time/india-time';
 
 import { findBillDateRange } from '../export-source';
-import { addMonths, getMonthRange } from '../report-period';
 
 export const RETURN_FREQUENCIES = ['month', 'quarter'] as const;
 export type ReturnFrequency = (typeof RETURN_FREQUENCIES)[number];

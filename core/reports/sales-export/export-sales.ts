@@ -9,16 +9,11 @@ import { TotalledSheet } from '@/core/export/totalled-sheet';
 import { Workbook } from '@/core/export/workbook';
 import type { ProgressCallback } from '@/core/export/zip-stream';
 import { sumBy } from '@/core/money/arithmetic';
+import { assertHistoryComplete } from '@/core/sync/sync-progress';
+import { splitByMonth } from '@/core/time/date-ranges';
 import type { DateRange } from '@/core/time/india-time';
 
-import {
-  assertHistoryComplete,
-  countBillsByDate,
-  type ExportErrorCode,
-  formatRangeName,
-  visitBills,
-} from '../export-source';
-import { splitByMonth } from '../report-period';
+import { countBillsByDate, type ExportErrorCode, formatRangeName, visitBills } from '../export-source';
 import { BILL_COLUMNS, createBillRow, createItemRow, ITEM_COLUMNS } from './bill-rows';
 import { TaxSummary } from './tax-summary';
 

@@ -1,4 +1,5 @@
-import { getPeriodRange, getPreviousRange, splitByMonth } from '@/core/reports/report-period';
+import { getPeriodRange, getPreviousRange } from '@/core/reports/report-period';
+import { splitByMonth } from '@/core/time/date-ranges';
 import { formatCompactRupees, listAxisTicks } from '@/presentation/reports/charts/chart-scale';
 
 function formatRange({ startDate, endDate }) {
