@@ -7,9 +7,8 @@ import { setCustomer } from '@/core/orders/edit-order';
 import { businessCustomerSchema } from '@/core/orders/order-schemas';
 import type { BusinessCustomer, OpenOrder } from '@/core/orders/order-tables';
 import { useAccountContext } from '@/presentation/database/account-context';
-import { FormSheet } from '@/presentation/ordering/form-sheet';
 import { FormStateField } from '@/presentation/settings/state-field';
-import { type Disclosure, FormTextField, Text, useCommand } from '@/presentation/theme';
+import { type Disclosure, FormSheet, FormTextField, Text, useCommand } from '@/presentation/theme';
 
 interface BusinessSheetProps {
   order: OpenOrder;

@@ -11,13 +11,13 @@ import { setDiscount } from '@/core/orders/edit-order';
 import type { OpenOrder } from '@/core/orders/order-tables';
 import { getSubtotalPaise } from '@/core/orders/store-order';
 import { useAccountContext } from '@/presentation/database/account-context';
-import { FormSheet } from '@/presentation/ordering/form-sheet';
 import { usePinPrompt } from '@/presentation/pin';
 import {
   Chip,
   ChipRow,
   type Disclosure,
   FormSegmentedControl,
+  FormSheet,
   FormTextField,
   useCommand,
 } from '@/presentation/theme';

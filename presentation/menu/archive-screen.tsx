@@ -13,6 +13,8 @@ import { useLiveQuery } from '@/presentation/database/use-live-query';
 import { useLanguage } from '@/presentation/i18n';
 import {
   EmptyState,
+  getGroupPosition,
+  GroupedRow,
   GUTTER,
   IconButton,
   ListRow,
@@ -22,7 +24,6 @@ import {
   useTheme,
 } from '@/presentation/theme';
 
-import { getGroupPosition, GroupedRow } from './grouped-row';
 import { useDeleteCategory, useDeleteMenuItem } from './use-delete-from-menu';
 
 function ArchivedRow({ record }: { record: Category | MenuItem }): ReactElement {

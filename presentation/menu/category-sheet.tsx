@@ -9,8 +9,7 @@ import { isCategoryNameTaken } from '@/core/menu/menu-queries';
 import { categoryFormSchema } from '@/core/menu/menu-schemas';
 import type { Category } from '@/core/menu/menu-tables';
 import { useAccountContext } from '@/presentation/database/account-context';
-import { FormSheet } from '@/presentation/ordering/form-sheet';
-import { type Disclosure, useCommand } from '@/presentation/theme';
+import { type Disclosure, FormSheet, useCommand } from '@/presentation/theme';
 
 import { createNamesFormValues, NameField, TranslationFields } from './name-fields';
 

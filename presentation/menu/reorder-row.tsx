@@ -3,9 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 
-import { Icon, IconButton, playLightHaptic, Text, useTheme } from '@/presentation/theme';
-
-import { GroupedRow, type GroupPosition } from './grouped-row';
+import {
+  GroupedRow,
+  type GroupPosition,
+  Icon,
+  IconButton,
+  playLightHaptic,
+  Text,
+  useTheme,
+} from '@/presentation/theme';
 
 interface ReorderRowProps extends GroupPosition {
   name: string;

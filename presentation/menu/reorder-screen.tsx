@@ -12,9 +12,8 @@ import { reorderCategories, reorderMenuItems } from '@/core/menu/reorder-menu';
 import { useAccountContext } from '@/presentation/database/account-context';
 import { useLiveQuery } from '@/presentation/database/use-live-query';
 import { useLanguage } from '@/presentation/i18n';
-import { EmptyState, Screen, useCommand, useTheme } from '@/presentation/theme';
+import { EmptyState, getGroupPosition, Screen, useCommand, useTheme } from '@/presentation/theme';
 
-import { getGroupPosition } from './grouped-row';
 import { ReorderRow } from './reorder-row';
 
 /** Orders the items of `categoryId`, or the categories when it is omitted. Each move is saved at once. */

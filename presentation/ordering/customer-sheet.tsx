@@ -8,9 +8,7 @@ import { setCustomer } from '@/core/orders/edit-order';
 import { customerSchema } from '@/core/orders/order-schemas';
 import type { OpenOrder } from '@/core/orders/order-tables';
 import { useAccountContext } from '@/presentation/database/account-context';
-import { type Disclosure, FormTextField, useCommand } from '@/presentation/theme';
-
-import { FormSheet } from './form-sheet';
+import { type Disclosure, FormSheet, FormTextField, useCommand } from '@/presentation/theme';
 
 export function CustomerSheet({ order, sheet }: { order: OpenOrder; sheet: Disclosure }): ReactElement {
   const { t } = useTranslation('ordering');

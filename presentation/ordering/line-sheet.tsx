@@ -11,9 +11,15 @@ import { lineSchema } from '@/core/orders/order-schemas';
 import type { OpenOrder, OrderLine } from '@/core/orders/order-tables';
 import { useAccountContext } from '@/presentation/database/account-context';
 import { useLanguage } from '@/presentation/i18n';
-import { Chip, ChipRow, type Disclosure, FormTextField, Text, useCommand } from '@/presentation/theme';
-
-import { FormSheet } from './form-sheet';
+import {
+  Chip,
+  ChipRow,
+  type Disclosure,
+  FormSheet,
+  FormTextField,
+  Text,
+  useCommand,
+} from '@/presentation/theme';
 
 const NOTE_PRESETS = ['lessSpicy', 'noOnion', 'noSugar', 'lessOil'] as const;
 

@@ -13,7 +13,6 @@ import { getOpenOrder } from '@/core/orders/order-queries';
 import { useAccountContext } from '@/presentation/database/account-context';
 import { useBusinessDate } from '@/presentation/database/use-business-date';
 import { useDateFormat } from '@/presentation/i18n';
-import { FormSheet } from '@/presentation/ordering/form-sheet';
 import { useOrderNavigation } from '@/presentation/ordering/use-order-navigation';
 import { usePinPrompt } from '@/presentation/pin';
 import {
@@ -21,6 +20,7 @@ import {
   Chip,
   ChipRow,
   type Disclosure,
+  FormSheet,
   FormSwitchRow,
   FormTextField,
   runAfterSheetsClose,

@@ -11,9 +11,8 @@ import { PaymentModeCards } from '@/presentation/billing/payment-mode-cards';
 import { SplitPaymentFields } from '@/presentation/billing/split-payment-fields';
 import { usePaymentForm } from '@/presentation/billing/use-payment-form';
 import { useAccountContext } from '@/presentation/database/account-context';
-import { FormSheet } from '@/presentation/ordering/form-sheet';
 import { usePinPrompt } from '@/presentation/pin';
-import { type Disclosure, showToast, useCommand } from '@/presentation/theme';
+import { type Disclosure, FormSheet, showToast, useCommand } from '@/presentation/theme';
 
 interface PaymentCorrectionSheetProps {
   bill: Bill;

@@ -6,8 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { updateOutlet } from '@/core/outlet/outlet';
 import { receiptFooterSchema } from '@/core/printing/receipt-footer-schema';
 import { useAccountContext } from '@/presentation/database/account-context';
-import { FormSheet } from '@/presentation/ordering/form-sheet';
-import { type Disclosure, FormTextField, useCommand } from '@/presentation/theme';
+import { type Disclosure, FormSheet, FormTextField, useCommand } from '@/presentation/theme';
 
 export function FooterSheet({
   sheet,

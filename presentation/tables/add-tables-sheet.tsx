@@ -9,9 +9,9 @@ import { createTables, MAX_SEAT_COUNT, type TableBatch } from '@/core/tables/tab
 import { createTableLabels } from '@/core/tables/table-labels';
 import { MAX_BATCH_TABLE_COUNT, tableBatchSchema } from '@/core/tables/table-schema';
 import { useAccountContext } from '@/presentation/database/account-context';
-import { FormSheet } from '@/presentation/ordering/form-sheet';
 import {
   type Disclosure,
+  FormSheet,
   FormTextField,
   showToast,
   StatusLabel,

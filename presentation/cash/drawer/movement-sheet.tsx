@@ -12,9 +12,15 @@ import { formatRupees } from '@/core/money/format-money';
 import type { IsoDate } from '@/core/time/india-time';
 import { useAccountContext } from '@/presentation/database/account-context';
 import { useDateFormat } from '@/presentation/i18n';
-import { FormSheet } from '@/presentation/ordering/form-sheet';
 import { usePinPrompt } from '@/presentation/pin';
-import { Chip, ChipRow, type Disclosure, FormMoneyField, FormTextField } from '@/presentation/theme';
+import {
+  Chip,
+  ChipRow,
+  type Disclosure,
+  FormMoneyField,
+  FormSheet,
+  FormTextField,
+} from '@/presentation/theme';
 
 import { useCashCommand } from '../use-cash-command';
 

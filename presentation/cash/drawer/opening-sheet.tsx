@@ -13,9 +13,8 @@ import { formatAmountInput, formatRupees } from '@/core/money/format-money';
 import { useAccountContext } from '@/presentation/database/account-context';
 import { useLiveQuery } from '@/presentation/database/use-live-query';
 import { useDateFormat } from '@/presentation/i18n';
-import { FormSheet } from '@/presentation/ordering/form-sheet';
 import { usePinPrompt } from '@/presentation/pin';
-import { Chip, ChipRow, type Disclosure, FormMoneyField, useTheme } from '@/presentation/theme';
+import { Chip, ChipRow, type Disclosure, FormMoneyField, FormSheet, useTheme } from '@/presentation/theme';
 
 import { useCashCommand } from '../use-cash-command';
 

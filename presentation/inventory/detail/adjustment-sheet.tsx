@@ -8,8 +8,7 @@ import type { StockAdjustment } from '@/core/inventory/inventory-tables';
 import { addAdjustment } from '@/core/inventory/stock-entries';
 import type { StockLevel } from '@/core/inventory/stock-levels';
 import { useAccountContext } from '@/presentation/database/account-context';
-import { FormSheet } from '@/presentation/ordering/form-sheet';
-import { type Disclosure, FormTextField, showToast, useCommand } from '@/presentation/theme';
+import { type Disclosure, FormSheet, FormTextField, showToast, useCommand } from '@/presentation/theme';
 
 import { FormQuantityField } from '../quantity-field';
 import { useStockFormat } from '../use-stock-format';

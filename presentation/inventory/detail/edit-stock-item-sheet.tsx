@@ -8,8 +8,7 @@ import type { StockItem } from '@/core/inventory/inventory-tables';
 import { formatQuantity } from '@/core/inventory/quantity';
 import { isStockNameTaken, updateStockItem } from '@/core/inventory/stock-items';
 import { useAccountContext } from '@/presentation/database/account-context';
-import { FormSheet } from '@/presentation/ordering/form-sheet';
-import { type Disclosure, FormTextField, useCommand } from '@/presentation/theme';
+import { type Disclosure, FormSheet, FormTextField, useCommand } from '@/presentation/theme';
 
 import { FormQuantityField } from '../quantity-field';
 

@@ -9,8 +9,14 @@ import { addPurchase, type PurchaseInput } from '@/core/inventory/stock-entries'
 import type { StockLevel } from '@/core/inventory/stock-levels';
 import { useAccountContext } from '@/presentation/database/account-context';
 import { useToday } from '@/presentation/i18n';
-import { FormSheet } from '@/presentation/ordering/form-sheet';
-import { Banner, type Disclosure, FormDateField, showToast, useCommand } from '@/presentation/theme';
+import {
+  Banner,
+  type Disclosure,
+  FormDateField,
+  FormSheet,
+  showToast,
+  useCommand,
+} from '@/presentation/theme';
 
 import { CostFields } from '../cost-fields';
 import { useStockFormat } from '../use-stock-format';

@@ -8,8 +8,17 @@ import { listDishesByMargin } from '@/core/inventory/dishes';
 import { createMenuSearchIndex, searchMenu } from '@/core/menu/search-menu';
 import { HistoryNotice } from '@/presentation/backup';
 import { useLiveQuery } from '@/presentation/database/use-live-query';
-import { getGroupPosition, GroupedRow } from '@/presentation/menu/grouped-row';
-import { Chip, ChipRow, EmptyState, GUTTER, SearchField, Text, useTheme } from '@/presentation/theme';
+import {
+  Chip,
+  ChipRow,
+  EmptyState,
+  getGroupPosition,
+  GroupedRow,
+  GUTTER,
+  SearchField,
+  Text,
+  useTheme,
+} from '@/presentation/theme';
 
 import { openRecipe } from '../inventory-routes';
 import { DishRow } from './dish-row';

@@ -7,13 +7,14 @@ import { getStockStatus, type StockLevel, sumStockValuePaise } from '@/core/inve
 import { getNameKey } from '@/core/menu/name-key';
 import { formatRupees } from '@/core/money/format-money';
 import { HistoryNotice } from '@/presentation/backup';
-import { getGroupPosition, GroupedRow } from '@/presentation/menu/grouped-row';
 import {
   Card,
   Chip,
   ChipRow,
   EmptyState,
   FAB_CLEARANCE,
+  getGroupPosition,
+  GroupedRow,
   SearchField,
   Text,
   useTheme,

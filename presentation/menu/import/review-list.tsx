@@ -6,9 +6,8 @@ import { View } from 'react-native';
 import type { LineError } from '@/core/menu/import/imported-menu';
 import { countPlannedItems, type PlannedItem } from '@/core/menu/import/plan-import';
 import { formatCount } from '@/core/money/format-money';
-import { EmptyState, GUTTER, Text, useTheme } from '@/presentation/theme';
+import { EmptyState, GroupedRow, GUTTER, Text, useTheme } from '@/presentation/theme';
 
-import { GroupedRow } from '../grouped-row';
 import { SectionHeader } from '../section-header';
 import { LineErrorRow } from './line-error-row';
 import { PlannedItemRow } from './planned-item-row';

@@ -1,8 +1,7 @@
 import type { LineError } from '@/core/menu/import/imported-menu';
 import type { PlannedItem } from '@/core/menu/import/plan-import';
 import { getNameKey } from '@/core/menu/name-key';
-
-import { getGroupPosition, type GroupPosition } from '../grouped-row';
+import { getGroupPosition, type GroupPosition } from '@/presentation/theme';
 
 export type ReviewRow =
   | { type: 'errorHeader'; count: number }

@@ -7,9 +7,15 @@ import { MEAL_TIMES } from '@/core/meal-times/meal-time-tables';
 import { formatItemPrice } from '@/core/menu/item-price';
 import type { MenuItem } from '@/core/menu/menu-tables';
 import { useLanguage } from '@/presentation/i18n';
-import { StatusLabel, Switch, Text, Touchable, useTheme } from '@/presentation/theme';
-
-import { GroupedRow, type GroupPosition } from '../grouped-row';
+import {
+  GroupedRow,
+  type GroupPosition,
+  StatusLabel,
+  Switch,
+  Text,
+  Touchable,
+  useTheme,
+} from '@/presentation/theme';
 
 interface ItemRowProps extends GroupPosition {
   item: MenuItem;

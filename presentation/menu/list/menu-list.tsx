@@ -7,9 +7,8 @@ import { setMenuItemInStock } from '@/core/menu/item-commands';
 import type { Category } from '@/core/menu/menu-tables';
 import { useAccountContext } from '@/presentation/database/account-context';
 import { useLanguage } from '@/presentation/i18n';
-import { FAB_CLEARANCE, IconButton, ListRow, useCommand } from '@/presentation/theme';
+import { FAB_CLEARANCE, GroupedRow, IconButton, ListRow, useCommand } from '@/presentation/theme';
 
-import { GroupedRow } from '../grouped-row';
 import { SectionHeader } from '../section-header';
 import { useOpenMenuEditor } from '../use-open-menu-editor';
 import { ItemRow } from './item-row';

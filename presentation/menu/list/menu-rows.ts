@@ -1,7 +1,6 @@
 import type { MenuSection } from '@/core/menu/menu-sections';
 import type { Category, MenuItem } from '@/core/menu/menu-tables';
-
-import { getGroupPosition, type GroupPosition } from '../grouped-row';
+import { getGroupPosition, type GroupPosition } from '@/presentation/theme';
 
 export type MenuRow = { key: string } & (
   | { type: 'header'; section: MenuSection }

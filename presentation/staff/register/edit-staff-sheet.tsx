@@ -8,8 +8,7 @@ import { type StaffDetails, updateStaffDetails } from '@/core/staff/staff-member
 import { staffDetailsFormSchema } from '@/core/staff/staff-schemas';
 import type { StaffMember } from '@/core/staff/staff-tables';
 import { useAccountContext } from '@/presentation/database/account-context';
-import { FormSheet } from '@/presentation/ordering/form-sheet';
-import { type Disclosure, showToast, useCommand } from '@/presentation/theme';
+import { type Disclosure, FormSheet, showToast, useCommand } from '@/presentation/theme';
 
 import { StaffDetailFields } from '../staff-detail-fields';
 

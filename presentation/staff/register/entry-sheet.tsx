@@ -11,7 +11,6 @@ import type { IsoDate } from '@/core/time/india-time';
 import { useIsHistoryIncomplete } from '@/presentation/backup';
 import { useAccountContext } from '@/presentation/database/account-context';
 import { useBusinessDate } from '@/presentation/database/use-business-date';
-import { FormSheet } from '@/presentation/ordering/form-sheet';
 import {
   Chip,
   ChipRow,
@@ -19,6 +18,7 @@ import {
   FormDateField,
   FormMoneyField,
   FormSegmentedControl,
+  FormSheet,
   FormTextField,
   showToast,
   useConfirm,

@@ -12,11 +12,11 @@ import type { IsoDate } from '@/core/time/india-time';
 import { useAccountContext } from '@/presentation/database/account-context';
 import { useBusinessDate } from '@/presentation/database/use-business-date';
 import { useDateFormat } from '@/presentation/i18n';
-import { FormSheet } from '@/presentation/ordering/form-sheet';
 import {
   type Disclosure,
   FormMoneyField,
   FormSelectField,
+  FormSheet,
   IconButton,
   ListGroup,
   ListRow,

@@ -3,7 +3,10 @@ import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-f
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BottomSheet, Button, type Disclosure, useTheme } from '@/presentation/theme';
+import { Button } from '../components/button';
+import type { Disclosure } from '../hooks/use-disclosure';
+import { useTheme } from '../theme-context';
+import { BottomSheet } from './bottom-sheet';
 
 interface FormSheetProps<Input extends FieldValues, Output> extends PropsWithChildren {
   sheet: Disclosure;

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
-import { useTheme } from '@/presentation/theme';
+import { useTheme } from '../theme-context';
 
 export interface GroupPosition {
   isFirst: boolean;
