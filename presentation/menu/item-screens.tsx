@@ -5,7 +5,7 @@ import { findMenuItem, listActiveCategories } from '@/core/menu/menu-queries';
 import { getOutlet } from '@/core/outlet/outlet';
 import { useAccountContext } from '@/presentation/database/account-context';
 import { useLiveQuery } from '@/presentation/database/use-live-query';
-import { EmptyState, Screen, useGoBack } from '@/presentation/theme';
+import { MissingRecordScreen } from '@/presentation/theme';
 
 import { ItemForm } from './item-form/item-form';
 import { createNewItemValues, createStoredItemValues } from './item-form/item-form-values';
@@ -26,24 +26,19 @@ export function NewItemScreen({ categoryId, name }: { categoryId?: string; name?
 }
 
 export function EditItemScreen({ itemId }: { itemId: string }): ReactElement {
-  const { t } = useTranslation(['menu', 'common']);
+  const { t } = useTranslation('menu');
   const { database } = useAccountContext();
-  const goBack = useGoBack();
   const categories = useLiveQuery(listActiveCategories);
   // Read once, so that neither a pull nor the item's deletion replaces the form while it is on screen.
   const [item] = useState(() => findMenuItem(database, itemId));
 
   if (!item) {
     return (
-      <Screen title={t('item.edit')}>
-        <EmptyState
-          icon="search-x"
-          tone="neutral"
-          title={t('item.missingTitle')}
-          message={t('item.missingMessage')}
-          action={{ label: t('common:actions.back'), onPress: goBack }}
-        />
-      </Screen>
+      <MissingRecordScreen
+        screenTitle={t('item.edit')}
+        title={t('item.missingTitle')}
+        message={t('item.missingMessage')}
+      />
     );
   }
   const hasCategory = categories.some(({ id }) => id === item.categoryId);

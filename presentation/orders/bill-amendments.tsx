@@ -3,15 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { type BillDetail, getCurrentPayments } from '@/core/billing/bill-queries';
 import { getPaymentMode } from '@/core/billing/payments';
-import { ActionSheet, IconButton, useDisclosure } from '@/presentation/theme';
+import { OptionsButton, useDisclosure } from '@/presentation/theme';
 
 import { CancelSheet } from './cancel-sheet';
 import { PaymentCorrectionSheet } from './payment-correction-sheet';
 
 /** The header button for what can still happen to a saved bill. */
 export function BillAmendments({ detail }: { detail: BillDetail }): ReactElement {
-  const { t } = useTranslation(['orders', 'common']);
-  const actionSheet = useDisclosure();
+  const { t } = useTranslation('orders');
   const correctionSheet = useDisclosure();
   const rebillSheet = useDisclosure();
   const cancelSheet = useDisclosure();
@@ -20,27 +19,20 @@ export function BillAmendments({ detail }: { detail: BillDetail }): ReactElement
   return (
     <>
       {!cancellation && (
-        <IconButton
-          icon="ellipsis-vertical"
-          label={t('common:actions.moreOptions')}
-          onPress={actionSheet.open}
+        <OptionsButton
+          title={bill.billNumber}
+          actions={[
+            { icon: 'wallet', label: t('correction.title'), onPress: correctionSheet.open },
+            {
+              icon: 'rotate-ccw',
+              label: t('cancel.rebill'),
+              description: t('cancel.rebillHint'),
+              onPress: rebillSheet.open,
+            },
+            { icon: 'ban', label: t('cancel.title'), isDestructive: true, onPress: cancelSheet.open },
+          ]}
         />
       )}
-      <ActionSheet
-        isOpen={actionSheet.isOpen}
-        onClose={actionSheet.close}
-        title={bill.billNumber}
-        actions={[
-          { icon: 'wallet', label: t('correction.title'), onPress: correctionSheet.open },
-          {
-            icon: 'rotate-ccw',
-            label: t('cancel.rebill'),
-            description: t('cancel.rebillHint'),
-            onPress: rebillSheet.open,
-          },
-          { icon: 'ban', label: t('cancel.title'), isDestructive: true, onPress: cancelSheet.open },
-        ]}
-      />
       <PaymentCorrectionSheet
         bill={bill}
         currentMode={getPaymentMode(getCurrentPayments(detail))}

@@ -10,17 +10,15 @@ import { countActiveJobs, countFailedJobs, findLastFailureCode } from '@/core/pr
 import { useAccountContext } from '@/presentation/database/account-context';
 import { useLiveQuery } from '@/presentation/database/use-live-query';
 import {
-  ActionSheet,
   Button,
   Card,
   Icon,
-  IconButton,
   ListGroup,
   ListRow,
+  OptionsButton,
   Text,
   useCommand,
   useConfirm,
-  useDisclosure,
   useTheme,
 } from '@/presentation/theme';
 
@@ -37,7 +35,6 @@ export function PrinterCard({ printer, paperWidthMm, onChangePrinter }: PrinterC
   const { tw } = useTheme();
   const { t } = useTranslation('printing');
   const confirm = useConfirm();
-  const options = useDisclosure();
   const isPrinting = useLiveQuery(countActiveJobs) > 0;
   const failureCode = useLiveQuery(findLastFailureCode);
   const printTestPage = useCommand(() => queueTestPage(context));
@@ -64,7 +61,14 @@ export function PrinterCard({ printer, paperWidthMm, onChangePrinter }: PrinterC
             {isPrinting ? t('printing') : t('card.description', { width: paperWidthMm })}
           </Text>
         </View>
-        <IconButton icon="ellipsis-vertical" label={t('card.options')} onPress={options.open} />
+        <OptionsButton
+          label={t('card.options')}
+          title={printer.name}
+          actions={[
+            { label: t('card.change'), icon: 'bluetooth-searching', onPress: onChangePrinter },
+            { label: t('card.forget'), icon: 'trash-2', isDestructive: true, onPress: forget.run },
+          ]}
+        />
       </View>
       {failureCode !== null && !isPrinting && <FailureBanner code={failureCode} />}
       <Button
@@ -73,15 +77,6 @@ export function PrinterCard({ printer, paperWidthMm, onChangePrinter }: PrinterC
         size="small"
         isLoading={isPrinting}
         onPress={printTestPage.run}
-      />
-      <ActionSheet
-        isOpen={options.isOpen}
-        onClose={options.close}
-        title={printer.name}
-        actions={[
-          { label: t('card.change'), icon: 'bluetooth-searching', onPress: onChangePrinter },
-          { label: t('card.forget'), icon: 'trash-2', isDestructive: true, onPress: forget.run },
-        ]}
       />
     </Card>
   );

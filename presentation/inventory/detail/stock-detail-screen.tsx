@@ -5,7 +5,7 @@ import { findStockLevel } from '@/core/inventory/stock-levels';
 import { useLiveQuery } from '@/presentation/database/use-live-query';
 import { Button, Screen, useDisclosure } from '@/presentation/theme';
 
-import { MissingRecordScreen } from '../missing-record-screen';
+import { MissingItemScreen } from '../missing-item-screen';
 import { PurchaseSheet } from './purchase-sheet';
 import { StockHistory } from './stock-history';
 import { StockItemActions } from './stock-item-actions';
@@ -15,7 +15,7 @@ export function StockDetailScreen({ stockItemId }: { stockItemId: string }): Rea
   const { t } = useTranslation('inventory');
   const purchaseSheet = useDisclosure();
   const level = useLiveQuery(findStockLevel, stockItemId);
-  if (!level) return <MissingRecordScreen />;
+  if (!level) return <MissingItemScreen />;
 
   return (
     <Screen

@@ -6,8 +6,7 @@ import { deleteStockItem } from '@/core/inventory/stock-items';
 import type { StockLevel } from '@/core/inventory/stock-levels';
 import { useAccountContext } from '@/presentation/database/account-context';
 import {
-  ActionSheet,
-  IconButton,
+  OptionsButton,
   showToast,
   useCommand,
   useConfirm,
@@ -22,7 +21,6 @@ export function StockItemActions({ level }: { level: StockLevel }): ReactElement
   const context = useAccountContext();
   const confirm = useConfirm();
   const goBack = useGoBack();
-  const actionSheet = useDisclosure();
   const editSheet = useDisclosure();
   const { id, name } = level;
 
@@ -42,14 +40,7 @@ export function StockItemActions({ level }: { level: StockLevel }): ReactElement
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-vertical"
-        label={t('common:actions.moreOptions')}
-        onPress={actionSheet.open}
-      />
-      <ActionSheet
-        isOpen={actionSheet.isOpen}
-        onClose={actionSheet.close}
+      <OptionsButton
         title={name}
         actions={[
           { icon: 'pencil', label: t('item.edit'), onPress: editSheet.open },

@@ -4,7 +4,7 @@ import type { DishKey } from '@/core/inventory/recipes';
 import { findMenuItem } from '@/core/menu/menu-queries';
 import { useAccountContext } from '@/presentation/database/account-context';
 
-import { MissingRecordScreen } from '../missing-record-screen';
+import { MissingItemScreen } from '../missing-item-screen';
 import { RecipeForm } from './recipe-form';
 import { createRecipeFormValues } from './recipe-form-values';
 
@@ -15,7 +15,7 @@ export function RecipeScreen({ itemId, variationId }: DishKey): ReactElement {
     const item = findMenuItem(database, itemId);
     return item && { item, initialValues: createRecipeFormValues(database, item) };
   });
-  if (!stored) return <MissingRecordScreen />;
+  if (!stored) return <MissingItemScreen />;
 
   // A variation without a recipe of its own opens the item's.
   const ownIndex = stored.initialValues.recipes.findIndex(

@@ -5,17 +5,16 @@ import { setStaffActive } from '@/core/staff/staff-members';
 import type { StaffMember } from '@/core/staff/staff-tables';
 import { useAccountContext } from '@/presentation/database/account-context';
 import { useDateFormat } from '@/presentation/i18n';
-import { ActionSheet, IconButton, useCommand, useConfirm, useDisclosure } from '@/presentation/theme';
+import { OptionsButton, useCommand, useConfirm, useDisclosure } from '@/presentation/theme';
 
 import { EditStaffSheet } from './edit-staff-sheet';
 import { SalarySheet } from './salary-sheet';
 
 export function StaffActions({ member }: { member: StaffMember }): ReactElement {
-  const { t } = useTranslation(['staff', 'common']);
+  const { t } = useTranslation('staff');
   const { formatDate } = useDateFormat();
   const context = useAccountContext();
   const confirm = useConfirm();
-  const actionSheet = useDisclosure();
   const editSheet = useDisclosure();
   const salarySheet = useDisclosure();
 
@@ -32,14 +31,7 @@ export function StaffActions({ member }: { member: StaffMember }): ReactElement 
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-vertical"
-        label={t('common:actions.moreOptions')}
-        onPress={actionSheet.open}
-      />
-      <ActionSheet
-        isOpen={actionSheet.isOpen}
-        onClose={actionSheet.close}
+      <OptionsButton
         title={member.name}
         subtitle={t('member.joined', { date: formatDate(member.joinedOn) })}
         actions={[
