@@ -143,7 +143,7 @@ test('a KOT that failed waits in Unprinted after a restart and prints on Retry',
   await expect(page.getByText('Nothing left to print')).toBeVisible();
 });
 
-test('a closed bill reprints as a duplicate', async ({ page, phone }) => {
+test('only the second copy of a closed bill is a duplicate', async ({ page, phone }) => {
   await phone.openSignedIn({
     arrange(context) {
       pairFakePrinter(context);
@@ -153,8 +153,11 @@ test('a closed bill reprints as a duplicate', async ({ page, phone }) => {
   });
 
   await getButton(page, 'Reprint').click();
+  await waitForSlips(page, 1);
+  await getButton(page, 'Reprint').click({ delay: 500 });
 
-  expect(getSlipText((await waitForSlips(page, 1))[0])).toContain('(Duplicate)');
+  const slipTexts = (await waitForSlips(page, 2)).map(getSlipText);
+  expect(slipTexts.map((text) => text.includes('(Duplicate)'))).toEqual([false, true]);
 });
 
 test("the preview's tools show the printed paper", async ({ page, phone }) => {
