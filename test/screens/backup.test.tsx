@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { updateSyncProgress } from '@/core/sync/sync-progress';
 import { InMemoryServer } from '@/test/support/in-memory-server';
 import { launchApp } from '@/test/support/render-app';
-import { OWNER_PIN } from '@/test/support/small-outlet';
+import { enterPin, pressButton } from '@/test/support/screen-actions';
 import { dumpDatabase, restorePhone, saveBills, setUpPhone } from '@/test/support/sync-phone';
 
 let server;
@@ -15,33 +15,25 @@ beforeEach(async () => {
   phone = await setUpPhone(server);
 });
 
-async function launch(path) {
+async function launchAtPath(path) {
   ({ user } = await launchApp({ services: phone.services, path }));
 }
 
-async function pressButton(name) {
-  await user.press(await screen.findByRole('button', { name }));
-}
-
-async function enterPin() {
-  for (const digit of OWNER_PIN) await pressButton(digit);
-}
-
 async function submitDeletion(text) {
-  await pressButton('Delete my account');
-  await enterPin();
+  await pressButton(user, 'Delete my account');
+  await enterPin(user);
   await user.paste(await screen.findByLabelText('Type DELETE'), text);
-  await pressButton('Delete everything');
+  await pressButton(user, 'Delete everything');
 }
 
 test('"Back up now" sends what a failing server left pending', async () => {
   saveBills(phone.context, 1);
   phone.services.network.serverFault = 'unavailable';
-  await launch('/more/backup');
+  await launchAtPath('/more/backup');
   expect(await screen.findByText('3 changes are only on this phone')).toBeOnTheScreen();
   phone.services.network.serverFault = 'none';
 
-  await pressButton('Back up now');
+  await pressButton(user, 'Back up now');
 
   expect(await screen.findByText('Everything is backed up')).toBeOnTheScreen();
 });
@@ -50,18 +42,18 @@ test('a rejected bill is listed by its number', async () => {
   saveBills(phone.context, 1);
   server.isRecordRefused = ({ table }) => table === 'bills';
 
-  await launch('/more/backup');
+  await launchAtPath('/more/backup');
 
   expect(await screen.findByText('Bill INV2627-0001')).toBeOnTheScreen();
 });
 
 test('signing another phone out needs the PIN and is logged', async () => {
   const lostPhone = await restorePhone(server, 'Lost phone');
-  await launch('/more/backup');
+  await launchAtPath('/more/backup');
 
-  await pressButton('Sign out Lost phone');
-  await pressButton('Sign out');
-  await enterPin();
+  await pressButton(user, 'Sign out Lost phone');
+  await pressButton(user, 'Sign out');
+  await enterPin(user);
 
   expect(await screen.findByText('Lost phone is signed out')).toBeOnTheScreen();
   await expect(lostPhone.runSync()).rejects.toMatchObject({ code: 'device_revoked' });
@@ -77,7 +69,7 @@ test('Home says that its figures are incomplete until the restore ends', async (
     backfillTotalCount: 100,
   });
   phone.services.connectivity.setOnline(false);
-  await launch('/');
+  await launchAtPath('/');
   expect(await screen.findByText('Restoring older bills: 40%')).toBeOnTheScreen();
 
   await act(async () => phone.services.connectivity.setOnline(true));
@@ -86,7 +78,7 @@ test('Home says that its figures are incomplete until the restore ends', async (
 });
 
 test('another word than DELETE deletes nothing', async () => {
-  await launch('/more/delete-account');
+  await launchAtPath('/more/delete-account');
 
   await submitDeletion('YES');
 
@@ -95,7 +87,7 @@ test('another word than DELETE deletes nothing', async () => {
 });
 
 test('a deletion that the server does not confirm erases nothing', async () => {
-  await launch('/more/delete-account');
+  await launchAtPath('/more/delete-account');
   phone.services.network.serverFault = 'unavailable';
 
   await submitDeletion('DELETE');

@@ -7,10 +7,7 @@ import { listUnprintedJobs } from '@/core/printing/unprinted-jobs';
 import { pairFakePrinter } from '@/test/support/pair-fake-printer';
 import { savePrintedBill } from '@/test/support/printing-factories';
 import { renderApp } from '@/test/support/render-app';
-
-async function pressButton(user, name) {
-  await user.press((await screen.findAllByRole('button', { name })).at(-1));
-}
+import { pressButton } from '@/test/support/screen-actions';
 
 test('a denied permission gets an explanation and a link to the settings', async () => {
   const { user, services } = await renderApp({ path: '/more/printer' });

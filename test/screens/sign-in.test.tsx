@@ -17,7 +17,7 @@ beforeEach(() => {
   services = createConnectedServices(server, 'Counter');
 });
 
-async function launch() {
+async function launchWithServices() {
   ({ user } = await launchApp({ services }));
 }
 
@@ -32,13 +32,13 @@ async function submitCode(code = server.challenges.getCode(PHONE_NUMBER)) {
 }
 
 async function openCodeScreen() {
-  await launch();
+  await launchWithServices();
   await submitNumber();
   await screen.findByLabelText('6-digit code');
 }
 
 test('a bad number gets a message and keeps its text', async () => {
-  await launch();
+  await launchWithServices();
 
   await submitNumber('12345');
 
@@ -47,7 +47,7 @@ test('a bad number gets a message and keeps its text', async () => {
 });
 
 test('a number with a country code and spaces is accepted', async () => {
-  await launch();
+  await launchWithServices();
 
   await submitNumber('+91 98765-43210');
 
@@ -56,7 +56,7 @@ test('a number with a country code and spaces is accepted', async () => {
 
 test('offline, the first run asks for the internet', async () => {
   services.connectivity.setOnline(false);
-  await launch();
+  await launchWithServices();
 
   await submitNumber();
 
@@ -72,7 +72,7 @@ test.each([
     const response = { status, headers: { 'retry-after': '1450' }, data: { code }, config };
     throw new AxiosError('failed', AxiosError.ERR_BAD_RESPONSE, config, undefined, response);
   };
-  await launch();
+  await launchWithServices();
 
   await submitNumber();
 
@@ -151,7 +151,7 @@ test('a returning owner reaches Home after the restore', async () => {
 test('signing in again after the account was deleted elsewhere asks before erasing this phone', async () => {
   ({ services } = await setUpPhone(server, PHONE_NUMBER));
   await (await restorePhone(server, 'B', PHONE_NUMBER)).session.api.deleteAccount();
-  await launch();
+  await launchWithServices();
   await user.press(await screen.findByRole('button', { name: 'Sign in again' }));
   await submitNumber();
   await screen.findByLabelText('6-digit code');
@@ -166,7 +166,7 @@ test('a database that cannot be opened offers Retry and keeps the session', asyn
   ({ services } = await setUpPhone(server, PHONE_NUMBER));
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
   jest.spyOn(services.databaseFiles, 'openFile').mockRejectedValueOnce(new Error('disk I/O error'));
-  await launch();
+  await launchWithServices();
 
   await user.press(await screen.findByRole('button', { name: 'Retry' }));
 

@@ -3,7 +3,7 @@ import { saveBill } from '@/core/billing/save-bill';
 import { findLogoBase64 } from '@/core/outlet/outlet';
 import { encodeReceipt } from '@/core/printing/encode-receipt';
 import { PrintQueue } from '@/core/printing/print-queue';
-import { countActiveJobs } from '@/core/printing/unprinted-jobs';
+import { countActiveJobs, listUnprintedJobs, retryJobs } from '@/core/printing/unprinted-jobs';
 import { createBillReceipt } from '@/core/receipts/bill-receipt';
 import { decodeEscPos } from '@/dev/printer/decode-escpos';
 
@@ -39,6 +39,14 @@ export async function waitUntil(isDone) {
 
 export function waitUntilQueueIsIdle({ database }) {
   return waitUntil(() => countActiveJobs(database) === 0);
+}
+
+export function retryFailedJobs(context) {
+  retryJobs(
+    context.database,
+    listUnprintedJobs(context.database).map(({ id }) => id),
+  );
+  return waitUntilQueueIsIdle(context);
 }
 
 export function getBillReceipt({ database }, bill, options?) {

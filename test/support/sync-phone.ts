@@ -3,7 +3,7 @@ import { getTableName } from 'drizzle-orm';
 
 import { requestCode } from '@/core/api/auth-api';
 import { createHttpClient } from '@/core/api/http-client';
-import type { Bill } from '@/core/billing/bill-tables';
+import { type Bill, bills } from '@/core/billing/bill-tables';
 import { saveBill } from '@/core/billing/save-bill';
 import type { AccountContext } from '@/core/database/account-context';
 import type { Database } from '@/core/database/database';
@@ -50,6 +50,14 @@ export function saveBills(context: AccountContext, billCount: number): Bill[] {
   return Array.from({ length: billCount }, () =>
     saveBill(context, openParcelOrder(context), { mode: 'cash' }),
   );
+}
+
+export function listBillNumbers({ database }: { database: Database }): string[] {
+  return database.orm
+    .select()
+    .from(bills)
+    .all()
+    .map((bill) => bill.billNumber);
 }
 
 /** Every synced table and what is derived from them, in an order that does not depend on insertion. */
@@ -108,7 +116,7 @@ export class SyncPhone {
   }
 }
 
-/** A fresh installation after sign-in and before its restore. */
+/** A new installation after sign-in and before its restore. */
 export async function signInPhone(
   server: TestServer,
   name: string,
@@ -137,4 +145,9 @@ export async function setUpPhone(server: TestServer, phoneNumber?: string): Prom
   await seedSmallOutlet(phone.context);
   await phone.runSync();
   return phone;
+}
+
+/** Gives each of `phones` the changes of all the others. */
+export async function syncPhones(phones: SyncPhone[]): Promise<void> {
+  for (const phone of [...phones, ...phones.slice(0, -1)]) await phone.runSync();
 }

@@ -2,7 +2,7 @@ import { addCashMovement, closeDay, removeCashMovement, setOpeningCash } from '@
 import { getCashDay } from '@/core/cash/cash-day';
 import { closeWithTotal, TODAY } from '@/test/support/cash-factories';
 import { InMemoryServer } from '@/test/support/in-memory-server';
-import { dumpDatabase, restorePhone, saveBills, setUpPhone } from '@/test/support/sync-phone';
+import { dumpDatabase, restorePhone, saveBills, setUpPhone, syncPhones } from '@/test/support/sync-phone';
 
 const MILK = { kind: 'paidOut', amountPaise: 500_00, note: 'பால்' };
 
@@ -12,10 +12,6 @@ async function setUpTwoPhones() {
   const phoneB = await restorePhone(server, 'B');
   phoneB.services.clock.advanceTime(1000);
   return { phoneA, phoneB };
-}
-
-async function syncPhones(phoneA, phoneB) {
-  for (const phone of [phoneA, phoneB, phoneA]) await phone.runSync();
 }
 
 test('a restored phone has the opening, the entries and the closing, and not a removed entry', async () => {
@@ -49,7 +45,7 @@ test('two offline phones keep the later opening and both payouts', async () => {
   setOpeningCash(phoneB.context, TODAY, 2500_00);
   for (const { context } of [phoneA, phoneB]) addCashMovement(context, TODAY, MILK);
 
-  await syncPhones(phoneA, phoneB);
+  await syncPhones([phoneA, phoneB]);
 
   expect(getCashDay(phoneA.database, TODAY).figures).toMatchObject({
     openingPaise: 2500_00,
@@ -63,7 +59,7 @@ test('two offline phones that close the same day keep the later closing', async 
   closeWithTotal(phoneA.context, TODAY, 10_00);
   const laterClosing = closeWithTotal(phoneB.context, TODAY, 20_00);
 
-  await syncPhones(phoneA, phoneB);
+  await syncPhones([phoneA, phoneB]);
 
   for (const { database } of [phoneA, phoneB])
     expect(getCashDay(database, TODAY).closing).toEqual(laterClosing);
@@ -74,7 +70,7 @@ test("another phone's bill that arrives after the closing marks the day as chang
   saveBills(phoneB.context, 1);
   closeWithTotal(phoneA.context, TODAY, 42_00);
 
-  await syncPhones(phoneA, phoneB);
+  await syncPhones([phoneA, phoneB]);
 
   expect(getCashDay(phoneA.database, TODAY)).toMatchObject({
     figures: { expectedPaise: 42_00 },

@@ -1,4 +1,3 @@
-import { activityEntries } from '@/core/activity/activity-tables';
 import { cancelBill, correctPayment } from '@/core/billing/amend-bill';
 import { addCashMovement, removeCashMovement, setOpeningCash } from '@/core/cash/cash-commands';
 import { getCashDay, getDifferencePaise, isClosingPending } from '@/core/cash/cash-day';
@@ -6,6 +5,7 @@ import { getCurrentBusinessDate } from '@/core/outlet/outlet';
 import { updateSyncProgress } from '@/core/sync/sync-progress';
 import { createBill, createItem } from '@/test/support/billing-factories';
 import { closeWithTotal, TODAY, YESTERDAY } from '@/test/support/cash-factories';
+import { listLoggedActivities } from '@/test/support/command-assertions';
 import { createReportContext } from '@/test/support/report-factories';
 
 const MILK = { kind: 'paidOut', amountPaise: 500_00, note: 'Milk' };
@@ -21,14 +21,6 @@ beforeEach(() => {
 
 function getToday() {
   return getCashDay(context.database, TODAY);
-}
-
-function listActivities() {
-  return context.database.orm
-    .select()
-    .from(activityEntries)
-    .all()
-    .map(({ activity }) => activity);
 }
 
 describe('expected cash', () => {
@@ -78,7 +70,7 @@ describe('cash entries', () => {
     setOpeningCash(context, TODAY, 2000_00);
     addCashMovement(context, TODAY, CHANGE);
 
-    expect(listActivities()).toEqual([]);
+    expect(listLoggedActivities(context)).toEqual([]);
   });
 
   test('a changed opening replaces the first and is logged', () => {
@@ -87,7 +79,7 @@ describe('cash entries', () => {
     setOpeningCash(context, TODAY, 200_00);
 
     expect(getToday().figures.openingPaise).toBe(200_00);
-    expect(listActivities()).toEqual([
+    expect(listLoggedActivities(context)).toEqual([
       { kind: 'openingCashChange', previousAmountPaise: 2000_00, amountPaise: 200_00 },
     ]);
   });
@@ -96,7 +88,7 @@ describe('cash entries', () => {
     removeCashMovement(context, addCashMovement(context, TODAY, MILK));
 
     expect(getToday().figures.expectedPaise).toBe(0);
-    expect(listActivities()).toEqual([
+    expect(listLoggedActivities(context)).toEqual([
       { ...MILK, kind: 'cashPaidOut' },
       { ...MILK, kind: 'cashOutRemoval' },
     ]);
@@ -108,7 +100,7 @@ describe('cash entries', () => {
     removeCashMovement(context, entryId);
     removeCashMovement(context, entryId);
 
-    expect(listActivities()).toEqual([{ ...CHANGE, kind: 'cashInRemoval' }]);
+    expect(listLoggedActivities(context)).toEqual([{ ...CHANGE, kind: 'cashInRemoval' }]);
   });
 
   test('a payout is rolled back when its log entry cannot be written', () => {

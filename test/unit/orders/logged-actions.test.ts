@@ -1,24 +1,16 @@
-import { activityEntries } from '@/core/activity/activity-tables';
 import { saveBill } from '@/core/billing/save-bill';
 import { setLineQuantity } from '@/core/orders/edit-lines';
 import { setDiscount } from '@/core/orders/edit-order';
 import { getOutlet } from '@/core/outlet/outlet';
 import { saveOutletDetails, setBackOfficeLock } from '@/core/outlet/outlet-details';
 import { createItem, createOrder, createOutletContext } from '@/test/support/billing-factories';
+import { listLoggedActivities } from '@/test/support/command-assertions';
 
 let context;
 
 beforeEach(() => {
   context = createOutletContext({ upiId: 'shop@upi' });
 });
-
-function listActivities() {
-  return context.database.orm
-    .select()
-    .from(activityEntries)
-    .all()
-    .map(({ activity }) => activity);
-}
 
 function createDiscountedOrder() {
   const order = createOrder(context, [[createItem(context, 'Tea', 1500), 1]]);
@@ -28,7 +20,9 @@ function createDiscountedOrder() {
 test('logs a discount once when the order has not changed', () => {
   saveBill(context, createDiscountedOrder().id, { mode: 'cash' });
 
-  expect(listActivities()).toMatchObject([{ kind: 'discount', amountPaise: 1500, percent: 100 }]);
+  expect(listLoggedActivities(context)).toMatchObject([
+    { kind: 'discount', amountPaise: 1500, percent: 100 },
+  ]);
 });
 
 test('logs the final amount of a percentage discount whose order grew', () => {
@@ -37,17 +31,19 @@ test('logs the final amount of a percentage discount whose order grew', () => {
 
   saveBill(context, order.id, { mode: 'cash' });
 
-  expect(listActivities()).toMatchObject([{ amountPaise: 1500 }, { amountPaise: 150_000 }]);
+  expect(listLoggedActivities(context)).toMatchObject([{ amountPaise: 1500 }, { amountPaise: 150_000 }]);
 });
 
 test('logs a changed UPI ID with its previous value', () => {
   saveOutletDetails(context, { ...getOutlet(context.database), logoBase64: null, upiId: 'other@upi' });
 
-  expect(listActivities()).toEqual([{ kind: 'upiIdChange', previousValue: 'shop@upi', value: 'other@upi' }]);
+  expect(listLoggedActivities(context)).toEqual([
+    { kind: 'upiIdChange', previousValue: 'shop@upi', value: 'other@upi' },
+  ]);
 });
 
 test('logs that the back office was unlocked', () => {
   setBackOfficeLock(context, false);
 
-  expect(listActivities()).toEqual([{ kind: 'backOfficeUnlock' }]);
+  expect(listLoggedActivities(context)).toEqual([{ kind: 'backOfficeUnlock' }]);
 });

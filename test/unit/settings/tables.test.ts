@@ -2,6 +2,7 @@ import { findBillForOrder } from '@/core/billing/bill-queries';
 import { saveBill } from '@/core/billing/save-bill';
 import { getOpenOrder } from '@/core/orders/order-queries';
 import { createTables, deleteTable, listTables, updateTable } from '@/core/tables/table-commands';
+import { expectRefusal } from '@/test/support/command-assertions';
 import { occupyFirstTable } from '@/test/support/settings-factories';
 import { seedSmallOutlet } from '@/test/support/small-outlet';
 import { createTestContext, type TestContext } from '@/test/support/test-context';
@@ -15,10 +16,6 @@ beforeEach(async () => {
 
 function listLabels() {
   return listTables(context.database).map((table) => table.label);
-}
-
-function expectRefusal(command: () => void, code: string) {
-  expect(command).toThrow(expect.objectContaining({ code }));
 }
 
 test.each([

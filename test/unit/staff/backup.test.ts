@@ -3,16 +3,12 @@ import { listStaffSummaries } from '@/core/staff/staff-list';
 import { seedDemoStaff } from '@/dev/demo/demo-staff';
 import { InMemoryServer } from '@/test/support/in-memory-server';
 import { createEntry, createStaff, getRegister } from '@/test/support/staff-factories';
-import { dumpDatabase, restorePhone, setUpPhone } from '@/test/support/sync-phone';
+import { dumpDatabase, restorePhone, setUpPhone, syncPhones } from '@/test/support/sync-phone';
 
 const TODAY = '2026-10-14';
 
 function listSummaries({ database }) {
   return listStaffSummaries(database, TODAY, TODAY);
-}
-
-async function syncPhones(phones) {
-  for (const phone of [...phones, ...phones]) await phone.runSync();
 }
 
 async function setUpTwoPhones() {

@@ -7,6 +7,7 @@ import {
 import { listStaffSummaries } from '@/core/staff/staff-list';
 import { countActiveStaff, setStaffActive, updateStaffDetails } from '@/core/staff/staff-members';
 import { updateSyncProgress } from '@/core/sync/sync-progress';
+import { expectRefusal } from '@/test/support/command-assertions';
 import { createReportContext } from '@/test/support/report-factories';
 import { createEntry, createStaff, createStaffWithMonth, getRegister } from '@/test/support/staff-factories';
 
@@ -17,10 +18,6 @@ let context;
 beforeEach(() => {
   context = createReportContext();
 });
-
-function expectRefusal(runCommand, code) {
-  expect(runCommand).toThrow(expect.objectContaining({ code }));
-}
 
 function listSummaries() {
   return listStaffSummaries(context.database, TODAY, TODAY);

@@ -2,7 +2,7 @@ import { countPendingRecords } from '@/core/sync/pending-records';
 import { InMemoryServer } from '@/test/support/in-memory-server';
 import { dumpDatabase, restorePhone, saveBills, setUpPhone } from '@/test/support/sync-phone';
 
-function listBillNumbers(server) {
+function listBackedUpBillNumbers(server) {
   return server
     .listRecords('bills')
     .map(({ data }) => data.row.billNumber)
@@ -20,7 +20,7 @@ test('the phones refill a server that was restored from an older backup', async 
   server.restoreBackup(backup);
   for (const phone of [phoneA, phoneB, phoneA]) await phone.runSync();
 
-  expect(listBillNumbers(server)).toHaveLength(6);
+  expect(listBackedUpBillNumbers(server)).toHaveLength(6);
   expect(countPendingRecords(phoneA.database)).toBe(0);
   expect(dumpDatabase((await restorePhone(server, 'C')).database)).toEqual(dumpDatabase(phoneA.database));
 });
@@ -39,7 +39,7 @@ test('a phone that is newer than the backup signs in again and repeats no number
   saveBills(phoneB.context, 1);
   await phoneB.runSync();
 
-  expect(listBillNumbers(server)).toEqual(['INV2627AB-0002', 'INV2627B-0001']);
+  expect(listBackedUpBillNumbers(server)).toEqual(['INV2627AB-0002', 'INV2627B-0001']);
 });
 
 test('an account that is newer than the backup is refilled from its phone', async () => {
@@ -54,6 +54,6 @@ test('an account that is newer than the backup is refilled from its phone', asyn
   await phone.signInAgain();
   await phone.runSync();
 
-  expect(listBillNumbers(server)).toHaveLength(2);
+  expect(listBackedUpBillNumbers(server)).toHaveLength(2);
   expect(server.listRecords('outlets')).toHaveLength(1);
 });

@@ -24,32 +24,32 @@ import {
 
 const ALL_DATES = { startDate: '2000-01-01', endDate: '2100-01-01' };
 
-function pickElement(elements, choice) {
+function pickByChoice(elements, choice) {
   return elements[choice % elements.length];
 }
 
 function pickPaidBill({ database }, choice) {
-  return pickElement(
+  return pickByChoice(
     listBillDetails(database).filter(({ cancellation }) => !cancellation),
     choice,
   )?.bill;
 }
 
 function claimAnyOrder({ context, database }, choice) {
-  const order = pickElement(listOpenOrders(database), choice);
+  const order = pickByChoice(listOpenOrders(database), choice);
   return order && claimOrder(context, order.id);
 }
 
-/** The request after the first `healthyCount` meets `serverFault`. */
-async function syncWithFault(phone, serverFault, healthyCount) {
+/** The request after the first `successCount` fails with `serverFault`. */
+async function syncWithFault(phone, serverFault, successCount) {
   const { network } = phone.services;
   const { server } = network;
   let requestCount = 0;
-  network.serverFault = healthyCount === 0 ? serverFault : 'none';
+  network.serverFault = successCount === 0 ? serverFault : 'none';
   network.server = async (config) => {
     const response = await server(config);
     requestCount += 1;
-    if (requestCount === healthyCount) network.serverFault = serverFault;
+    if (requestCount === successCount) network.serverFault = serverFault;
     return response;
   };
   await phone.runSync().catch((error) => expect(error).toBeInstanceOf(ApiError));
@@ -76,7 +76,7 @@ const ACTIONS = {
   },
   correctPayment({ phone, choice }) {
     const bill = pickPaidBill(phone, choice);
-    if (bill) correctPayment(phone.context, bill.id, { mode: pickElement(['card', 'upi'], choice) });
+    if (bill) correctPayment(phone.context, bill.id, { mode: pickByChoice(['card', 'upi'], choice) });
   },
   editPrice: ({ phone, choice }) =>
     saveMenuItem(phone.context, { ...ITEMS.idli, pricePaise: 100 * (choice + 1) }),
@@ -86,7 +86,7 @@ const ACTIONS = {
   loseResponse: ({ phone, choice }) => syncWithFault(phone, 'lost-response', choice % 4),
   return503: ({ phone, choice }) => syncWithFault(phone, 'unavailable', choice % 4),
   repeatOldPush: ({ server, choice, pushes }) =>
-    pushes.length > 0 && server.handleRequest(pickElement(pushes, choice)).catch(() => {}),
+    pushes.length > 0 && server.handleRequest(pickByChoice(pushes, choice)).catch(() => {}),
   revokeToken: ({ phone }) =>
     phone.session.api
       .revokeDevice(phone.context.identity.deviceId)
@@ -115,7 +115,7 @@ const stepArbitrary = fc.record({
 async function runScenario(steps, maxPageSize) {
   const server = new InMemoryServer();
   const phones = [await setUpPhone(server), await restorePhone(server, 'B')];
-  const world = {
+  const scenarioState = {
     server,
     backup: server.createBackup(),
     savedBills: [],
@@ -123,17 +123,17 @@ async function runScenario(steps, maxPageSize) {
     pushes: [],
   };
   server.maxPageSize = maxPageSize;
-  server.beforeResponse = (config) => config.url === '/sync/push' && world.pushes.push(config);
+  server.beforeResponse = (config) => config.url === '/sync/push' && scenarioState.pushes.push(config);
 
   for (const { phoneIndex, actionName, choice } of steps) {
-    await ACTIONS[actionName]({ ...world, phone: phones[phoneIndex], choice });
+    await ACTIONS[actionName]({ ...scenarioState, phone: phones[phoneIndex], choice });
   }
   for (const phone of phones) await phone.signInAgain();
   for (const phone of [...phones, ...phones, ...phones]) await phone.runSync();
 
   const newPhone = await signInPhone(server, 'C');
   await newPhone.runSync();
-  return { ...world, phones: [...phones, newPhone] };
+  return { ...scenarioState, phones: [...phones, newPhone] };
 }
 
 test('two phones converge through faults, and no bill is lost, duplicated or given a repeated number', async () => {
