@@ -7,7 +7,7 @@ import type { DateRange, IsoDate } from '@/core/time/india-time';
 import { getCashDay, getDifferencePaise } from './cash-day';
 import { cashEntries, type DayClosing, dayClosings } from './cash-tables';
 
-export interface OpeningSuggestion {
+interface OpeningSuggestion {
   source: 'lastCount' | 'lastOpening';
   businessDate: IsoDate;
   amountPaise: number;

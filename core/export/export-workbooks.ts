@@ -7,7 +7,7 @@ import { type ExportedFile, writeExportFile, writeWorkbookFile } from './export-
 import { scaleProgress } from './export-progress';
 import { type ProgressCallback, streamZip } from './zip-stream';
 
-export const ZIP_MIME_TYPE = 'application/zip';
+const ZIP_MIME_TYPE = 'application/zip';
 
 // The part of the progress bar that the workbooks take. The rest is for writing the archive.
 const GENERATION_SHARE = 0.97;

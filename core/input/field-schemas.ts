@@ -5,7 +5,7 @@ import { parseAmountPaise, parseMobileNumber } from './parse-input';
 
 export const MAX_AMOUNT_PAISE = 9_999_999_99;
 export const MAX_NAME_LENGTH = 80;
-export const MAX_NOTE_LENGTH = 200;
+const MAX_NOTE_LENGTH = 200;
 
 const REQUIRED_MESSAGE = 'common:validation.required';
 const TOO_LONG_MESSAGE = 'common:validation.tooLong';

@@ -23,7 +23,7 @@ export interface Ingredient {
 }
 
 /** Recipes by id, without the lines of deleted stock items. */
-export type RecipeIndex = Map<string, Ingredient[]>;
+type RecipeIndex = Map<string, Ingredient[]>;
 
 function getRecipeId({ itemId, variationId }: DishKey): string {
   return `recipe:${itemId}:${variationId ?? ''}`;

@@ -22,7 +22,7 @@ export interface PurchaseInput {
   kind?: StockPurchase['kind'];
 }
 
-export interface AdjustmentInput {
+interface AdjustmentInput {
   kind: StockAdjustment['kind'];
   quantityMilli: number;
   note?: string | null;

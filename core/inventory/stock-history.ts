@@ -12,7 +12,7 @@ export interface HistoryMovement extends StockMovement {
   balanceMilli: number;
 }
 
-export interface HistoryDay {
+interface HistoryDay {
   date: IsoDate;
   movements: HistoryMovement[];
 }

@@ -14,7 +14,7 @@ import {
 } from './inventory-tables';
 import { applyMovement, EMPTY_BALANCE, normalizeMovements } from './movements';
 
-export type DayMovements = Pick<StockDay, 'stockItemId' | 'date' | 'movements'>;
+type DayMovements = Pick<StockDay, 'stockItemId' | 'date' | 'movements'>;
 
 const upsertStockDay = defineUpsert(stockDays, [stockDays.stockItemId, stockDays.date]);
 

@@ -5,7 +5,7 @@ import type { LocalizedName } from '@/core/locale/language';
 import { getNextCategorySortOrder, listCategoryItems } from './menu-queries';
 import { categories, menuItems } from './menu-tables';
 
-export interface CategoryInput {
+interface CategoryInput {
   /** Omitted for a new category. */
   id?: string;
   names: LocalizedName;

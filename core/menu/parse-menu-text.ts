@@ -13,7 +13,7 @@ import { type LineItem, parseItemLine } from './text/parse-item-line';
 import { isPortionLabel, splitLabelList } from './text/variation-labels';
 
 /** Every non-blank line is in exactly one of `errors` and the three lists of line numbers. */
-export interface ParsedMenuText extends ImportedMenu {
+interface ParsedMenuText extends ImportedMenu {
   itemLineNumbers: number[];
   headingLineNumbers: number[];
   /** Lines with no letter or digit, such as "-----". */

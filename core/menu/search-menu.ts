@@ -22,7 +22,7 @@ interface IndexedTerm extends SearchTerm {
   postings: Posting[];
 }
 
-export interface MenuSearchIndex<Item> {
+interface MenuSearchIndex<Item> {
   items: readonly Item[];
   words: IndexedTerm[];
   /** Whole names without spaces, so that "masaladosa" and "pani puri" match however the name is spaced. */

@@ -89,7 +89,7 @@ export function cancelDailySummary({ notifier }: Services): Promise<void> {
   return enqueueTask(notifier, () => notifier.cancelNotification(DAILY_SUMMARY_ID));
 }
 
-export interface SummaryScheduler {
+interface SummaryScheduler {
   requestRefresh(): void;
   /** Leaves the notification scheduled, so that it fires while the app is closed. */
   stop(): void;

@@ -2,7 +2,7 @@ import { normalizeDigits } from '@/core/input/parse-input';
 
 import { STATE_CODES } from './gst-states';
 
-export type GstinErrorCode = 'length' | 'format' | 'unknownState' | 'checkCharacter' | 'stateMismatch';
+type GstinErrorCode = 'length' | 'format' | 'unknownState' | 'checkCharacter' | 'stateMismatch';
 
 export const EXAMPLE_GSTIN = '33AAAAA0000A1Z9';
 

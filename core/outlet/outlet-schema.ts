@@ -27,9 +27,7 @@ function findMatch(pattern: RegExp, text: string): string | null {
   return pattern.exec(text)?.[0] ?? null;
 }
 
-export const stateCodeSchema = z
-  .string()
-  .refine((code) => STATE_CODES.includes(code), 'settings:errors.state');
+const stateCodeSchema = z.string().refine((code) => STATE_CODES.includes(code), 'settings:errors.state');
 
 export const gstRateSchema = z
   .string()
@@ -60,7 +58,7 @@ export const outletProfileSchema = z.object({
 // By default zod skips a check on the object once any field has failed, which would show errors in two rounds.
 const runAlways = (): boolean => true;
 
-export const outletTaxSchema = z
+const outletTaxSchema = z
   .object({
     gstin: allowBlank(gstinSchema),
     stateCode: stateCodeSchema,
@@ -95,7 +93,7 @@ export const outletTaxSchema = z
     defaultGstRate: fields.defaultGstRate ?? RESTAURANT_GST_RATE,
   }));
 
-export const outletPrintingSchema = z.object({
+const outletPrintingSchema = z.object({
   printLanguage: z.string().pipe(z.enum(LANGUAGES, 'settings:errors.printLanguage')),
   billPrefix: billPrefixSchema,
 });

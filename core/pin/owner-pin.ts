@@ -9,7 +9,7 @@ import { readPinItem, writePinItem } from './pin-storage';
 import { ownerPins } from './pin-tables';
 
 export const PIN_LENGTH = 4;
-export const PIN_PATTERN = /^\d{4}$/;
+const PIN_PATTERN = /^\d{4}$/;
 
 const OWNER_PIN_ID = 'owner-pin';
 
@@ -18,7 +18,7 @@ interface PinHash {
   hash: string;
 }
 
-export type PinVerification =
+type PinVerification =
   | { status: 'correct' }
   | { status: 'incorrect'; remainingAttemptCount: number }
   | { status: 'locked'; remainingMs: number };

@@ -3,8 +3,8 @@ import type { Database } from '@/core/database/database';
 
 import { readPinItem, writePinItem } from './pin-storage';
 
-export const MAX_PIN_FAILURE_COUNT = 3;
-export const PIN_LOCK_MS = 60_000;
+const MAX_PIN_FAILURE_COUNT = 3;
+const PIN_LOCK_MS = 60_000;
 
 // The failure count is stored, but the lock is timed only by the monotonic clock, which the user cannot
 // set. That clock is not comparable across launches, so a launch during a lock starts the 60 s again.

@@ -17,7 +17,7 @@ import type { SkiaLoader } from './skia-runtime';
 // Drawing shares the JavaScript thread with the cashier's taps.
 const BITMAPS_PER_TASK = 4;
 
-export interface EncodeOptions extends Pick<PrintSettings, 'paperWidthMm' | 'isCompatibilityMode'> {
+interface EncodeOptions extends Pick<PrintSettings, 'paperWidthMm' | 'isCompatibilityMode'> {
   /** Not called for a document that has only ASCII text and no logo. */
   loadSkia: SkiaLoader;
   findLogo(logoId: string): string | null;

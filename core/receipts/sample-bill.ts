@@ -8,7 +8,7 @@ import { getFinancialYear, getIndiaDate } from '@/core/time/india-time';
 
 const SAMPLE_ID = 'sample';
 
-export type SampleItem = Pick<OrderLine, 'names' | 'unitPricePaise' | 'quantity'>;
+type SampleItem = Pick<OrderLine, 'names' | 'unitPricePaise' | 'quantity'>;
 
 const SAMPLE_ITEMS: SampleItem[] = [
   { names: { en: 'Masala Dosa', ta: 'மசால் தோசை', hi: 'मसाला डोसा' }, unitPricePaise: 80_00, quantity: 1 },

@@ -7,7 +7,7 @@ import type { ProgressCallback } from '@/core/export/zip-stream';
 import { getStateName } from '@/core/outlet/gst-states';
 import type { DateRange, IsoDate } from '@/core/time/india-time';
 
-export type BillDateField = 'businessDate' | 'invoiceDate';
+type BillDateField = 'businessDate' | 'invoiceDate';
 
 export const EXPORT_ERROR_CODES = ['historyIncomplete', 'noBills', 'noGstBills'] as const;
 export type ExportErrorCode = (typeof EXPORT_ERROR_CODES)[number];

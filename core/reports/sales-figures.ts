@@ -18,7 +18,7 @@ export interface SalesFigures {
   cancelledPaise: number;
 }
 
-export interface Comparison {
+interface Comparison {
   range: DateRange;
   /** Whether the last day of `range` counts only up to the current time of day. */
   isUpToCurrentTime: boolean;

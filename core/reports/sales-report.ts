@@ -32,7 +32,7 @@ export interface SalesReport {
   cancellations: CancellationGroup[];
 }
 
-export interface GrossMargin {
+interface GrossMargin {
   /** Without GST, and only of the lines that had a recipe. */
   costedSalesPaise: number;
   foodCostPaise: number;

@@ -5,7 +5,7 @@ import { formatRupees } from '@/core/money/format-money';
 import type { MonthRegister } from './month-register';
 import { MONEY_KINDS } from './staff-tables';
 
-export interface WorkingLine {
+interface WorkingLine {
   label: string;
   formula?: string;
   amountPaise: number;

@@ -18,7 +18,7 @@ import { openOrders } from '@/core/orders/order-tables';
 import { outlets } from '@/core/outlet/outlet-tables';
 import { ATTENDANCE_KINDS, MONEY_KINDS, salaryEntries, staffMembers } from '@/core/staff/staff-tables';
 
-export type ColumnSchemas = Partial<Record<string, z.ZodType>>;
+type ColumnSchemas = Partial<Record<string, z.ZodType>>;
 
 const text = z.string();
 const nullableText = text.nullable();

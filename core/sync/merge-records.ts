@@ -11,7 +11,7 @@ import type { RecordVersion } from './pending-records';
 import { decodeRow, encodeRow, type Row } from './record-format';
 import type { RowChange } from './row-changes';
 
-export interface MergeResult {
+interface MergeResult {
   changes: RowChange[];
   malformedCount: number;
   hasNewerFormat: boolean;

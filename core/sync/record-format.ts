@@ -15,12 +15,12 @@ export const REGISTRY_SIGNATURE = `${FORMAT_VERSION}:${joinTableNames(SYNCED_TAB
 export type Row = RecordRow<RecordTable>;
 
 /** The `data` of a synced record. */
-export interface RecordData {
+interface RecordData {
   formatVersion: number;
   row: Row;
 }
 
-export type DecodeResult = { status: 'valid'; row: Row } | { status: 'newerFormat' | 'malformed' };
+type DecodeResult = { status: 'valid'; row: Row } | { status: 'newerFormat' | 'malformed' };
 
 const SCHEMA_BY_DATA_TYPE: Partial<Record<string, z.ZodType>> = {
   string: z.string(),

@@ -15,7 +15,7 @@ interface RecordDescription {
   name?: string;
 }
 
-export interface RejectedRecord extends RecordDescription {
+interface RejectedRecord extends RecordDescription {
   key: string;
   updatedAt: number;
   isTooLarge: boolean;

@@ -20,7 +20,7 @@ const DISHES = [
 ] as const;
 
 /** An outlet with every optional receipt field, and the `createOrder` entries of four dishes. */
-export function createSampleOutlet(printLanguage) {
+function createSampleOutlet(printLanguage) {
   const context = createOutletContext(
     {
       ...ADDRESSES[printLanguage],

@@ -23,7 +23,7 @@ import { TEST_IDENTITY } from './test-context';
 import { createTestServices, type TestServices } from './test-services';
 
 /** The in-memory server, or the real one with its development settings. */
-export interface TestServer {
+interface TestServer {
   handleRequest: AxiosAdapter;
   baseUrl?: string;
 }
@@ -78,7 +78,7 @@ export function dumpDatabase({ orm }: Database): Record<string, unknown[]> {
 }
 
 /** A phone without screens, which syncs only when told to. */
-export class SyncPhone {
+class SyncPhone {
   readonly services: TestServices;
   session: Session;
 

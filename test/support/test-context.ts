@@ -16,7 +16,7 @@ export interface TestContext extends AccountContext {
   services: TestServices;
 }
 
-export interface TestContextOptions extends TestServicesOptions {
+interface TestContextOptions extends TestServicesOptions {
   /** Also the default UUID seed, so contexts with different series act as different phones of one account. */
   billSeries?: string;
 }

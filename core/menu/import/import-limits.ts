@@ -4,7 +4,7 @@ export const MAX_FILE_BYTES = 5 * 1024 * 1024;
 export const MAX_UNZIPPED_BYTES = 50 * 1024 * 1024;
 export const MAX_LINE_COUNT = 10_000;
 
-export type ImportRefusalCode =
+type ImportRefusalCode =
   | 'fileTooLarge'
   | 'unzippedTooLarge'
   | 'tooManyLines'

@@ -2,7 +2,7 @@ import { amountSchema } from '@/core/input/field-schemas';
 
 import { startsWithUnit } from './variation-labels';
 
-export interface PriceMatch {
+interface PriceMatch {
   /** The text between the previous price, or the start of the line, and this one. */
   precedingText: string;
   /** Null when the number is not a plausible price. */

@@ -4,7 +4,7 @@ export interface IssuedDocument {
   isCancelled: boolean;
 }
 
-export interface DocumentRange {
+interface DocumentRange {
   first: IssuedDocument;
   last: IssuedDocument;
   totalCount: number;

@@ -123,7 +123,7 @@ const TEMPLATE_SHEETS = {
   },
 } satisfies Record<string, TemplateSheet>;
 
-export type Gstr1SheetName = keyof typeof TEMPLATE_SHEETS;
+type Gstr1SheetName = keyof typeof TEMPLATE_SHEETS;
 
 function summarizeColumn({ type, summaryLabel }: TemplateColumn, values: CellValue[]): TypedCell {
   if (!summaryLabel) return { type, value: null };

@@ -17,7 +17,7 @@ import { countBillsByDate, type ExportErrorCode, formatRangeName, visitBills } f
 import { BILL_COLUMNS, createBillRow, createItemRow, ITEM_COLUMNS } from './bill-rows';
 import { TaxSummary } from './tax-summary';
 
-export const MAX_BILLS_PER_WORKBOOK = 25_000;
+const MAX_BILLS_PER_WORKBOOK = 25_000;
 
 // The part of a workbook's progress that reading takes. The rest is compression.
 const READING_SHARE = 0.6;

@@ -11,7 +11,7 @@ const BILL_SERIES = [
   ...LETTERS.flatMap((first) => LETTERS.map((second) => first + second)),
 ];
 
-export interface Caller {
+interface Caller {
   account: StoredAccount;
   device: StoredDevice;
 }
