@@ -107,6 +107,6 @@ function rebuildNextDate(database: Database): boolean {
 export async function rebuildStaleStock(database: Database, signal?: AbortSignal): Promise<void> {
   while (rebuildNextDate(database)) {
     await yieldToEventLoop();
-    if (signal?.aborted) throw new Error('the stock rebuild was aborted');
+    if (signal?.aborted) throw new Error('signal was aborted during the stock rebuild');
   }
 }

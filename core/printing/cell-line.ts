@@ -23,7 +23,7 @@ const ASCII_SUBSTITUTES: Record<string, string> = { '₹': 'Rs.', '×': 'x', '�
 const EMOJI_PATTERN = /[\u{1f000}-\u{1faff}\u2600-\u27bf]\u200d?|\ufe0f/gu;
 
 /** Replaces control characters, which a printer would run as commands, and symbols that have an ASCII form. */
-export function normalizeText(text: string): string {
+export function sanitizePrintText(text: string): string {
   return text
     .replace(EMOJI_PATTERN, '')
     .replace(/[\x00-\x1f\x7f-\x9f\u00a0\u202f]/g, ' ')

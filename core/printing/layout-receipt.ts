@@ -8,7 +8,7 @@ import type {
   TicketItemRow,
 } from '@/core/receipts/receipt-document';
 
-import { type Cell, type CellLine, getWidthScale, normalizeText } from './cell-line';
+import { type Cell, type CellLine, getWidthScale, sanitizePrintText } from './cell-line';
 import { isPrintableAscii } from './escpos';
 import { COLUMN_WIDTH_DOTS, PAPER_WIDTH_DOTS } from './paper';
 
@@ -20,7 +20,7 @@ const MIN_ASCII_NAME_COLUMNS = 12;
 const MIN_BITMAP_NAME_COLUMNS = 18;
 
 function createCell(text: string, columnCount: number, align: Cell['align'] = 'left'): Cell {
-  return { text: normalizeText(text), columnCount, align };
+  return { text: sanitizePrintText(text), columnCount, align };
 }
 
 function createLine(cells: Cell[], emphasis: ReceiptEmphasis = 'regular'): CellLine {
@@ -51,7 +51,7 @@ function layoutText(
 function layoutPair(row: PairRow, paperColumns: number): CellLine[] {
   const { label, value, emphasis = 'regular' } = row;
   const columnCount = paperColumns / getWidthScale(emphasis);
-  const valueText = normalizeText(value);
+  const valueText = sanitizePrintText(value);
   if (emphasis === 'huge' && label.length + valueText.length >= columnCount) {
     return layoutPair({ ...row, emphasis: 'large' }, paperColumns);
   }
@@ -78,7 +78,7 @@ function layoutItemTable({ header, items }: ItemTableRow, paperColumns: number):
     return { key, columnCount: gapColumns + Math.max(...lengths) };
   });
   const nameColumns = numberColumns.reduce((rest, { columnCount }) => rest - columnCount, paperColumns);
-  const hasAsciiNames = items.every(({ name }) => isPrintableAscii(normalizeText(name)));
+  const hasAsciiNames = items.every(({ name }) => isPrintableAscii(sanitizePrintText(name)));
   const isStacked = nameColumns < (hasAsciiNames ? MIN_ASCII_NAME_COLUMNS : MIN_BITMAP_NAME_COLUMNS);
 
   function layoutColumns(item: ItemColumns, emphasis?: ReceiptEmphasis): CellLine {

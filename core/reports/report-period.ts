@@ -1,8 +1,6 @@
 import { addMonths, countDays, getMonthRange } from '@/core/time/date-ranges';
 import { addDays, type DateRange, getFinancialYear, type IsoDate } from '@/core/time/india-time';
 
-export { addMonths, getMonthRange, listDates, splitByMonth } from '@/core/time/date-ranges';
-
 export const PERIOD_PRESETS = [
   'today',
   'yesterday',

@@ -24,7 +24,7 @@ const responseSchema = z.object({ serverTime: z.number(), databaseEpoch: z.strin
 const recordedClockOffsets = new WeakMap<Database, number>();
 
 function throwIfAborted({ signal }: SyncRun): void {
-  if (signal?.aborted) throw new Error('the sync run was aborted');
+  if (signal?.aborted) throw new Error('signal was aborted during the sync run');
 }
 
 /** Writes only when the offset moved, because each write reruns the live queries that read local settings. */

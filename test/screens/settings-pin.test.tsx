@@ -1,17 +1,12 @@
-import { act, screen, type userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { getOutlet } from '@/core/outlet/outlet';
 import { verifyOwnerPin } from '@/core/pin/owner-pin';
 import { UNLOCK_MS } from '@/core/pin/pin-areas';
 import { renderApp } from '@/test/support/render-app';
+import { enterPin } from '@/test/support/screen-actions';
 import { OWNER_PIN } from '@/test/support/small-outlet';
 import type { TestServices } from '@/test/support/test-services';
-
-type User = ReturnType<typeof userEvent.setup>;
-
-async function enterPin(user: User, pin: string) {
-  for (const digit of pin) await user.press(await screen.findByRole('button', { name: digit }));
-}
 
 async function advanceClock({ clock }: TestServices, durationMs: number) {
   clock.advanceTime(durationMs);

@@ -82,7 +82,7 @@ function listPaidBills() {
   return savedBills.filter(({ id }) => !cancelledBillIds.has(id));
 }
 
-test('meets every kind of fault', () => {
+test('injects every kind of fault', () => {
   expect(Object.entries(faultyPhone.faultCounts).filter(([, count]) => count === 0)).toEqual([]);
 });
 

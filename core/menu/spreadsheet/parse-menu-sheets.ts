@@ -1,4 +1,5 @@
 import { MAX_NAME_LENGTH } from '@/core/input/field-schemas';
+import { sumBy } from '@/core/money/arithmetic';
 
 import { findHeader, type SheetHeader } from './menu-columns';
 import { getCell, type InheritedNames, parseMenuRow } from './parse-menu-row';
@@ -74,7 +75,7 @@ function addSheetItems(
 
 /** When several sheets hold items and one has no Category column, its name is their category. */
 export function parseMenuSheets(sheets: Sheet[]): ImportedMenu {
-  checkLineCount(sheets.reduce((rowCount, sheet) => rowCount + sheet.rows.length, 0));
+  checkLineCount(sumBy(sheets, (sheet) => sheet.rows.length));
   const filledSheets = sheets.filter((sheet) => sheet.rows.length > 0);
   const headers = filledSheets.map((sheet) => findHeader(sheet.rows));
   const headerCount = headers.filter(Boolean).length;

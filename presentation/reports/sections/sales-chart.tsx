@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { Language } from '@/core/locale/language';
-import { getMonthRange } from '@/core/reports/report-period';
+import { getMonthRange } from '@/core/time/date-ranges';
 import { type DateRange, parseIsoDate } from '@/core/time/india-time';
 import { resources } from '@/locales';
 import { WEEKDAY_KEYS } from '@/locales/format-dates';

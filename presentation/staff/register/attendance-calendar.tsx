@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getMonthRange, listDates } from '@/core/reports/report-period';
 import type { MonthRegister } from '@/core/staff/month-register';
 import { isEmployedOn } from '@/core/staff/salary-entries';
 import { ATTENDANCE_KINDS } from '@/core/staff/staff-tables';
+import { getMonthOfDate, getMonthRange, listDates } from '@/core/time/date-ranges';
 import type { IsoDate } from '@/core/time/india-time';
 import { Calendar, StatusLabel, Text, useTheme } from '@/presentation/theme';
-import { getMonthOfDate } from '@/presentation/theme/calendar/month-grid';
 
 import { ATTENDANCE_STYLES } from '../attendance-styles';
 

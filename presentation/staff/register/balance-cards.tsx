@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatRupees } from '@/core/money/format-money';
-import { getMonthRange } from '@/core/reports/report-period';
 import { getBalanceLabel, listWorkingLines } from '@/core/staff/balance-working';
 import type { MonthRegister } from '@/core/staff/month-register';
+import { getMonthRange } from '@/core/time/date-ranges';
 import type { IsoDate } from '@/core/time/india-time';
 import { useDateFormat } from '@/presentation/i18n';
 import { AmountRow, Card, Divider, Text, useTheme } from '@/presentation/theme';

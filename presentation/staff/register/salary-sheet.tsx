@@ -4,10 +4,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { formatRupees } from '@/core/money/format-money';
-import { addMonths, getMonthRange, splitByMonth } from '@/core/reports/report-period';
 import { changeSalary, removeSalaryChange } from '@/core/staff/staff-members';
 import { salaryFormSchema } from '@/core/staff/staff-schemas';
 import type { DatedSalary, StaffMember } from '@/core/staff/staff-tables';
+import { addMonths, getMonthRange, splitByMonth } from '@/core/time/date-ranges';
 import type { IsoDate } from '@/core/time/india-time';
 import { useAccountContext } from '@/presentation/database/account-context';
 import { useBusinessDate } from '@/presentation/database/use-business-date';

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { addMonths, getMonthOfDate } from '@/core/time/date-ranges';
 import type { DateRange } from '@/core/time/india-time';
 import { WEEKDAY_KEYS } from '@/locales/format-dates';
 import { useDateFormat, useToday } from '@/presentation/i18n';
@@ -10,7 +11,7 @@ import { IconButton } from '../components/icon-button';
 import { Text } from '../components/text';
 import { useTheme } from '../theme-context';
 import { CalendarDay, type DayMark } from './calendar-day';
-import { addMonths, getMonthOfDate, getMonthWeeks } from './month-grid';
+import { getMonthWeeks } from './month-grid';
 
 export interface DateLimits {
   minDate?: string;
@@ -50,7 +51,7 @@ export function Calendar({
   const visibleMonth = month ?? ownMonth;
 
   function changeMonth(monthCount: number): void {
-    const nextMonth = addMonths(visibleMonth, monthCount);
+    const nextMonth = getMonthOfDate(addMonths(`${visibleMonth}-01`, monthCount));
     setOwnMonth(nextMonth);
     onMonthChange?.(nextMonth);
   }

@@ -2,14 +2,6 @@ import { ISO_DATE_FORMAT, parseIsoDate } from '@/core/time/india-time';
 
 const DAYS_PER_WEEK = 7;
 
-export function getMonthOfDate(date: string): string {
-  return date.slice(0, 'YYYY-MM'.length);
-}
-
-export function addMonths(month: string, monthCount: number): string {
-  return parseIsoDate(`${month}-01`).add(monthCount, 'month').format('YYYY-MM');
-}
-
 /** The weeks of `month` ("YYYY-MM") from Sunday to Saturday, with null for the days of other months. */
 export function getMonthWeeks(month: string): (string | null)[][] {
   const firstDay = parseIsoDate(`${month}-01`);
