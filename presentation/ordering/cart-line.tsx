@@ -45,7 +45,7 @@ export function CartLine({ line, onChangeQuantity, onEdit }: CartLineProps): Rea
         <Touchable
           aria-label={t('cart.editLine', { name })}
           onPress={() => onEdit(line)}
-          style={tw`min-h-12 flex-1 justify-center`}
+          style={tw`min-h-12 flex-1 justify-center py-1`}
         >
           <Text variant="label" color="muted" isNumeric>
             {t('cart.unitPrice', { price: formatRupees(line.unitPricePaise) })}

@@ -60,7 +60,7 @@ export const ItemRow = memo(function ItemRow({
           </Text>
           {!item.isInStock && <StatusLabel tone="warning" label={t('outOfStock')} style={tw`shrink`} />}
           {item.isInStock && details !== '' && (
-            <Text variant="secondary" color="muted" numberOfLines={1} style={tw`flex-1`}>
+            <Text variant="secondary" color="muted" numberOfLines={1} style={tw`max-w-full`}>
               {details}
             </Text>
           )}

@@ -79,7 +79,8 @@ export function Calendar({
           onPress={() => changeMonth(1)}
         />
       </View>
-      <View aria-hidden style={tw`flex-row py-1`}>
+      {/* The grid takes 4 dp from each gutter, so that a day is 48 dp wide on a 360 dp screen. */}
+      <View aria-hidden style={tw`-mx-1 flex-row py-1`}>
         {WEEKDAY_KEYS.map((weekday) => (
           <Text
             key={weekday}
@@ -95,7 +96,7 @@ export function Calendar({
         ))}
       </View>
       {getMonthWeeks(visibleMonth).map((week, weekIndex) => (
-        <View key={weekIndex} style={tw`flex-row`}>
+        <View key={weekIndex} style={tw`-mx-1 flex-row`}>
           {week.map((date, dayIndex) =>
             date ? (
               <CalendarDay

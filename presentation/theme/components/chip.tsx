@@ -38,7 +38,7 @@ export function Chip({
     >
       <View
         style={tw.style(
-          'min-h-9 flex-row items-center justify-center gap-1.5 rounded-lg border px-3',
+          'min-h-9 flex-row items-center justify-center gap-1.5 rounded-lg border px-3 py-1',
           isSelected ? 'border-primary bg-selected' : 'border-border',
         )}
       >
