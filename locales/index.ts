@@ -13,7 +13,7 @@ declare module 'i18next' {
   }
 }
 
-export type Namespace = keyof typeof en;
+type Namespace = keyof typeof en;
 
 export const resources = { en, ta, hi };
 

@@ -8,7 +8,7 @@ import { playErrorHaptic } from '@/presentation/theme';
 
 import { getAuthErrorMessage } from './get-auth-error-message';
 
-export interface AuthRequest {
+interface AuthRequest {
   /** Resolves to whether `request` ran and succeeded. Never rejects. */
   run(request: () => Promise<void>): Promise<boolean>;
   isRunning: boolean;

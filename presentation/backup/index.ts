@@ -1,4 +1,4 @@
 export { AccountBanners } from './account-banners';
 export { BackupPendingBadge } from './backup-pending-badge';
 export { HistoryNotice, useIsHistoryIncomplete } from './history-notice';
-export { useBackupSummary, useIsBackupPending } from './use-backup-summary';
+export { useBackupSummary } from './use-backup-summary';

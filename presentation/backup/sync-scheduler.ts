@@ -15,7 +15,7 @@ export interface SyncStatus {
   error: Error | null;
 }
 
-export interface SyncListener {
+interface SyncListener {
   onTokenRejected(): void;
   /** A deletion whose response was lost did reach the server. */
   onAccountDeleted(): void;

@@ -1,3 +1,3 @@
 export { LANGUAGE_OPTIONS, useLanguage, useSetLanguage } from './language-provider';
-export { type DateFormat, useDateFormat, useToday } from './use-date-format';
+export { useDateFormat, useToday } from './use-date-format';
 export { useTranslateError } from './use-translate-error';

@@ -6,7 +6,7 @@ import { useServices } from '@/presentation/database/services-context';
 
 import { useLanguage } from './language-provider';
 
-export interface DateFormat {
+interface DateFormat {
   formatDate: (date: IsoDate) => string;
   formatDayMonth: (date: IsoDate) => string;
   /** Pass the current business date as `today` when `date` is a business date. */

@@ -16,7 +16,7 @@ const ICONS: Record<PrintFailureCode, IconName> = {
   renderFailed: 'circle-alert',
 };
 
-export interface FailureNotice {
+interface FailureNotice {
   icon: IconName;
   title: string;
   message: string;

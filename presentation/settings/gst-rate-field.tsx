@@ -8,7 +8,7 @@ import { FormSelectField, type Option } from '@/presentation/theme';
 import type { PresetSelectProps } from './preset-select-props';
 
 /** Each value is the rate as text, which `gstRateSchema` parses. */
-export function useGstRateOptions(): Option[] {
+function useGstRateOptions(): Option[] {
   const { t } = useTranslation('settings');
 
   function describeRate(rate: number): string | undefined {

@@ -16,7 +16,7 @@ interface BarChartProps {
   testID: string;
 }
 
-export function findLargestIndex(bars: { amountPaise: number }[]): number {
+function findLargestIndex(bars: { amountPaise: number }[]): number {
   const amounts = bars.map((bar) => bar.amountPaise);
   return amounts.indexOf(Math.max(...amounts));
 }

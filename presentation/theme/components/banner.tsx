@@ -8,7 +8,7 @@ import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-export interface BannerProps {
+interface BannerProps {
   tone?: Tone;
   icon?: IconName;
   title?: string;

@@ -12,7 +12,7 @@ import { Touchable } from './touchable';
 
 type ButtonVariant = 'primary' | 'secondary' | 'outline' | 'text' | 'destructive';
 
-export interface ButtonProps {
+interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;

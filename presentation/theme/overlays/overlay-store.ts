@@ -8,7 +8,7 @@ export interface ConfirmOptions {
   isDestructive?: boolean;
 }
 
-export interface ConfirmRequest extends ConfirmOptions {
+interface ConfirmRequest extends ConfirmOptions {
   /** The sheet that shows the question, or null for the dialog. */
   sheetId: string | null;
   resolve: (isConfirmed: boolean) => void;

@@ -11,7 +11,7 @@ import { FLOATING_SHADOW } from '../dimensions';
 import { useTheme } from '../theme-context';
 import type { Action } from '../types';
 
-export interface ToastOptions {
+interface ToastOptions {
   tone?: 'success' | 'error' | 'warning' | 'info';
   description?: string;
   action?: Action;
