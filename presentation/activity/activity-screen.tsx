@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { HistoryNotice, useIsHistoryIncomplete } from '@/presentation/backup';
-import { EmptyState, GUTTER, Screen, useTheme } from '@/presentation/theme';
+import { EmptyState, GUTTER, Screen, useTheme, VirtualList } from '@/presentation/theme';
 
 import { ActivityRow } from './activity-row';
 import { useActivityEntries } from './use-activity-entries';
@@ -31,8 +30,7 @@ export function ActivityScreen(): ReactElement {
       {isEmpty ? (
         <EmptyState icon="history" title={t('empty.title')} message={t('empty.message')} />
       ) : (
-        <FlashList
-          maintainVisibleContentPosition={{ disabled: true }}
+        <VirtualList
           tabIndex={0}
           data={entries}
           keyExtractor={(entry) => entry.id}

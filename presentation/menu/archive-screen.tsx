@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -22,6 +21,7 @@ import {
   showToast,
   useCommand,
   useTheme,
+  VirtualList,
 } from '@/presentation/theme';
 
 import { useDeleteCategory, useDeleteMenuItem } from './use-delete-from-menu';
@@ -79,8 +79,7 @@ export function ArchiveScreen(): ReactElement {
       {isEmpty ? (
         <EmptyState icon="archive" title={t('archive.emptyTitle')} message={t('archive.emptyMessage')} />
       ) : (
-        <FlashList
-          maintainVisibleContentPosition={{ disabled: true }}
+        <VirtualList
           data={records}
           keyExtractor={({ id }) => id}
           contentContainerStyle={{ paddingVertical: GUTTER / 2 }}

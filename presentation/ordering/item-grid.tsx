@@ -1,4 +1,3 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +6,7 @@ import type { MenuItem } from '@/core/menu/menu-tables';
 import { findLineToReduce } from '@/core/orders/edit-lines';
 import { useServices } from '@/presentation/database/services-context';
 import { useLanguage } from '@/presentation/i18n';
-import { playLightHaptic, showToast, useTheme } from '@/presentation/theme';
+import { playLightHaptic, showToast, useTheme, VirtualList, type VirtualListRef } from '@/presentation/theme';
 
 import { useCartStore } from './cart-store';
 import { ItemTile } from './item-tile';
@@ -32,7 +31,7 @@ export function ItemGrid({ items, columnCount, filterKey }: ItemGridProps): Reac
   const [variationItem, setVariationItem] = useState<MenuItem | null>(null);
   const { clock } = useServices();
   const lastAdd = useRef({ itemId: '', timeMs: 0 });
-  const listRef = useRef<FlashListRef<MenuItem>>(null);
+  const listRef = useRef<VirtualListRef<MenuItem>>(null);
 
   useEffect(() => listRef.current?.scrollToTop(), [filterKey]);
 
@@ -66,7 +65,7 @@ export function ItemGrid({ items, columnCount, filterKey }: ItemGridProps): Reac
 
   return (
     <>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={items}
         numColumns={columnCount}
@@ -74,7 +73,6 @@ export function ItemGrid({ items, columnCount, filterKey }: ItemGridProps): Reac
         renderItem={({ item }) => <ItemTile item={item} onAdd={handleAdd} onReduce={handleReduce} />}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={tw`px-3 pb-3`}
       />
       <VariationSheet item={variationItem} onSelect={addOne} onClose={() => setVariationItem(null)} />

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,7 +7,7 @@ import type { IsoDate } from '@/core/time/india-time';
 import { HistoryNotice, useIsHistoryIncomplete } from '@/presentation/backup';
 import { useBusinessDate } from '@/presentation/database/use-business-date';
 import { useLiveQuery } from '@/presentation/database/use-live-query';
-import { Banner, EmptyState, useTheme } from '@/presentation/theme';
+import { Banner, EmptyState, useTheme, VirtualList } from '@/presentation/theme';
 
 import { BillRow } from './bill-row';
 import { DateStepper } from './date-stepper';
@@ -60,7 +59,7 @@ export function ClosedBillList({
         today={today}
         onChange={(date) => setChosenDate(date === today ? null : date)}
       />
-      <FlashList
+      <VirtualList
         key={businessDate}
         data={bills}
         extraData={selectedBillId}
@@ -75,7 +74,6 @@ export function ClosedBillList({
         )}
         onEndReached={loadMore}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={notices || null}
         ListEmptyComponent={
           searchText.trim() ? (

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,7 +7,7 @@ import type { OpenOrder } from '@/core/orders/order-tables';
 import { getCounterLocation } from '@/core/orders/store-order';
 import { OpenOrderCard } from '@/presentation/ordering/open-order-card';
 import { useOrderNavigation } from '@/presentation/ordering/use-order-navigation';
-import { EmptyState, useIsWide, useTheme } from '@/presentation/theme';
+import { EmptyState, useIsWide, useTheme, VirtualList } from '@/presentation/theme';
 
 import { NoSearchResults } from './no-search-results';
 
@@ -37,8 +36,7 @@ export function OpenOrderList({
     />
   );
   return (
-    <FlashList
-      maintainVisibleContentPosition={{ disabled: true }}
+    <VirtualList
       data={filterOpenOrders(orders, searchText)}
       numColumns={isWide ? 3 : 1}
       keyExtractor={(order) => order.id}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +19,7 @@ import {
   useCommand,
   useConfirm,
   useTheme,
+  VirtualList,
 } from '@/presentation/theme';
 
 import { FailureBanner } from './failure-banner';
@@ -82,10 +82,9 @@ export function UnprintedScreen(): ReactElement {
           message={t('unprinted.emptyMessage')}
         />
       ) : (
-        <FlashList
+        <VirtualList
           data={jobs}
           keyExtractor={({ id }) => String(id)}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={tw`px-4 pb-4`}
           ListHeaderComponent={failureCode && <FailureBanner code={failureCode} />}
           ListFooterComponent={

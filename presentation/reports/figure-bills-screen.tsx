@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useRoute } from 'expo-router/react-navigation';
 import type { ReactElement } from 'react';
@@ -14,7 +13,7 @@ import { useDateFormat } from '@/presentation/i18n';
 import { BillRow } from '@/presentation/orders/bill-row';
 import { useBillPages } from '@/presentation/orders/use-bill-pages';
 import { PinGate } from '@/presentation/pin';
-import { Card, EmptyState, NotFoundScreen, Screen, Text, useTheme } from '@/presentation/theme';
+import { Card, EmptyState, NotFoundScreen, Screen, Text, useTheme, VirtualList } from '@/presentation/theme';
 
 import { useReportLabels } from './use-report-labels';
 
@@ -50,9 +49,8 @@ function FigureBillList({ figure }: { figure: Figure }): ReactElement {
   const { bills, loadMore } = useBillPages(listFigureBills, figure);
 
   return (
-    <FlashList
+    <VirtualList
       data={bills}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyExtractor={(bill) => bill.id}
       renderItem={({ item }) => (
         <BillRow bill={item} showsDate={figure.startDate !== figure.endDate} onPress={openBill} />

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +11,16 @@ import { HistoryNotice } from '@/presentation/backup';
 import { useLiveQuery } from '@/presentation/database/use-live-query';
 import { useDateFormat } from '@/presentation/i18n';
 import { PinGate } from '@/presentation/pin';
-import { Chip, ChipRow, EmptyState, NotFoundScreen, RankedBar, Screen, useTheme } from '@/presentation/theme';
+import {
+  Chip,
+  ChipRow,
+  EmptyState,
+  NotFoundScreen,
+  RankedBar,
+  Screen,
+  useTheme,
+  VirtualList,
+} from '@/presentation/theme';
 
 import { ITEM_DIMENSIONS, type ItemDimension, ItemDimensionControl } from './item-dimension-control';
 import { useItemBar } from './use-item-bar';
@@ -52,10 +60,9 @@ function ItemSalesList({
           ))}
         </ChipRow>
       </View>
-      <FlashList
+      <VirtualList
         key={`${dimension}:${measure}`}
         data={rows}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyExtractor={(row) => row.key}
         renderItem={({ item }) => (
           <View style={tw`py-2.5`}>

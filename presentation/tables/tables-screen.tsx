@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +5,15 @@ import { sumBy } from '@/core/money/arithmetic';
 import { listTableStates } from '@/core/orders/table-status';
 import type { DiningTable } from '@/core/tables/dining-tables';
 import { useLiveQuery } from '@/presentation/database/use-live-query';
-import { EmptyState, Fab, FAB_CLEARANCE, Screen, useDisclosure, useIsWide } from '@/presentation/theme';
+import {
+  EmptyState,
+  Fab,
+  FAB_CLEARANCE,
+  Screen,
+  useDisclosure,
+  useIsWide,
+  VirtualList,
+} from '@/presentation/theme';
 
 import { AddTablesSheet } from './add-tables-sheet';
 import { EditTableSheet } from './edit-table-sheet';
@@ -36,8 +43,7 @@ export function TablesScreen(): ReactElement {
         fab={hasTables && <Fab icon="plus" label={t('add.title')} onPress={addSheet.open} />}
       >
         {hasTables ? (
-          <FlashList
-            maintainVisibleContentPosition={{ disabled: true }}
+          <VirtualList
             data={tableStates}
             numColumns={columnCount}
             keyExtractor={(state) => state.table.id}

@@ -32,6 +32,7 @@ export { Stepper } from './components/stepper';
 export { Switch, SwitchRow } from './components/switch';
 export { type TextProps, Text } from './components/text';
 export { Touchable } from './components/touchable';
+export { VirtualList, type VirtualListRef } from './components/virtual-list';
 export { Wordmark } from './components/wordmark';
 export { GUTTER, FAB_CLEARANCE } from './dimensions';
 export { FieldMessage } from './fields/field-frame';

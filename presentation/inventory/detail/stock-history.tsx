@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,6 +17,7 @@ import {
   useCommand,
   useDisclosure,
   useTheme,
+  VirtualList,
 } from '@/presentation/theme';
 
 import { useStockFormat } from '../use-stock-format';
@@ -48,11 +48,10 @@ export function StockHistory({ level, header }: { level: StockLevel; header: Rea
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={days}
         keyExtractor={({ date }) => date}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: GUTTER }}
         onEndReached={() => hasMore && setDayCount(days.length + DAYS_PER_PAGE)}
         ListHeaderComponent={header}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +17,7 @@ import {
   SearchField,
   Text,
   useTheme,
+  VirtualList,
 } from '@/presentation/theme';
 
 import { openRecipe } from '../inventory-routes';
@@ -58,11 +58,10 @@ export function DishList(): ReactElement {
   const isSearching = searchText.trim() !== '';
   const rows = isSearching ? searchMenu(searchIndex, searchText) : dishesByView[view];
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       keyExtractor={({ itemId, variationId }) => `${itemId}:${variationId}`}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: GUTTER }}
       ListHeaderComponent={
         <View style={tw`gap-1 px-4 pb-3 pt-1`}>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -18,6 +17,7 @@ import {
   SearchField,
   Text,
   useTheme,
+  VirtualList,
 } from '@/presentation/theme';
 
 import { openNewStockItem } from '../inventory-routes';
@@ -58,11 +58,10 @@ export function StockList({ levels, startsWithLowStock }: StockListProps): React
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       keyExtractor={({ id }) => id}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: FAB_CLEARANCE }}
       ListHeaderComponent={
         <View style={tw`gap-2 px-4 pb-2 pt-1`}>

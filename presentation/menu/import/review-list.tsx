@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,7 +5,7 @@ import { View } from 'react-native';
 import type { LineError } from '@/core/menu/import/imported-menu';
 import { countPlannedItems, type PlannedItem } from '@/core/menu/import/plan-import';
 import { formatCount } from '@/core/money/format-money';
-import { EmptyState, GroupedRow, GUTTER, Text, useTheme } from '@/presentation/theme';
+import { EmptyState, GroupedRow, GUTTER, Text, useTheme, VirtualList } from '@/presentation/theme';
 
 import { SectionHeader } from '../section-header';
 import { LineErrorRow } from './line-error-row';
@@ -77,11 +76,10 @@ export function ReviewList({ plan, errors, onFixLine }: ReviewListProps): ReactE
     );
   }
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       renderItem={renderRow}
       getItemType={(row) => row.type}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={<PlanSummary plan={plan} />}
       contentContainerStyle={{ paddingBottom: GUTTER }}
     />

@@ -1,4 +1,3 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +6,15 @@ import { setMenuItemInStock } from '@/core/menu/item-commands';
 import type { Category } from '@/core/menu/menu-tables';
 import { useAccountContext } from '@/presentation/database/account-context';
 import { useLanguage } from '@/presentation/i18n';
-import { FAB_CLEARANCE, GroupedRow, IconButton, ListRow, useCommand } from '@/presentation/theme';
+import {
+  FAB_CLEARANCE,
+  GroupedRow,
+  IconButton,
+  ListRow,
+  useCommand,
+  VirtualList,
+  type VirtualListRef,
+} from '@/presentation/theme';
 
 import { SectionHeader } from '../section-header';
 import { useOpenMenuEditor } from '../use-open-menu-editor';
@@ -32,7 +39,7 @@ export function MenuList({ rows, filterKey, onOpenCategoryActions }: MenuListPro
     { isRepeatable: true },
   );
 
-  const listRef = useRef<FlashListRef<MenuRow>>(null);
+  const listRef = useRef<VirtualListRef<MenuRow>>(null);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -82,14 +89,12 @@ export function MenuList({ rows, filterKey, onOpenCategoryActions }: MenuListPro
   }
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={rows}
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
-      // The default keeps the first visible row in place, which would scroll a reordered menu.
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingBottom: FAB_CLEARANCE }}

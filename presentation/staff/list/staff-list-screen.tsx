@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +17,7 @@ import {
   Screen,
   SectionTitle,
   useTheme,
+  VirtualList,
 } from '@/presentation/theme';
 
 import { useStaffCommand } from '../use-staff-command';
@@ -77,10 +77,9 @@ export function StaffListScreen(): ReactElement {
         )
       }
     >
-      <FlashList
+      <VirtualList
         data={members}
         keyExtractor={({ id }) => id}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={tw`pb-4`}
         ListHeaderComponent={
           <StaffListHeader
