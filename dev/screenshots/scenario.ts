@@ -11,11 +11,16 @@ import { ROOT_DIRECTORY } from '@/test/e2e/support/environment';
 import { expect, test } from '@/test/e2e/support/fixtures';
 
 import { listSmallControls, listTextOverflows } from './layout-checks';
-import { SELECTED_THEMES } from './variants';
+import { SELECTED_THEMES, TEXT_SIZE_PERCENT } from './variants';
 
 // Long enough for a sheet to slide in and for a list to measure its rows again.
 const SETTLE_MS = 450;
 const MIN_TARGET_SIZE = 48;
+// Imitates the phone's font size setting, which scales text and line heights but not icons.
+const TEXT_SIZE_CSS = `
+  body { text-size-adjust: ${TEXT_SIZE_PERCENT}%; }
+  [style*='font-family: lucide' i] { text-size-adjust: 100%; }
+`;
 
 export interface ScenarioOptions {
   language: Language;
@@ -57,13 +62,14 @@ export const defineScenario = test.extend<ScenarioOptions & ScenarioFixtures>({
   isTablet: ({ sizeNames }, use) => use(sizeNames.includes('tablet')),
   capture: ({ page, language, sizeNames }, use, { file }) =>
     use(async (name) => {
+      await page.addStyleTag({ content: TEXT_SIZE_CSS });
       const initialViewport = page.viewportSize();
       for (const sizeName of sizeNames) {
         await page.setViewportSize(SCREEN_SIZES[sizeName]);
         for (const theme of SELECTED_THEMES) {
           await page.emulateMedia({ colorScheme: theme });
           await page.waitForTimeout(SETTLE_MS);
-          const fileName = `${name}.${sizeName}.${language}.${theme}.png`;
+          const fileName = `${name}.${sizeName}${TEXT_SIZE_PERCENT === 100 ? '' : TEXT_SIZE_PERCENT}.${language}.${theme}.png`;
           await page.screenshot({
             path: join(ROOT_DIRECTORY, 'screenshots', basename(file, '.ts'), fileName),
           });

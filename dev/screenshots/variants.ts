@@ -14,3 +14,4 @@ function selectValues<Value extends string>(variableName: string, values: readon
 export const SELECTED_LANGUAGES = selectValues('SCREENSHOT_LANGUAGES', LANGUAGES);
 export const SELECTED_THEMES = selectValues('SCREENSHOT_THEMES', ['light', 'dark'] as const);
 export const SELECTED_SIZES = selectValues('SCREENSHOT_SIZES', Object.keys(SCREEN_SIZES) as ScreenSizeName[]);
+export const TEXT_SIZE_PERCENT = Number(process.env.SCREENSHOT_TEXT_SIZE ?? 100);
