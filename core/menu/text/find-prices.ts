@@ -1,5 +1,6 @@
 import { amountSchema } from '@/core/input/field-schemas';
 
+import { isLikelyCount, isNameNumber } from './name-numbers';
 import { startsWithUnit } from './variation-labels';
 
 interface PriceMatch {
@@ -8,6 +9,8 @@ interface PriceMatch {
   /** Null when the number is not a plausible price. */
   pricePaise: number | null;
   hasCurrency: boolean;
+  /** Whether the number may be a count and not a price: "Idli 2". */
+  isAmbiguous: boolean;
 }
 
 const CURRENCY_WORD = '(?:rupees?|rs|inr|ரூபாய்|ரூ|रुपये|रुपए|रु|रू)(?![\\p{L}\\p{M}])\\.?';
@@ -15,17 +18,8 @@ const NUMBER_PATTERN = new RegExp(
   `((?:₹|(?<![\\p{L}\\p{M}])${CURRENCY_WORD})[ .:]*)?(\\d+(?:[.,]\\d+)*)( ?/[-=]| ?(?:₹|${CURRENCY_WORD})(?![ .]*\\d))?`,
   'giu',
 );
-const NUMBERED_DISH_PATTERN =
-  /(?:chicken|mutton|beef|fish|prawns?|egg|gobi|paneer|mushroom|corn|aloo|soya|சிக்கன்|மீன்|கோபி|பனீர்|காளான்|चिकन|फिश|गोभी|पनीर|मशरूम) ?$/i;
-const DISH_NUMBERS = ['65', '555', '777', '999'];
 /** A larger number without a currency sign is more likely a postal code or a phone number. */
 const MAX_UNMARKED_PRICE_PAISE = 9999_99;
-
-/** Whether `text` ends like "Chicken 65", where the number belongs to the name. */
-export function endsWithDishNumber(text: string): boolean {
-  const [, name = '', digits = ''] = /^(\D*)(\d+)$/.exec(text) ?? [];
-  return DISH_NUMBERS.includes(digits) && NUMBERED_DISH_PATTERN.test(name);
-}
 
 function isPartOfName(before: string, digits: string, after: string): boolean {
   const isInsideWord = /[\p{L}\p{M}]$/u.test(before) || /^[\p{L}"”%]/u.test(after);
@@ -42,7 +36,7 @@ function isPartOfName(before: string, digits: string, after: string): boolean {
     isDenominator ||
     isLeadingCount ||
     isSerialNumber ||
-    (DISH_NUMBERS.includes(digits) && NUMBERED_DISH_PATTERN.test(before))
+    isNameNumber(before, digits)
   );
 }
 
@@ -59,10 +53,12 @@ export function findPrices(text: string): { prices: PriceMatch[]; trailingText: 
     if (!hasCurrency && (isQuantity || isPartOfName(text.slice(0, match.index), digits, after))) continue;
 
     const pricePaise = amountSchema.safeParse(digits).data ?? null;
+    const precedingText = text.slice(endIndex, match.index);
     prices.push({
-      precedingText: text.slice(endIndex, match.index),
+      precedingText,
       pricePaise: hasCurrency || (pricePaise ?? 0) <= MAX_UNMARKED_PRICE_PAISE ? pricePaise : null,
       hasCurrency,
+      isAmbiguous: !hasCurrency && isLikelyCount(precedingText, digits),
     });
     endIndex = match.index + matchedText.length;
   }

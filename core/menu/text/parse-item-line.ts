@@ -1,5 +1,6 @@
 import { trimPunctuation } from './clean-line';
-import { endsWithDishNumber, findPrices } from './find-prices';
+import { findPrices } from './find-prices';
+import { endsWithNameNumber } from './name-numbers';
 import { isPortionLabel, isVariationLabel, splitLabelList, splitTrailingLabel } from './variation-labels';
 import type { ImportedItem, LineErrorCode } from '../import/imported-menu';
 
@@ -54,7 +55,7 @@ export function parseItemLine(text: string, headingLabels: string[]): LineItem |
   }
 
   const [first, ...others] = prices;
-  if (!first) return endsWithDishNumber(text) ? 'ambiguousPrice' : null;
+  if (!first) return endsWithNameNumber(text) ? 'ambiguousPrice' : null;
 
   // "₹40 Idli"
   if (first.label === '' && others.length === 0 && matches[0]?.hasCurrency) {
@@ -63,6 +64,7 @@ export function parseItemLine(text: string, headingLabels: string[]): LineItem |
   const nameSuffix = parseNameSuffix(trailingText);
   if (nameSuffix === null) return 'textAfterPrice';
   if (first.label === '' || (others.length > 0 && isPortionLabel(first.label))) return 'missingName';
+  if (matches.some(({ isAmbiguous }) => isAmbiguous)) return 'ambiguousPrice';
   if (others.length === 0)
     return { name: first.label + nameSuffix, pricePaise: first.pricePaise, variations: [] };
 
