@@ -2,6 +2,7 @@ import type { OutletSnapshot } from '@/core/billing/bill-tables';
 import type { Language } from '@/core/locale/language';
 import { formatAmount } from '@/core/money/format-money';
 import type { KotTicket } from '@/core/orders/order-tables';
+import { formatSeats } from '@/core/orders/table-status';
 import { getIndiaWallClock } from '@/core/time/india-time';
 import { getTranslator } from '@/locales';
 
@@ -69,7 +70,7 @@ export function getDestinationLabels(
   const t = getTranslator(language, 'receipt');
   return {
     destination: tableLabel === null ? t(`orderTypes.${orderType}`) : `${t('table')} ${tableLabel}`,
-    seats: seats.length === 0 ? null : `${t(seats.length === 1 ? 'seat' : 'seats')} ${seats.join(', ')}`,
+    seats: seats.length === 0 ? null : `${t(seats.length === 1 ? 'seat' : 'seats')} ${formatSeats(seats)}`,
     token: tokenNumber === null ? null : `${t('token')} ${tokenNumber}`,
   };
 }

@@ -106,7 +106,7 @@ test('a KOT has its table, quantity and name at double size, with seats and note
     'Table T1',
     '2 Idli',
   ]);
-  expect(getSlipText(slip)).toMatch(/Seats 1, 2[^]*> No chutney\s+Seat 2/);
+  expect(getSlipText(slip)).toMatch(/Seats 1-2[^]*> No chutney\s+Seat 2/);
 });
 
 test('a cancellation ticket has a heading and negative quantities', async () => {

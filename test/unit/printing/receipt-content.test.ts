@@ -5,7 +5,14 @@ import { setCustomer } from '@/core/orders/edit-order';
 import { getOutlet, updateOutlet } from '@/core/outlet/outlet';
 import { createEstimateReceipt } from '@/core/receipts/bill-receipt';
 import { getSlipText } from '@/dev/printer/decode-escpos';
-import { createBill, createItem, createOrder, createOutletContext } from '@/test/support/billing-factories';
+import {
+  createBill,
+  createItem,
+  createOrder,
+  createOutletContext,
+  createTable,
+  getTableLocation,
+} from '@/test/support/billing-factories';
 import { getBillReceipt, printDocument } from '@/test/support/printing-factories';
 
 const UPI_OUTLET = { upiId: 'sample@upi', printsUpiQrCode: true };
@@ -180,4 +187,14 @@ test('an estimate has no number and says that it is not a tax invoice', async ()
 
   expect(lines).toEqual(expect.arrayContaining(['Estimate', 'Not a tax invoice', 'Total Rs.84.00']));
   expect(lines.join()).not.toContain('INV');
+});
+
+test('a bill lists consecutive seats as a range', async () => {
+  const context = createOutletContext();
+  const location = getTableLocation(createTable(context, 'T1', 6), [1, 2, 3, 4, 6]);
+  const order = createOrder(context, [[createItem(context), 1]], location);
+
+  const lines = await printBillLines({ context, bill: saveBill(context, order.id, { mode: 'cash' }) });
+
+  expect(lines).toContain('Table T1 Seats 1-4, 6');
 });
