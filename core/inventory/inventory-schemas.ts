@@ -13,7 +13,7 @@ import { parseScaledDecimal } from '@/core/input/parse-input';
 import { STOCK_UNITS } from './inventory-tables';
 import { MAX_QUANTITY_MILLI, MILLI_PER_UNIT } from './quantity';
 
-export type CostBasis = 'unit' | 'total';
+type CostBasis = 'unit' | 'total';
 
 export interface CostFormValues {
   quantity: string;

@@ -7,7 +7,7 @@ export const STOCK_UNITS = ['kg', 'g', 'l', 'ml', 'pc'] as const;
 export type StockUnit = (typeof STOCK_UNITS)[number];
 
 export const STOCK_ENTRY_KINDS = ['opening', 'purchase', 'wastage', 'count'] as const;
-export type StockEntryKind = (typeof STOCK_ENTRY_KINDS)[number];
+type StockEntryKind = (typeof STOCK_ENTRY_KINDS)[number];
 
 export const stockItems = sqliteTable('stock_items', {
   id: text().primaryKey(),

@@ -15,7 +15,7 @@ function parseHsnCode(text: string): string | null {
 
 export const hsnCodeSchema = createParsedSchema(parseHsnCode, 'menu:validation.invalidHsnCode');
 
-export const namesSchema = z.object({
+const namesSchema = z.object({
   en: nameSchema,
   ta: allowBlank(nameSchema),
   hi: allowBlank(nameSchema),
