@@ -82,9 +82,9 @@ export function getNextItemSortOrder({ orm }: Database, categoryId: string): num
 }
 
 function hasOtherRecordNamed(records: (Category | MenuItem)[], name: string, ownId?: string): boolean {
-  const namesakes = records.filter(({ names }) => getNameKey(names.en) === getNameKey(name));
+  const matches = records.filter(({ names }) => getNameKey(names.en) === getNameKey(name));
   // Two phones can each create the same name. Both records must stay editable.
-  return !namesakes.some(({ id }) => id === ownId) && namesakes.some(({ isArchived }) => !isArchived);
+  return !matches.some(({ id }) => id === ownId) && matches.some(({ isArchived }) => !isArchived);
 }
 
 export function isCategoryNameTaken(database: Database, name: string, ownId?: string): boolean {

@@ -8,7 +8,7 @@ import { type PrintFailureCode, type PrintJob, printedBills, printJobs } from '.
 const IS_ACTIVE = inArray(printJobs.status, ['queued', 'printing']);
 
 /** Whether a job stopped partway, so that the printer may still be waiting for the rest of a band. */
-export const isRecoveryNeeded = defineLocalSetting('printing.isRecoveryNeeded', false);
+export const recoveryNeededSetting = defineLocalSetting('printing.isRecoveryNeeded', false);
 
 export interface PrintFailure {
   code: PrintFailureCode;
@@ -66,7 +66,7 @@ export function listActiveJobs({ orm }: Database): PrintJob[] {
 export function failAbandonedJobs(database: Database, jobs: PrintJob[]): void {
   if (jobs.length === 0) return;
   database.runTransaction(() => {
-    if (jobs.some(({ status }) => status === 'printing')) isRecoveryNeeded.setValue(database, true);
+    if (jobs.some(({ status }) => status === 'printing')) recoveryNeededSetting.setValue(database, true);
     for (const { id } of jobs) failJob(database, id, 'appClosed');
   });
 }

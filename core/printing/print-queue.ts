@@ -13,9 +13,9 @@ import {
   failAbandonedJobs,
   failActiveJobs,
   failJob,
-  isRecoveryNeeded,
   listActiveJobs,
   type PrintFailure,
+  recoveryNeededSetting,
 } from './job-status';
 import { getPrintSettings, type PrintSettings } from './print-settings';
 import { type PrintJob, printJobs } from './print-tables';
@@ -107,19 +107,19 @@ export class PrintQueue {
     const { database, services } = this.context;
     if (printer === null) throw new PrinterError('notConnected', 'settings.printer is null');
     const maxChunkBytes = isCompatibilityMode ? COMPATIBILITY_CHUNK_BYTES : MAX_CHUNK_BYTES;
-    const needsRecovery = isRecoveryNeeded.getValue(database);
+    const needsRecovery = recoveryNeededSetting.getValue(database);
     const connection = await services.printerTransport.connect(printer.id);
 
     if (needsRecovery) {
       await connection.write(encodeRecovery(), maxChunkBytes);
-      if (!this.isStopped) isRecoveryNeeded.setValue(database, false);
+      if (!this.isStopped) recoveryNeededSetting.setValue(database, false);
     }
     const outOfPaperError = new PrinterError('outOfPaper', `printer ${printer.id} reported paper end`);
     if (isOutOfPaper(await connection.requestStatus(PAPER_STATUS_REQUEST))) throw outOfPaperError;
     try {
       await connection.write(bytes, maxChunkBytes);
     } catch (error) {
-      if (!this.isStopped) isRecoveryNeeded.setValue(database, true);
+      if (!this.isStopped) recoveryNeededSetting.setValue(database, true);
       throw error;
     }
     // The roll can end during the job. A disconnection after its last byte is not a failure.

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,15 +5,13 @@ import { View } from 'react-native';
 import { forgetPrinter } from '@/core/printing/pair-printer';
 import type { PairedPrinter, PaperWidthMm } from '@/core/printing/print-settings';
 import { queueTestPage } from '@/core/printing/queue-print';
-import { countActiveJobs, countFailedJobs, findLastFailureCode } from '@/core/printing/unprinted-jobs';
+import { countActiveJobs, findLastFailureCode } from '@/core/printing/unprinted-jobs';
 import { useAccountContext } from '@/presentation/database/account-context';
 import { useLiveQuery } from '@/presentation/database/use-live-query';
 import {
   Button,
   Card,
   Icon,
-  ListGroup,
-  ListRow,
   OptionsButton,
   Text,
   useCommand,
@@ -79,21 +76,5 @@ export function PrinterCard({ printer, paperWidthMm, onChangePrinter }: PrinterC
         onPress={printTestPage.run}
       />
     </Card>
-  );
-}
-
-export function UnprintedRow(): ReactElement | null {
-  const { t } = useTranslation('printing');
-  const failedJobCount = useLiveQuery(countFailedJobs);
-  if (failedJobCount === 0) return null;
-  return (
-    <ListGroup>
-      <ListRow
-        icon="list-restart"
-        label={t('unprinted.title')}
-        value={String(failedJobCount)}
-        onPress={() => router.navigate('/unprinted')}
-      />
-    </ListGroup>
   );
 }

@@ -8,28 +8,24 @@ import {
   type PrintSettings,
   updatePrintSettings,
 } from '@/core/printing/print-settings';
-import type { DiscoveredDevice } from '@/core/printing/printer-transport';
 import { useAccountContext } from '@/presentation/database/account-context';
 import { useLiveQuery } from '@/presentation/database/use-live-query';
 import {
-  BottomSheet,
   Card,
   EmptyState,
   ListGroup,
-  playSuccessHaptic,
-  runAfterSheetsClose,
   Screen,
   SegmentedControl,
-  showToast,
   SwitchRow,
   useCommand,
   useDisclosure,
   useTheme,
 } from '@/presentation/theme';
 
-import { PrinterCard, UnprintedRow } from './printer-card';
+import { PrinterCard } from './printer-card';
 import { ReceiptSettings } from './receipt-settings';
-import { ScanResults } from './scan-results';
+import { ScanSheet } from './scan-sheet';
+import { UnprintedRow } from './unprinted-row';
 
 export function PrinterScreen(): ReactElement {
   const { database } = useAccountContext();
@@ -39,12 +35,6 @@ export function PrinterScreen(): ReactElement {
   const { printer, paperWidthMm } = settings;
   const scanSheet = useDisclosure();
   const update = useCommand((changes: Partial<PrintSettings>) => updatePrintSettings(database, changes));
-
-  function finishPairing({ name }: DiscoveredDevice): void {
-    scanSheet.close();
-    playSuccessHaptic();
-    runAfterSheetsClose(() => showToast(t('scan.paired', { name })));
-  }
 
   return (
     <Screen title={t('title')}>
@@ -103,12 +93,7 @@ export function PrinterScreen(): ReactElement {
           </ListGroup>
         </>
       )}
-      <BottomSheet isOpen={scanSheet.isOpen} onClose={scanSheet.close} title={t('scan.title')}>
-        {/* A sheet grows upwards, so without a minimum height each new device would move the rows. */}
-        <View style={tw`min-h-100 gap-4`}>
-          <ScanResults onPaired={finishPairing} />
-        </View>
-      </BottomSheet>
+      <ScanSheet sheet={scanSheet} />
     </Screen>
   );
 }

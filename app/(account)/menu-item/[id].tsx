@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { EditItemScreen } from '@/presentation/menu/item-screens';
+import { EditItemScreen } from '@/presentation/menu/edit-item-screen';
 import { PinGate } from '@/presentation/pin';
 
 export default function MenuItemRoute(): ReactElement {

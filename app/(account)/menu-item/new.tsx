@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { NewItemScreen } from '@/presentation/menu/item-screens';
+import { NewItemScreen } from '@/presentation/menu/new-item-screen';
 import { PinGate } from '@/presentation/pin';
 
 export default function NewMenuItemRoute(): ReactElement {

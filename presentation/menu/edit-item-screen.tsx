@@ -2,28 +2,12 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findMenuItem, listActiveCategories } from '@/core/menu/menu-queries';
-import { getOutlet } from '@/core/outlet/outlet';
 import { useAccountContext } from '@/presentation/database/account-context';
 import { useLiveQuery } from '@/presentation/database/use-live-query';
 import { MissingRecordScreen } from '@/presentation/theme';
 
 import { ItemForm } from './item-form/item-form';
-import { createNewItemValues, createStoredItemValues } from './item-form/item-form-values';
-
-export function NewItemScreen({ categoryId, name }: { categoryId?: string; name?: string }): ReactElement {
-  const categories = useLiveQuery(listActiveCategories);
-  const { defaultGstRate } = useLiveQuery(getOutlet);
-  const category = categories.find(({ id }) => id === categoryId) ?? categories[0];
-  return (
-    <ItemForm
-      initialValues={createNewItemValues({
-        name,
-        categoryId: category?.id ?? '',
-        gstRate: String(defaultGstRate),
-      })}
-    />
-  );
-}
+import { createStoredItemValues } from './item-form/item-form-values';
 
 export function EditItemScreen({ itemId }: { itemId: string }): ReactElement {
   const { t } = useTranslation('menu');
