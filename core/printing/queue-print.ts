@@ -36,17 +36,21 @@ function getOrderKey({ orderId }: BillDraft): string {
 }
 
 /** Another phone's bill counts as printed, because this phone cannot know. */
-function hasBeenPrinted({ database, identity }: AccountContext, bill: Bill): boolean {
+export function hasBeenPrinted(
+  { orm }: Database,
+  bill: Pick<Bill, 'id' | 'series'>,
+  billSeries: string,
+): boolean {
   return (
-    bill.series !== identity.billSeries ||
-    database.orm.select().from(printedBills).where(eq(printedBills.billId, bill.id)).get() !== undefined
+    bill.series !== billSeries ||
+    orm.select().from(printedBills).where(eq(printedBills.billId, bill.id)).get() !== undefined
   );
 }
 
 /** Every copy after the first is marked "Duplicate". */
 export function queueBill(context: AccountContext, bill: Bill): void {
   const { id: billId, billNumber, totalPaise } = bill;
-  const isDuplicate = hasBeenPrinted(context, bill);
+  const isDuplicate = hasBeenPrinted(context.database, bill, context.identity.billSeries);
   queueJob(context, getOrderKey(bill), { kind: 'bill', billId, billNumber, totalPaise, isDuplicate });
 }
 
