@@ -23,6 +23,9 @@ export type PinArea = 'staff' | 'outlet' | 'reports' | 'inventory' | 'menu';
 
 export const UNLOCK_MS = 5 * MINUTE_MS;
 
+/** The time to finish a `PinAction` that asks for more input after the PIN. */
+export const VERIFICATION_TIMEOUT_MS = 2 * MINUTE_MS;
+
 const MAX_CLOCK_DRIFT_MS = 2000;
 
 /** Both clocks at the moment of an unlock. It is never stored, so a restart ends the unlock. */

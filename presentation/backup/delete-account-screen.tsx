@@ -5,7 +5,7 @@ import { getOutlet } from '@/core/outlet/outlet';
 import { isPinResetRecent } from '@/core/pin/pin-reset';
 import { useAccountContext } from '@/presentation/database/account-context';
 import { useLiveQuery } from '@/presentation/database/use-live-query';
-import { usePinPrompt } from '@/presentation/pin';
+import { usePinPrompt, useVerificationTimeout } from '@/presentation/pin';
 import { ExportAllButton } from '@/presentation/reports/export-all-button';
 import { Banner, Button, Screen, showFailure } from '@/presentation/theme';
 
@@ -19,6 +19,7 @@ export function DeleteAccountScreen(): ReactElement {
   const { billPrefix } = useLiveQuery(getOutlet);
   const requestPin = usePinPrompt();
   const [isPinVerified, setIsPinVerified] = useState(false);
+  useVerificationTimeout(isPinVerified, () => setIsPinVerified(false));
 
   async function startDeletion(): Promise<void> {
     // This only saves typing. The deletion checks again with the server's time.

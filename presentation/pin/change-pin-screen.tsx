@@ -9,6 +9,7 @@ import { Screen, showToast, useGoBack } from '@/presentation/theme';
 import { NewPinEntry } from './new-pin-entry';
 import { PinChallenge } from './pin-challenge';
 import { PinHeading } from './pin-heading';
+import { useVerificationTimeout } from './use-verification-timeout';
 
 export function ChangePinScreen(): ReactElement {
   const { t } = useTranslation('pin');
@@ -16,6 +17,7 @@ export function ChangePinScreen(): ReactElement {
   const goBack = useGoBack();
   const context = useAccountContext();
   const [isVerified, setIsVerified] = useState(false);
+  useVerificationTimeout(isVerified, () => setIsVerified(false));
 
   async function savePin(pin: string): Promise<void> {
     await changeOwnerPin(context, pin);

@@ -11,6 +11,7 @@ import { Screen, showToast, Text, useGoBack, useTheme } from '@/presentation/the
 import { ForgotPinRequest } from './forgot-pin-request';
 import { NewPinEntry } from './new-pin-entry';
 import { publishPinLock } from './use-pin-lock';
+import { useVerificationTimeout } from './use-verification-timeout';
 
 export function ForgotPinScreen(): ReactElement {
   const { tw } = useTheme();
@@ -20,6 +21,10 @@ export function ForgotPinScreen(): ReactElement {
   const [isCodeSent, setIsCodeSent] = useState(false);
   const [verifiedAt, setVerifiedAt] = useState<number | null>(null);
   const { phoneNumber } = context.identity;
+  useVerificationTimeout(verifiedAt !== null, () => {
+    setVerifiedAt(null);
+    setIsCodeSent(false);
+  });
 
   async function savePin(pin: string, serverTimeMs: number): Promise<void> {
     await resetOwnerPin(context, pin, serverTimeMs);

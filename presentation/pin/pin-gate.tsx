@@ -3,14 +3,14 @@ import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { isAreaProtected, type PinArea } from '@/core/pin/pin-areas';
+import type { PinArea } from '@/core/pin/pin-areas';
 import { useServices } from '@/presentation/database/services-context';
-import { useLiveQuery } from '@/presentation/database/use-live-query';
 import { Screen, SheetsHiddenContext, useTheme } from '@/presentation/theme';
 
 import { PinChallenge } from './pin-challenge';
 import { PinHeading } from './pin-heading';
-import { startUnlock, useIsUnlocked } from './unlock-store';
+import { startUnlock } from './unlock-store';
+import { useAreaLock } from './use-area-lock';
 
 interface PinGateProps extends PropsWithChildren {
   area: PinArea;
@@ -23,8 +23,7 @@ export function PinGate({ area, isTab, children }: PinGateProps): ReactElement {
   const { t } = useTranslation('pin');
   const router = useRouter();
   const { clock } = useServices();
-  const isProtected = useLiveQuery(isAreaProtected, area);
-  const isLocked = !useIsUnlocked() && isProtected;
+  const isLocked = useAreaLock(area);
   // Once shown, the children stay mounted, so a form keeps its text when the five minutes end.
   const [hasBeenUnlocked, setHasBeenUnlocked] = useState(!isLocked);
   if (!isLocked && !hasBeenUnlocked) setHasBeenUnlocked(true);

@@ -1,10 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { getOutlet } from '@/core/outlet/outlet';
+import { getOutlet, updateOutlet } from '@/core/outlet/outlet';
 import { verifyOwnerPin } from '@/core/pin/owner-pin';
 import { UNLOCK_MS } from '@/core/pin/pin-areas';
+import { createStock } from '@/test/support/inventory-factories';
 import { renderApp } from '@/test/support/render-app';
-import { enterPin } from '@/test/support/screen-actions';
+import { enterPin, pressButton } from '@/test/support/screen-actions';
 import { OWNER_PIN } from '@/test/support/small-outlet';
 import type { TestServices } from '@/test/support/test-services';
 
@@ -70,6 +71,24 @@ test('a gate hides its open sheet while it is locked', async () => {
   );
   await enterPin(user, OWNER_PIN);
   expect(await screen.findByText('Assam')).toBeOnTheScreen();
+});
+
+test('a gate declines its open confirmation when it locks', async () => {
+  const { user, services } = await renderApp({
+    arrange(context) {
+      updateOutlet(context, { isBackOfficeLocked: true });
+      return createStock(context, 'Rice', 10, 50);
+    },
+    path: (stockItemId) => `/inventory/${stockItemId}`,
+  });
+  await enterPin(user, OWNER_PIN);
+  await pressButton(user, 'More options');
+  await pressButton(user, /^Delete/);
+  await screen.findByText('Delete Rice?');
+
+  await advanceClock(services, UNLOCK_MS);
+
+  expect(screen.queryByText('Delete Rice?')).not.toBeOnTheScreen();
 });
 
 test('Change PIN takes the current PIN and then the new one twice', async () => {
