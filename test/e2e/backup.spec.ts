@@ -5,22 +5,23 @@ import { dumpDatabase, saveBills } from '@/test/support/sync-phone';
 
 import { expect, test } from './support/fixtures';
 import { enterPin } from './support/form-actions';
+import { clickButton, getButton, openTab } from './support/page-actions';
 import { createPhoneNumber } from './support/server-account';
 import { expectHome, expectSetup, submitSignIn } from './support/sign-in-actions';
 
 const BILL_NUMBERS = ['INV2627-0001', 'INV2627-0002', 'INV2627-0003'];
 
 async function confirmSignOut(page: Page, buttonName: string) {
-  await page.getByRole('button', { name: buttonName }).click();
-  await page.getByRole('button', { name: 'Sign out', exact: true }).click();
+  await clickButton(page, buttonName);
+  await clickButton(page, 'Sign out');
   await enterPin(page, OWNER_PIN);
 }
 
 async function submitDeletion(page: Page) {
-  await page.getByRole('button', { name: 'Delete my account' }).click();
+  await clickButton(page, 'Delete my account');
   await enterPin(page, OWNER_PIN);
   await page.getByLabel('Type DELETE').fill('DELETE');
-  await page.getByRole('button', { name: 'Delete everything' }).click();
+  await clickButton(page, 'Delete everything');
 }
 
 function getStoredKeys(page: Page) {
@@ -37,21 +38,21 @@ test('acceptance 6: three offline bills are numbered consecutively, backed up an
 }) => {
   await phone.openSignedIn();
   await phone.updateSettings({ isAirplaneMode: true });
-  await page.getByRole('button', { name: 'New parcel' }).click();
+  await clickButton(page, 'New parcel');
   for (const billNumber of BILL_NUMBERS) {
-    await page.getByRole('button', { name: 'Idli, ₹40' }).click();
-    await page.getByRole('button', { name: 'Cash' }).click();
+    await clickButton(page, 'Idli, ₹40');
+    await clickButton(page, 'Cash');
     await expect(page.getByText(`Saved ${billNumber}`)).toBeVisible();
   }
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'Backup pending' }).click();
+  await clickButton(page, 'Back');
+  await clickButton(page, /^Backup pending/);
   await expect(page.getByText(/changes are only on this phone/)).toBeVisible();
 
   await phone.updateSettings({ isAirplaneMode: false });
   await expect(page.getByText('Everything is backed up')).toBeVisible();
   await secondPhone.open();
   await submitSignIn(secondPhone);
-  await secondPhone.page.getByRole('tab', { name: 'Orders' }).click();
+  await openTab(secondPhone.page, 'Orders');
   await secondPhone.page.getByRole('radio', { name: /^Closed/ }).click();
 
   for (const billNumber of BILL_NUMBERS) await expect(secondPhone.page.getByText(billNumber)).toBeVisible();
@@ -94,9 +95,9 @@ test('signing out offline warns about pending bills and keeps them', async ({ pa
   await phone.openSignedIn({ path: '/more/backup' });
   await phone.updateSettings({ isAirplaneMode: true });
   await phone.runCommand((context) => saveBills(context, 1));
-  await page.getByRole('button', { name: 'Sign out of this phone' }).click();
+  await clickButton(page, 'Sign out of this phone');
   await expect(page.getByText(/changes are not backed up/)).toBeVisible();
-  await page.getByRole('button', { name: 'Sign out', exact: true }).click();
+  await clickButton(page, 'Sign out');
   await enterPin(page, OWNER_PIN);
   await expect(page.getByText('Sign in to start billing')).toBeVisible();
 
@@ -119,14 +120,14 @@ test.describe('a phone that another phone signs out', () => {
     await confirmSignOut(secondPhone.page, 'Sign out Test phone');
     await expect(secondPhone.page.getByText('Test phone is signed out')).toBeVisible();
     await phone.runCommand((context) => saveBills(context, 1));
-    await page.getByRole('button', { name: 'Sign in again' }).click();
+    await clickButton(page, 'Sign in again');
   });
 
   test('backs up its bills after signing in again', async ({ page, phone }) => {
     await submitSignIn(phone);
 
     await expect(page.getByText('Everything is backed up')).toBeVisible();
-    await expect(page.getByRole('button', { name: 'Sign in again' })).toBeHidden();
+    await expect(getButton(page, 'Sign in again')).toBeHidden();
   });
 
   test('gives another number an empty account', async ({ page, phone }) => {

@@ -5,10 +5,7 @@ import { ITEMS, OWNER_PIN } from '@/test/support/small-outlet';
 
 import { expect, test } from './support/fixtures';
 import { enterPin } from './support/form-actions';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name });
-}
+import { clickButton, clickButtons, getButton } from './support/page-actions';
 
 function openReview(phone, entries) {
   return phone.openSignedIn({
@@ -24,10 +21,10 @@ function listBills(phone) {
 test('acceptance 2: two idli at 5% GST come to 84', async ({ page, phone }) => {
   await phone.openSignedIn();
 
-  await getButton(page, 'New parcel').click();
-  await getButton(page, /^Idli,/).click();
-  await getButton(page, /^Idli,/).click();
-  await getButton(page, /^Bill$/).click();
+  await clickButton(page, 'New parcel');
+  await clickButton(page, /^Idli,/);
+  await clickButton(page, /^Idli,/);
+  await clickButton(page, 'Bill');
 
   await expect(page.getByRole('group', { name: 'Bill' })).toContainText(
     /Subtotal80\.00.*CGST 2\.5%2\.00SGST 2\.5%2\.00Total₹84$/,
@@ -36,9 +33,9 @@ test('acceptance 2: two idli at 5% GST come to 84', async ({ page, phone }) => {
 
 test('acceptance 3: three wrong PINs lock the discount for 60 s', async ({ page, phone }) => {
   await openReview(phone, [[ITEMS.idli, 5]]);
-  await getButton(page, 'Discount').click();
-  await getButton(page, '10%').click();
-  await getButton(page, 'Apply').click();
+  await clickButton(page, 'Discount');
+  await clickButton(page, '10%');
+  await clickButton(page, 'Apply');
 
   await enterPin(page, '0000');
   await expect(page.getByText('2 tries left')).toBeVisible();
@@ -47,7 +44,7 @@ test('acceptance 3: three wrong PINs lock the discount for 60 s', async ({ page,
   await enterPin(page, '0000');
 
   await expect(page.getByText(/Too many wrong PINs\. Try again in (60|5\d) s/)).toBeVisible();
-  await getButton(page, 'Close').click();
+  await clickButton(page, 'Close');
   await expect(getButton(page, 'Save ₹210')).toBeVisible();
 });
 
@@ -65,13 +62,13 @@ test('acceptance 4: an item with variations opens a picker', async ({ page, phon
         ],
       }),
   });
-  await getButton(page, 'New parcel').click();
+  await clickButton(page, 'New parcel');
 
-  await getButton(page, /^Biryani,/).click();
+  await clickButton(page, /^Biryani,/);
   await expect(getButton(page, 'Full, ₹100')).toBeVisible();
-  await getButton(page, 'Half, ₹60').click();
+  await clickButton(page, 'Half, ₹60');
 
-  await getButton(page, 'View order').click();
+  await clickButton(page, /^View order/);
   await expect(page.getByRole('group', { name: 'Biryani (Half)' })).toContainText('₹60');
 });
 
@@ -80,15 +77,15 @@ test('acceptance 5: a table is occupied from its first line until its bill is sa
   phone,
 }) => {
   await phone.openSignedIn();
-  await getButton(page, 'T1, Free').click();
-  await getButton(page, 'Start order').click();
-  await getButton(page, /^Idli,/).click();
-  await getButton(page, 'Back').click();
+  await clickButton(page, 'T1, Free');
+  await clickButton(page, 'Start order');
+  await clickButton(page, /^Idli,/);
+  await clickButton(page, 'Back');
 
-  await getButton(page, 'T1, Occupied, ₹42').click();
-  await getButton(page, /^Bill$/).click();
-  await getButton(page, 'Save ₹42').click();
-  await getButton(page, 'Done').click();
+  await clickButton(page, 'T1, Occupied, ₹42');
+  await clickButton(page, 'Bill');
+  await clickButton(page, 'Save ₹42');
+  await clickButton(page, 'Done');
 
   await expect(getButton(page, 'T1, Free')).toBeVisible();
 });
@@ -97,12 +94,12 @@ test('a three-item cash sale takes five taps from Home and four for the next cus
   page,
   phone,
 }) => {
-  const saleTaps = [/^Idli,/, /^Vada,/, /^Tea,/, /^Cash$/];
+  const saleTaps = [/^Idli,/, /^Vada,/, /^Tea,/, 'Cash'];
   await phone.openSignedIn();
 
-  for (const name of ['New parcel', ...saleTaps]) await getButton(page, name).click();
+  await clickButtons(page, ['New parcel', ...saleTaps]);
   await expect(page.getByText('Saved INV2627-0001')).toBeVisible();
-  for (const name of saleTaps) await getButton(page, name).click();
+  await clickButtons(page, saleTaps);
 
   await expect(page.getByText('Saved INV2627-0002')).toBeVisible();
   expect(await listBills(phone)).toMatchObject([
@@ -122,9 +119,9 @@ test('a double tap on Save gives one bill and stays on its confirmation', async 
 
 test('a reload in the middle of an order keeps the order', async ({ page, phone }) => {
   await phone.openSignedIn();
-  await getButton(page, 'New parcel').click();
-  await getButton(page, /^Idli,/).click();
-  await getButton(page, /^Vada,/).click();
+  await clickButton(page, 'New parcel');
+  await clickButton(page, /^Idli,/);
+  await clickButton(page, /^Vada,/);
 
   await page.reload();
 
@@ -135,41 +132,43 @@ test('a bill saved in airplane mode appears on Home', async ({ page, phone }) =>
   await phone.openSignedIn();
   await phone.updateSettings({ isAirplaneMode: true });
 
-  for (const name of ['New parcel', /^Masala Dosa,/, /^UPI$/, 'Back']) await getButton(page, name).click();
+  await clickButtons(page, ['New parcel', /^Masala Dosa,/, 'UPI', 'Back']);
 
-  await expect(getButton(page, "Today's sales")).toContainText('₹841 bill');
+  await expect(getButton(page, /^Today's sales/)).toContainText('₹841 bill');
 });
 
 test('a cancelled bill is rebilled under the next number', async ({ page, phone }) => {
   await openReview(phone, [[ITEMS.idli, 2]]);
-  await getButton(page, 'Save ₹84').click();
+  await clickButton(page, 'Save ₹84');
   await phone.open('/orders');
 
-  for (const name of [
-    'INV2627-0001',
+  await clickButtons(page, [
+    /INV2627-0001/,
     'More options',
-    'Cancel and rebill',
+    /^Cancel and rebill/,
     'Wrong items',
-    /^Cancel and rebill$/,
-  ]) {
-    await getButton(page, name).click();
-  }
+    'Cancel and rebill',
+  ]);
   await enterPin(page, OWNER_PIN);
-  await getButton(page, /^Vada,/).click();
-  await getButton(page, /^Cash$/).click();
+  await clickButton(page, /^Vada,/);
+  await clickButton(page, 'Cash');
 
-  await expect(getButton(page, 'Saved INV2627-0002')).toContainText('₹105');
+  await expect(getButton(page, /^Saved INV2627-0002/)).toContainText('₹105');
 });
 
 test('a seat pays separately and the rest of the table stays open', async ({ page, phone }) => {
   await phone.openSignedIn();
-  for (const name of ['T1, Free', 'Start order', /^Idli,/, /^Masala Dosa,/, 'More options', 'Split bill']) {
-    await getButton(page, name).click();
-  }
+  await clickButtons(page, [
+    'T1, Free',
+    'Start order',
+    /^Idli,/,
+    /^Masala Dosa,/,
+    'More options',
+    'Split bill',
+  ]);
 
   await page.getByRole('checkbox', { name: 'Seat 4' }).click();
-  for (const name of ['Increase Idli', 'Bill separately ₹42', 'Save ₹42', 'Done'])
-    await getButton(page, name).click();
+  await clickButtons(page, ['Increase Idli', 'Bill separately ₹42', 'Save ₹42', 'Done']);
 
   await expect(getButton(page, 'View order: 1 item, ₹84')).toBeVisible();
   expect(await listBills(phone)).toMatchObject([{ seats: [4], totalPaise: 4200 }]);

@@ -5,6 +5,7 @@ import { listTables } from '@/core/tables/table-commands';
 import testLogins from '@/server/dev/test-logins.json';
 
 import { expect, test } from './support/fixtures';
+import { clickButton } from './support/page-actions';
 import type { Phone } from './support/phone';
 
 const SEEDING_TIMEOUT_MS = 150_000;
@@ -13,7 +14,7 @@ async function signInToDemo(phone: Phone) {
   const { page } = phone;
   await phone.open();
   await page.getByLabel('Mobile number').fill(testLogins.demo.phone);
-  await page.getByRole('button', { name: 'Send code' }).click();
+  await clickButton(page, 'Send code');
   await page.getByLabel('6-digit code').fill(testLogins.demo.code);
   await expect(page.getByText('Kaveri Tiffin House')).toBeVisible({ timeout: SEEDING_TIMEOUT_MS });
 }

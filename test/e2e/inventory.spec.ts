@@ -1,18 +1,9 @@
-import type { Page } from '@playwright/test';
-
 import { updateStockItem } from '@/core/inventory/stock-items';
 import { createIdliRice, createStock } from '@/test/support/inventory-factories';
 import { ITEMS } from '@/test/support/small-outlet';
 
 import { expect, test } from './support/fixtures';
-
-async function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
-async function fillField(page: Page, name: string, text: string): Promise<void> {
-  await page.getByRole('textbox', { name, exact: true }).fill(text);
-}
+import { clickButton, fillField, getButton } from './support/page-actions';
 
 test('acceptance 10: 10 kg of rice at ₹50 and a purchase of 10 kg at ₹60 average ₹55', async ({
   page,
@@ -66,5 +57,5 @@ test('a sale that takes stock to its low level shows on Home', async ({ page, ph
 
   await clickButton(page, '1 low on stock');
 
-  await expect(page.getByRole('button', { name: /^Rice Low .* 9.94 kg/ })).toBeVisible();
+  await expect(getButton(page, /^Rice Low .* 9.94 kg/)).toBeVisible();
 });

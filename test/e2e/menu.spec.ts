@@ -4,23 +4,22 @@ import { XLSX_MIME_TYPE } from '@/core/export/workbook';
 import { listActiveCategories } from '@/core/menu/menu-queries';
 
 import { expect, test } from './support/fixtures';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
+import { clickButton, getButton } from './support/page-actions';
 
 async function chooseMenuOption(page, name) {
-  await getButton(page, 'Menu options').click();
-  await getButton(page, name).click();
+  await clickButton(page, 'Menu options');
+  await clickButton(page, name);
 }
 
 test('an added item appears on the list, and leaves it when archived', async ({ page, phone }) => {
   await phone.openSignedIn({ path: '/menu' });
-  await getButton(page, 'Add item').click();
+  await clickButton(page, 'Add item');
   await page.getByLabel('Item name').fill('Pongal');
   await page.getByLabel('Price').fill('60');
-  await getButton(page, 'Save').click();
+  await clickButton(page, 'Save');
 
-  await getButton(page, 'Pongal, ₹60').click();
-  await getButton(page, /Archive item/).click();
+  await clickButton(page, 'Pongal, ₹60');
+  await clickButton(page, /Archive item/);
 
   await expect(getButton(page, 'Idli, ₹40')).toBeVisible();
   await expect(getButton(page, 'Pongal, ₹60')).toBeHidden();
@@ -28,11 +27,11 @@ test('an added item appears on the list, and leaves it when archived', async ({ 
 
 test('leaving an edited item asks before discarding', async ({ page, phone }) => {
   await phone.openSignedIn({ path: '/menu' });
-  await getButton(page, 'Idli, ₹40').click();
+  await clickButton(page, 'Idli, ₹40');
   await page.getByLabel('Price').fill('45');
 
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Keep editing').click();
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Keep editing');
 
   await expect(page.getByLabel('Price')).toHaveValue('45');
 });
@@ -56,12 +55,12 @@ test('an unread line is corrected in the review and then imported', async ({ pag
   await phone.openSignedIn({ path: '/menu' });
   await chooseMenuOption(page, /Paste a menu/);
   await page.getByLabel('Your price list').fill('Tiffin\nPongal 60\nGobi 65');
-  await getButton(page, 'Review').click();
+  await clickButton(page, 'Review');
 
-  await getButton(page, 'Fix line 3').click();
+  await clickButton(page, 'Fix line 3');
   await page.getByRole('textbox', { name: 'Line 3' }).fill('Gobi 65 ₹120');
-  await getButton(page, 'Done').click();
-  await getButton(page, 'Import 2 items').click();
+  await clickButton(page, 'Done');
+  await clickButton(page, 'Import 2 items');
 
   await expect(getButton(page, 'Gobi 65, ₹120')).toBeVisible();
 });
@@ -69,9 +68,9 @@ test('an unread line is corrected in the review and then imported', async ({ pag
 test('going back from the review keeps the pasted text', async ({ page, phone }) => {
   await phone.openSignedIn({ path: '/menu-import/paste' });
   await page.getByLabel('Your price list').fill('Pongal 60');
-  await getButton(page, 'Review').click();
+  await clickButton(page, 'Review');
 
-  await getButton(page, 'Back').click();
+  await clickButton(page, 'Back');
 
   await expect(page.getByLabel('Your price list')).toHaveValue('Pongal 60');
 });
@@ -89,13 +88,13 @@ test('a price edited in the exported workbook is the only change that its import
   const buffer = Buffer.from(await workbook.xlsx.writeBuffer());
 
   await chooseMenuOption(page, /Import a file/);
-  await phone.pickFile(() => getButton(page, 'Choose a file').click(), {
+  await phone.pickFile(() => clickButton(page, 'Choose a file'), {
     name: 'menu.xlsx',
     mimeType: XLSX_MIME_TYPE,
     buffer,
   });
   await expect(page.getByText('Was ₹40')).toBeVisible();
-  await getButton(page, 'Import 1 item').click();
+  await clickButton(page, 'Import 1 item');
 
   await expect(getButton(page, 'Idli, ₹45')).toBeVisible();
 });

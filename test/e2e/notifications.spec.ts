@@ -4,6 +4,7 @@ import { cancelBill } from '@/core/billing/amend-bill';
 import { saveBills } from '@/test/support/sync-phone';
 
 import { expect, test } from './support/fixtures';
+import { clickButton, openTab } from './support/page-actions';
 import { changeNotificationPermission } from './support/report-actions';
 
 const TEN_PM = '2026-10-14T22:00:00+05:30';
@@ -20,8 +21,8 @@ function listDelivered(page: Page) {
 
 /** Sells one idli for ₹42 from the counter's ordering screen. */
 async function sellIdli(page: Page) {
-  await page.getByRole('button', { name: 'Idli, ₹40' }).click();
-  await page.getByRole('button', { name: /^Cash/ }).click();
+  await clickButton(page, 'Idli, ₹40');
+  await clickButton(page, /^Cash/);
 }
 
 test("acceptance 11: at 22:00 the notification shows today's total and bill count", async ({
@@ -29,7 +30,7 @@ test("acceptance 11: at 22:00 the notification shows today's total and bill coun
   phone,
 }) => {
   await phone.openSignedIn({ arrange: (context) => saveBills(context, 2) });
-  await page.getByRole('button', { name: 'New parcel' }).click();
+  await clickButton(page, 'New parcel');
   await sellIdli(page);
   await expect.poll(() => listScheduledTitles(page)).toEqual(["Today's sales: ₹126"]);
   expect(await listDelivered(page)).toEqual([]);
@@ -43,9 +44,9 @@ test("acceptance 11: at 22:00 the notification shows today's total and bill coun
 
 test("tapping the summary opens today's report", async ({ page, phone }) => {
   await phone.openSignedIn({ path: '/reports', arrange: (context) => saveBills(context, 2) });
-  await page.getByRole('button', { name: 'Yesterday' }).click();
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name: 'Notifications' }).click();
+  await clickButton(page, 'Yesterday');
+  await openTab(page, 'More');
+  await clickButton(page, /^Notifications/);
 
   await page.evaluate(() => window.raseedPreview.services.notifier.tapNotification('daily-summary'));
 
@@ -78,7 +79,7 @@ test('a bill at 22:30 fires no second summary, and the next day has its own figu
 }) => {
   await phone.openSignedIn({ arrange: (context) => saveBills(context, 2) });
   await expect.poll(() => listScheduledTitles(page)).toHaveLength(1);
-  await page.getByRole('button', { name: 'New parcel' }).click();
+  await clickButton(page, 'New parcel');
 
   await phone.advanceTime(9.5 * 3_600_000);
   await sellIdli(page);
@@ -95,9 +96,9 @@ test('a denied permission is explained, with a link to the settings', async ({ p
   await page.evaluate(() => (window.raseedPreview.services.notifier.promptResult = 'denied'));
   await changeNotificationPermission(page, 'undetermined');
 
-  await page.getByRole('button', { name: 'Allow notifications' }).click();
+  await clickButton(page, 'Allow notifications');
   await expect(page.getByText('Notifications are blocked')).toBeVisible();
-  await page.getByRole('button', { name: 'Open settings' }).click();
+  await clickButton(page, 'Open settings');
 
   await expect.poll(() => phone.getOpenedUrls()).toEqual([expect.stringContaining('settings')]);
 });

@@ -5,12 +5,13 @@ import { OWNER_PIN } from '@/test/support/small-outlet';
 
 import { expect, test } from './support/fixtures';
 import { enterPin } from './support/form-actions';
+import { clickButton, getButton, openTab } from './support/page-actions';
 
 test('Forgot PIN verifies a code from the server, sets the PIN and tells Home', async ({ page, phone }) => {
   await phone.openSignedIn({ path: '/more' });
   await page.getByRole('switch', { name: 'Lock with PIN' }).click();
-  await page.getByRole('button', { name: 'Forgot PIN?' }).click();
-  await page.getByRole('button', { name: 'Send code' }).click();
+  await clickButton(page, 'Forgot PIN?');
+  await clickButton(page, 'Send code');
   await page.getByRole('textbox').waitFor({ state: 'attached' });
   await page.getByRole('textbox').fill(await phone.getSignInCode());
 
@@ -18,14 +19,14 @@ test('Forgot PIN verifies a code from the server, sets the PIN and tells Home', 
 
   await expect(page.getByText('New PIN saved')).toBeVisible();
   expect(await phone.runQuery((context) => verifyOwnerPin(context, '2468'))).toEqual({ status: 'correct' });
-  await page.getByRole('tab', { name: 'Home' }).click();
+  await openTab(page, 'Home');
   await expect(page.getByText('The owner PIN was reset')).toBeVisible();
 });
 
 test('Forgot PIN offers no new PIN after a wrong code', async ({ page, phone }) => {
   phone.allowNetworkErrors();
   await phone.openSignedIn({ path: '/more/forgot-pin' });
-  await page.getByRole('button', { name: 'Send code' }).click();
+  await clickButton(page, 'Send code');
   await page.getByRole('textbox').waitFor({ state: 'attached' });
 
   await page.getByRole('textbox').fill((await phone.getSignInCode()) === '000000' ? '111111' : '000000');
@@ -56,14 +57,14 @@ test('the PIN sheet opens over another sheet, which keeps its text when the PIN 
     arrange: (context) => saveBill(context, occupyFirstTable(context).order.id, { mode: 'cash' }),
     path: (bill) => `/bill/${bill.id}`,
   });
-  const cancelButton = page.getByRole('button', { name: 'Cancel bill' });
-  await page.getByRole('button', { name: 'More options' }).click();
+  const cancelButton = getButton(page, 'Cancel bill');
+  await clickButton(page, 'More options');
   await cancelButton.click();
   await page.getByLabel('Reason').fill('Wrong table');
   await cancelButton.click();
   await expect(page.getByText('Enter the owner PIN')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Close' }).last().click();
+  await clickButton(page, 'Close').last();
 
   await expect(page.getByText('Enter the owner PIN')).toBeHidden();
   await expect(page.getByLabel('Reason')).toHaveValue('Wrong table');

@@ -2,6 +2,7 @@ import { getOutlet, updateOutlet } from '@/core/outlet/outlet';
 import { getDatabaseFileName } from '@/core/session/account-database';
 
 import { expect, test } from './support/fixtures';
+import { clickButton } from './support/page-actions';
 
 test('keeps a commit that directly precedes a reload', async ({ page, phone }) => {
   await phone.openSignedIn();
@@ -28,10 +29,10 @@ test('shows the code that the server sent in the tools panel', async ({ page, ph
   await page.goto('/?tools');
   const app = page.frameLocator('iframe');
   await app.getByLabel('Mobile number').fill(phone.phoneNumber);
-  await app.getByRole('button', { name: 'Send code' }).click();
+  await clickButton(app, 'Send code');
   await app.getByLabel('6-digit code').waitFor({ state: 'attached' });
 
-  await page.getByRole('button', { name: 'Show the last code' }).click();
+  await clickButton(page, 'Show the last code');
 
   await expect(page.getByText(`${phone.phoneNumber} received ${await phone.getSignInCode()}`)).toBeVisible();
 });

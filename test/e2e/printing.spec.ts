@@ -10,11 +10,8 @@ import { ITEMS } from '@/test/support/small-outlet';
 import { TEST_TIME } from '@/test/support/test-services';
 
 import { expect, test } from './support/fixtures';
+import { clickButton, getButton } from './support/page-actions';
 import { updatePrinter, waitForSlips } from './support/printer-actions';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: typeof name === 'string' });
-}
 
 function listBillNumbers(phone) {
   return phone.runQuery(({ database }) =>
@@ -42,20 +39,20 @@ test('acceptance 7: a Tamil bill reaches a paired 58 mm printer as a readable ra
   phone,
 }) => {
   await phone.openSignedIn({ path: '/more/printer' });
-  await getButton(page, 'Find printer').click();
-  await getButton(page, /POS-5805/).click();
+  await clickButton(page, 'Find printer');
+  await clickButton(page, /POS-5805/);
   await expect(page.getByRole('radio', { name: /58 mm/ })).toBeChecked();
-  await getButton(page, /Print language/).click();
+  await clickButton(page, /Print language/);
   await page.getByRole('radio', { name: /தமிழ்/ }).click();
   await expect(getButton(page, /Print language/)).toContainText('தமிழ்');
 
   await phone.open('/');
-  await getButton(page, 'New parcel').click();
-  await getButton(page, 'Idli, ₹40').click();
-  await getButton(page, 'Masala Dosa, ₹80').click();
-  await getButton(page, 'Bill').click();
+  await clickButton(page, 'New parcel');
+  await clickButton(page, 'Idli, ₹40');
+  await clickButton(page, 'Masala Dosa, ₹80');
+  await clickButton(page, 'Bill');
   await phone.setTime(TEST_TIME);
-  await getButton(page, 'Print').click();
+  await clickButton(page, 'Print');
 
   const [slip] = await waitForSlips(page, 1);
   expect(await matchesReferenceImage(slip, join(__dirname, 'references/tamil-bill.png'))).toBe(true);
@@ -68,12 +65,12 @@ test('acceptance 8: with the printer off, Print shows "Printer not connected" an
   await openBillReview(phone, (context) => pairFakePrinter(context));
   await updatePrinter(page, { isOn: false });
 
-  await getButton(page, 'Print').click();
+  await clickButton(page, 'Print');
 
   await expect(page.getByText('Printer not connected')).toBeVisible();
   await updatePrinter(page, { isOn: true });
   expect(await listBillNumbers(phone)).toEqual(['INV2627-0001']);
-  await getButton(page, 'Retry').click();
+  await clickButton(page, 'Retry');
   expect(getSlipText((await waitForSlips(page, 1))[0])).toContain('INV2627-0001');
 });
 
@@ -85,7 +82,7 @@ test("acceptance 9: Send on WhatsApp opens the chat of the parcel's number with 
     setCustomer(context, order.id, { customerPhone: '9876543210' }),
   );
 
-  await getButton(page, 'Send on WhatsApp').click();
+  await clickButton(page, 'Send on WhatsApp');
 
   await expect.poll(() => phone.getOpenedUrls()).toHaveLength(1);
   const url = new URL((await phone.getOpenedUrls())[0]);
@@ -99,8 +96,8 @@ test("acceptance 9: Send on WhatsApp opens the chat of the parcel's number with 
 test('with no printer paired, Print saves the bill and offers to set one up', async ({ page, phone }) => {
   await openBillReview(phone, () => undefined);
 
-  await getButton(page, 'Print').click();
-  await getButton(page, 'Set up printer').click();
+  await clickButton(page, 'Print');
+  await clickButton(page, 'Set up printer');
 
   await expect(getButton(page, 'Find printer')).toBeVisible();
   expect(await listBillNumbers(phone)).toEqual(['INV2627-0001']);
@@ -112,12 +109,12 @@ test('one-tap payments print, and the next order is taken while the printer is b
 }) => {
   await phone.openSignedIn({ arrange: (context) => pairFakePrinter(context) });
   await updatePrinter(page, { isStalled: true });
-  await getButton(page, 'New parcel').click();
+  await clickButton(page, 'New parcel');
 
-  await getButton(page, 'Idli, ₹40').click();
-  await getButton(page, /^Cash/).click();
-  await getButton(page, 'Tea, ₹15').click();
-  await getButton(page, /^UPI/).click();
+  await clickButton(page, 'Idli, ₹40');
+  await clickButton(page, /^Cash/);
+  await clickButton(page, 'Tea, ₹15');
+  await clickButton(page, /^UPI/);
   await updatePrinter(page, { isStalled: false });
 
   expect((await waitForSlips(page, 2)).map(getSlipText)).toEqual([
@@ -129,15 +126,15 @@ test('one-tap payments print, and the next order is taken while the printer is b
 test('a KOT that failed waits in Unprinted after a restart and prints on Retry', async ({ page, phone }) => {
   await phone.openSignedIn({ arrange: (context) => pairFakePrinter(context) });
   await updatePrinter(page, { isOn: false });
-  await getButton(page, /^T1/).click();
-  await getButton(page, /^Start/).click();
-  await getButton(page, 'Vada, ₹20').click();
-  await getButton(page, /^Send KOT/).click();
+  await clickButton(page, /^T1/);
+  await clickButton(page, /^Start/);
+  await clickButton(page, 'Vada, ₹20');
+  await clickButton(page, /^Send KOT/);
   await expect(page.getByText('Printer not connected')).toBeVisible();
 
   await phone.open('/');
-  await getButton(page, '1 unprinted').click();
-  await getButton(page, 'Retry').click();
+  await clickButton(page, '1 unprinted');
+  await clickButton(page, 'Retry');
 
   expect(getSlipText((await waitForSlips(page, 1))[0])).toMatch(/Table T1[^]*1 Vada/);
   await expect(page.getByText('Nothing left to print')).toBeVisible();
@@ -152,7 +149,7 @@ test('only the second copy of a closed bill is a duplicate', async ({ page, phon
     path: (bill) => `/bill/${bill.id}`,
   });
 
-  await getButton(page, 'Reprint').click();
+  await clickButton(page, 'Reprint');
   await waitForSlips(page, 1);
   await getButton(page, 'Reprint').click({ delay: 500 });
 
@@ -165,7 +162,7 @@ test("the preview's tools show the printed paper", async ({ page, phone }) => {
   await page.setViewportSize({ width: 1280, height: 900 });
   await page.goto('/more/printer?tools');
 
-  await getButton(page.frameLocator('iframe'), 'Print test page').click();
+  await clickButton(page.frameLocator('iframe'), 'Print test page');
 
   await expect(page.getByRole('img', { name: 'Printed slip' })).toHaveJSProperty('naturalWidth', 384, {
     timeout: 60_000,

@@ -1,6 +1,6 @@
 import { writeFileSync } from 'node:fs';
 
-import type { Page, TestInfo } from '@playwright/test';
+import type { TestInfo } from '@playwright/test';
 
 import { cancelBill } from '@/core/billing/amend-bill';
 import { formatRupees } from '@/core/money/format-money';
@@ -13,15 +13,12 @@ import { saveBills } from '@/test/support/sync-phone';
 
 import { expect, test } from './support/fixtures';
 import { enterPin } from './support/form-actions';
+import { clickButton, clickButtons, getButton, openTab } from './support/page-actions';
 import type { Phone } from './support/phone';
 import { slowDownExports } from './support/report-actions';
 
 const DEMO_REPORT = { outlet: 'demo', path: '/reports' } as const;
 const WEEK = { startDate: '2026-10-08', endDate: '2026-10-14' };
-
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).first().click();
-}
 
 /** Waits for the shared workbook, keeps it in the test's output directory and reads its cells. */
 async function readSharedWorkbook(phone: Phone, testInfo: TestInfo) {
@@ -38,7 +35,7 @@ test('the exported workbook has the total that the report shows', async ({ page,
   await expect(page.getByTestId('sales-figure')).toContainText(formatRupees(salesPaise));
 
   await clickButton(page, 'Export');
-  await clickButton(page, 'Sales report');
+  await clickButton(page, /^Sales report/);
 
   const { Bills } = await readSharedWorkbook(phone, testInfo);
   expect(convertToRecords(Bills).at(-1)).toMatchObject({ 'Bill number': 'Total', Total: salesPaise / 100 });
@@ -51,8 +48,8 @@ test("the GST return counts the month's documents", async ({ page, phone }, test
   );
 
   await clickButton(page, 'Export');
-  await clickButton(page, 'GST return');
-  await clickButton(page, 'October 2026');
+  await clickButton(page, /^GST return/);
+  await clickButton(page, /^October 2026/);
 
   const { docs } = await readSharedWorkbook(phone, testInfo);
   expect(docs[2].slice(3)).toEqual([billCount + cancelledCount, cancelledCount]);
@@ -62,10 +59,10 @@ test('cancelling an export shares nothing', async ({ page, phone }) => {
   await phone.openSignedIn(DEMO_REPORT);
   await clickButton(page, 'Export');
   await slowDownExports(page, 300);
-  await clickButton(page, 'Sales report');
+  await clickButton(page, /^Sales report/);
   await expect(page.getByRole('progressbar')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Cancel', exact: true }).click();
+  await clickButton(page, 'Cancel');
 
   await expect(page.getByRole('progressbar')).toBeHidden();
   await page.waitForTimeout(1000);
@@ -75,7 +72,7 @@ test('cancelling an export shares nothing', async ({ page, phone }) => {
 test('account deletion offers an export of every bill', async ({ page, phone }, testInfo) => {
   await phone.openSignedIn({ path: '/more/delete-account', arrange: (context) => saveBills(context, 3) });
 
-  await clickButton(page, 'Export all bills to Excel');
+  await clickButton(page, /^Export all bills to Excel/);
 
   expect((await readSharedWorkbook(phone, testInfo)).Bills).toHaveLength(5);
 });
@@ -91,9 +88,9 @@ test('a cancellation reason opens its bills, and a row opens the bill', async ({
     },
   });
 
-  await clickButton(page, reason);
-  await expect(page.getByRole('button', { name: /^INV/ })).toHaveCount(1);
-  await clickButton(page, bill.billNumber);
+  await page.getByRole('button', { name: reason }).click();
+  await expect(getButton(page, /^INV/)).toHaveCount(1);
+  await clickButton(page, new RegExp(bill.billNumber));
 
   await expect(page.getByTestId('receipt')).toContainText(bill.billNumber);
 });
@@ -104,7 +101,7 @@ test('the list of bills loads further pages as it scrolls', async ({ page, phone
     arrange: (context) => saveBills(context, 60),
   });
   await page.getByTestId('sales-figure').click();
-  await page.getByRole('button', { name: /^INV/ }).first().hover();
+  await getButton(page, /^INV/).first().hover();
 
   await expect(async () => {
     await page.mouse.wheel(0, 3000);
@@ -117,7 +114,7 @@ test("tapping a bar shows that day's sales", async ({ page, phone }) => {
   const day = { startDate: '2026-10-13', endDate: '2026-10-13' };
   const { salesPaise, billCount } = await phone.runQuery(({ database }) => getSalesFigures(database, day));
 
-  await clickButton(page, 'Tuesday, 13 Oct');
+  await clickButton(page, /^Tuesday, 13 Oct/);
 
   await expect(page.getByTestId('sales-chart')).toContainText(
     `${formatRupees(salesPaise)}${billCount} bills`,
@@ -130,8 +127,7 @@ test('a custom range shows only its days', async ({ page, phone }) => {
   const { salesPaise } = await phone.runQuery(({ database }) => getSalesFigures(database, range));
 
   await clickButton(page, 'Custom');
-  for (const day of [/13 Oct/, /12 Oct/])
-    await page.getByRole('dialog').getByRole('button', { name: day }).click();
+  await clickButtons(page.getByRole('dialog'), [/13 Oct/, /12 Oct/]);
   await clickButton(page, 'Apply');
 
   await expect(page.getByTestId('sales-figure')).toContainText(formatRupees(salesPaise));
@@ -145,21 +141,21 @@ test("with the lock on, a link to a figure's bills asks for the PIN", async ({ p
       updateOutlet(context, { isBackOfficeLocked: true });
     },
   });
-  await expect(page.getByRole('button', { name: '1', exact: true })).toBeVisible();
+  await expect(getButton(page, '1')).toBeVisible();
   await expect(page.getByText('₹42')).toHaveCount(0);
 
   await enterPin(page, OWNER_PIN);
 
-  await expect(page.getByRole('button', { name: /^INV/ })).toBeVisible();
+  await expect(getButton(page, /^INV/)).toBeVisible();
 });
 
 test('an open report shows a bill that was saved after it loaded', async ({ page, phone }) => {
   await phone.openSignedIn({ path: '/reports' });
   await expect(page.getByText('No bills yet today')).toBeVisible();
-  await page.getByRole('tab', { name: 'Home' }).click();
-  for (const name of ['New parcel', 'Idli, ₹40', /^Cash/, 'Back']) await clickButton(page, name);
+  await openTab(page, 'Home');
+  await clickButtons(page, ['New parcel', 'Idli, ₹40', /^Cash/, 'Back']);
 
-  await page.getByRole('tab', { name: 'Reports' }).click();
+  await openTab(page, 'Reports');
 
   await expect(page.getByTestId('sales-figure')).toContainText('₹42');
 });

@@ -5,18 +5,19 @@ import { OWNER_PIN } from '@/test/support/small-outlet';
 
 import { expect, test } from './support/fixtures';
 import { enterPin, selectOption } from './support/form-actions';
+import { clickButton, getButton } from './support/page-actions';
 
 test('Outlet details saves its fields, and More shows the new name', async ({ page, phone }) => {
   await phone.openSignedIn({ path: '/more' });
-  await page.getByRole('button', { name: 'Outlet details' }).click();
+  await clickButton(page, /^Outlet details/);
   await enterPin(page, OWNER_PIN);
   await page.getByLabel('Outlet name').fill('Sample Mess');
   await page.getByLabel('Packing charge').fill('10/-');
   await selectOption(page, 'Business day ends at', '2:00 AM');
 
-  await page.getByRole('button', { name: 'Save' }).click();
+  await clickButton(page, 'Save');
 
-  await expect(page.getByRole('button', { name: 'Sample Mess' })).toBeVisible();
+  await expect(getButton(page, /Sample Mess/)).toBeVisible();
   expect(await phone.runQuery(({ database }) => getOutlet(database))).toMatchObject({
     packingChargePaise: 1000,
     dayEndMinute: 120,
@@ -25,20 +26,20 @@ test('Outlet details saves its fields, and More shows the new name', async ({ pa
 
 test('adds a batch of tables, renames one and deletes another', async ({ page, phone }) => {
   await phone.openSignedIn({ path: '/more/tables' });
-  await page.getByRole('button', { name: 'Add tables' }).click();
+  await clickButton(page, 'Add tables');
   await page.getByLabel('Name starts with').fill('AC');
-  await page.getByRole('button', { name: 'Add 4 tables' }).dblclick();
+  await getButton(page, 'Add 4 tables').dblclick();
   await expect(page.getByText('8 tables · 32 seats')).toBeVisible();
 
-  await page.getByRole('button', { name: 'AC1' }).click();
+  await clickButton(page, /^AC1,/);
   await page.getByLabel('Table name').fill('Window');
-  await page.getByRole('button', { name: 'Increase Seats' }).click();
-  await page.getByRole('button', { name: 'Save' }).click();
-  await expect(page.getByRole('button', { name: 'Window, 5 seats' })).toBeVisible();
+  await clickButton(page, 'Increase Seats');
+  await clickButton(page, 'Save');
+  await expect(getButton(page, 'Window, 5 seats')).toBeVisible();
 
-  await page.getByRole('button', { name: 'T2' }).click();
-  await page.getByRole('button', { name: 'Delete table' }).click();
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await clickButton(page, /^T2,/);
+  await clickButton(page, 'Delete table');
+  await clickButton(page, 'Delete');
   await expect(page.getByText('7 tables · 29 seats')).toBeVisible();
 });
 
@@ -49,17 +50,17 @@ test('an overlap of meal times blocks Save until either side is moved', async ({
       .getByRole('radiogroup', { name: 'Hour' })
       .getByRole('radio', { name: hour, exact: true })
       .click();
-    await page.getByRole('button', { name: 'Done' }).click();
+    await clickButton(page, 'Done');
   }
   await phone.openSignedIn({ path: '/more/meal-times' });
   await setHour('Lunch', 'From', '10');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await clickButton(page, 'Save');
   await expect(page.getByText('Overlaps with Tiffin')).toBeVisible();
 
   await setHour('Tiffin', 'Until', '10');
 
   await expect(page.getByText('Overlaps with')).toHaveCount(0);
-  await page.getByRole('button', { name: 'Save' }).click();
+  await clickButton(page, 'Save');
   await expect(page.getByText('Meal times saved')).toBeVisible();
   expect(await phone.runQuery(({ database }) => getMealWindows(database))).toMatchObject([
     { endMinute: 630 },

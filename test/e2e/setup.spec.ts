@@ -4,6 +4,7 @@ import { createLogoFile } from '@/test/support/sample-logo';
 
 import { expect, test } from './support/fixtures';
 import { enterPin, selectOption } from './support/form-actions';
+import { clickButton, getButton } from './support/page-actions';
 
 test.beforeEach(async ({ page, phone }) => {
   await phone.openSignedIn({ outlet: 'none' });
@@ -12,9 +13,9 @@ test.beforeEach(async ({ page, phone }) => {
 });
 
 test('Setup stores a GST outlet with its logo and PIN, and opens Home', async ({ page, phone }) => {
-  await phone.pickFile(() => page.getByRole('button', { name: 'Add logo' }).click(), createLogoFile());
-  await expect(page.getByRole('button', { name: 'Remove logo' })).toBeVisible();
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await phone.pickFile(() => clickButton(page, 'Add logo'), createLogoFile());
+  await expect(getButton(page, 'Remove logo')).toBeVisible();
+  await clickButton(page, 'Continue');
   await page.getByLabel('GSTIN').fill('33 aaaaa0000a1z9');
   await selectOption(page, 'GST scheme', 'Regular');
   await selectOption(page, 'Default GST rate', '5%');
@@ -22,7 +23,7 @@ test('Setup stores a GST outlet with its logo and PIN, and opens Home', async ({
   await selectOption(page, 'Print language', 'தமிழ்');
   await page.getByLabel('Bill prefix').fill('sc');
   await expect(page.getByText('Your next bill will be SC2627-0001')).toBeVisible();
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await clickButton(page, 'Continue');
 
   await enterPin(page, '24682468');
 
@@ -43,23 +44,23 @@ test('Setup stores a GST outlet with its logo and PIN, and opens Home', async ({
 });
 
 test('a mistyped GSTIN gets a message and keeps its text', async ({ page }) => {
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await clickButton(page, 'Continue');
   await page.getByLabel('GSTIN').fill('33AAAAA0000A1Z5');
 
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await clickButton(page, 'Continue');
 
   await expect(page.getByText('A character is mistyped')).toBeVisible();
   await expect(page.getByLabel('GSTIN')).toHaveValue('33AAAAA0000A1Z5');
 });
 
 test('going back a step keeps the text of both steps', async ({ page }) => {
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await clickButton(page, 'Continue');
   await page.getByLabel('Bill prefix').fill('SC');
 
-  await page.getByRole('button', { name: 'Back' }).click();
+  await clickButton(page, 'Back');
 
   await expect(page.getByLabel('Outlet name')).toHaveValue('Sample Cafe');
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await clickButton(page, 'Continue');
   await expect(page.getByLabel('Bill prefix')).toHaveValue('SC');
 });
 

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { clickButton } from './support/page-actions';
 import { registerDevice } from './support/server-account';
 import { expectHome, expectSetup, submitSignIn } from './support/sign-in-actions';
 
@@ -36,7 +37,7 @@ test('a failed restore offers Retry, also after a restart, and never Setup', asy
   await expect(secondPhone.page.getByText('The restore did not finish')).toBeVisible();
 
   await secondPhone.open('/setup');
-  await secondPhone.page.getByRole('button', { name: 'Retry' }).click();
+  await clickButton(secondPhone.page, 'Retry');
   await expect(secondPhone.page.getByText('The restore did not finish')).toBeVisible();
   await secondPhone.page.unrouteAll();
 

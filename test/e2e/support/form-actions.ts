@@ -1,8 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 
+import { clickButtons } from './page-actions';
+
 /** Types `pin` on the visible number pad. */
 export async function enterPin(page: Page, pin: string): Promise<void> {
-  for (const digit of pin) await page.getByRole('button', { name: digit, exact: true }).click();
+  await clickButtons(page, [...pin]);
 }
 
 /** Opens the select field named `label` and picks the option whose name starts with `optionName`. */

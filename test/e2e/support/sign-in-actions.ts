@@ -1,12 +1,13 @@
 import { expect, type Page } from '@playwright/test';
 
+import { clickButton } from './page-actions';
 import type { Phone } from './phone';
 
 /** Starts on the sign-in screen. */
 export async function submitSignIn(phone: Phone): Promise<void> {
   const { page } = phone;
   await page.getByLabel('Mobile number').fill(phone.phoneNumber);
-  await page.getByRole('button', { name: 'Send code' }).click();
+  await clickButton(page, 'Send code');
   const codeField = page.getByLabel('6-digit code');
   await codeField.waitFor();
   await codeField.fill(await phone.getSignInCode());
