@@ -12,8 +12,11 @@ export const ROOT_DIRECTORY = resolve(__dirname, '../../..');
 export const API_URL = E2E_API_URL ?? `http://127.0.0.1:${E2E_SERVER_PORT}`;
 const PREVIEW_URL = E2E_PREVIEW_URL ?? `http://127.0.0.1:${E2E_PREVIEW_PORT}`;
 
+// The headless shell comes first: a full browser also builds a window for each test's context.
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+
 function findChromium(): string {
-  const candidates = ['chromium', 'chromium-browser', 'google-chrome'].flatMap((name) =>
+  const candidates = CHROMIUM_NAMES.flatMap((name) =>
     PATH.split(delimiter).map((directory) => join(directory, name)),
   );
   const path = CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
