@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { type BillDetail, findBillDetail } from '@/core/billing/bill-queries';
 import { listDuplicateBills } from '@/core/billing/search-bills';
-import { queueBill } from '@/core/printing/queue-print';
+import { hasBeenPrinted, queueBill } from '@/core/printing/queue-print';
 import { createBillReceipt } from '@/core/receipts/bill-receipt';
 import { BillShareButtons } from '@/presentation/billing/bill-share-buttons';
+import { useAccountContext } from '@/presentation/database/account-context';
 import { useLiveQuery } from '@/presentation/database/use-live-query';
 import { useDateFormat } from '@/presentation/i18n';
 import { usePrint } from '@/presentation/printing/use-print';
@@ -48,6 +49,21 @@ function BillNotices({ detail: { bill, cancellation, correction } }: { detail: B
   );
 }
 
+function BillFooter({ detail }: { detail: BillDetail }): ReactElement {
+  const { t } = useTranslation(['orders', 'common']);
+  const { identity } = useAccountContext();
+  const print = usePrint();
+  const { bill } = detail;
+  const isPrinted = useLiveQuery(hasBeenPrinted, bill, identity.billSeries);
+  return (
+    <BillShareButtons
+      detail={detail}
+      printLabel={t(isPrinted ? 'reprint' : 'common:actions.print')}
+      onPrint={() => print((context) => queueBill(context, bill))}
+    />
+  );
+}
+
 /** A bill's receipt and actions, as a screen or as the pane beside the list. */
 export function BillDetailView({
   billId,
@@ -56,9 +72,7 @@ export function BillDetailView({
   billId: string;
   isPane?: boolean;
 }): ReactElement {
-  const { t } = useTranslation('orders');
   const { formatDateTime } = useDateFormat();
-  const print = usePrint();
   const detail = useLiveQuery(findBillDetail, billId);
   if (!detail) return <NotFoundScreen />;
 
@@ -69,13 +83,7 @@ export function BillDetailView({
       title={bill.billNumber}
       subtitle={formatDateTime(bill.createdAt)}
       actions={<BillAmendments detail={detail} />}
-      footer={
-        <BillShareButtons
-          detail={detail}
-          printLabel={t('reprint')}
-          onPrint={() => print((context) => queueBill(context, bill))}
-        />
-      }
+      footer={<BillFooter detail={detail} />}
     >
       <BillNotices detail={detail} />
       <ReceiptView document={createBillReceipt(detail)} />

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { findBillDetail } from '@/core/billing/bill-queries';
 import { MINUTE_MS } from '@/core/time/india-time';
 import { createBill } from '@/test/support/billing-factories';
+import { pairFakePrinter } from '@/test/support/pair-fake-printer';
 import { renderApp } from '@/test/support/render-app';
 import { enterPin, pressButton } from '@/test/support/screen-actions';
 import { ITEMS } from '@/test/support/small-outlet';
@@ -13,6 +14,26 @@ function renderBill() {
     path: (bill) => `/bill/${bill.id}`,
   });
 }
+
+test('offers Print for a bill that was never printed', async () => {
+  await renderBill();
+
+  expect(await screen.findByRole('button', { name: 'Print' })).toBeOnTheScreen();
+});
+
+test('offers Reprint once the first copy has been printed', async () => {
+  const { user } = await renderApp({
+    arrange(context) {
+      pairFakePrinter(context);
+      return createBill(context, [[ITEMS.idli, 2]]);
+    },
+    path: (bill) => `/bill/${bill.id}`,
+  });
+
+  await pressButton(user, 'Print');
+
+  expect(await screen.findByRole('button', { name: 'Reprint' }, { timeout: 10_000 })).toBeOnTheScreen();
+});
 
 test('refuses a cancellation without a reason', async () => {
   const { user } = await renderBill();
