@@ -15,7 +15,7 @@ import { useCurrentMealTime } from '@/presentation/ordering/use-current-meal-tim
 import { useOrderNavigation } from '@/presentation/ordering/use-order-navigation';
 import { PinResetBanner } from '@/presentation/pin';
 import { selectReportPeriod } from '@/presentation/reports/report-period-store';
-import { Fab, Screen, useIsWide, useTheme } from '@/presentation/theme';
+import { Fab, ListGroup, ListRow, Screen, useIsWide, useTheme } from '@/presentation/theme';
 
 import { PendingWork } from './pending-work';
 import { SalesBreakdown } from './sales-breakdown';
@@ -45,14 +45,14 @@ export function HomeScreen(): ReactElement {
     router.navigate('/reports');
   }
 
-  const checklist = !setupProgress.firstBill && (
-    <SetupChecklist progress={setupProgress} onNewParcel={openNewParcel} />
-  );
+  const hasTables = setupProgress.tables;
+  const hasChecklist = !setupProgress.firstBill;
+  const hasTwoPanes = isWide && hasTables;
 
   return (
     <Screen
       isTab
-      isFullWidth
+      isFullWidth={hasTwoPanes}
       title={outlet.name}
       subtitle={`${t(`common:mealTimes.${mealTime}`)} · ${formatDayMonth(businessDate)}`}
       fab={<Fab label={t('newParcel')} onPress={openNewParcel} />}
@@ -60,19 +60,27 @@ export function HomeScreen(): ReactElement {
       <AccountBanners />
       <PinResetBanner />
       <HistoryNotice />
-      <View style={tw.style(isWide ? 'flex-row gap-6' : 'gap-3')}>
-        <View style={tw.style('gap-4', isWide && 'w-90')}>
+      <View style={tw.style(hasTwoPanes ? 'flex-row gap-6' : 'gap-3')}>
+        <View style={tw.style('gap-4', hasTwoPanes && 'w-90')}>
           <View>
             <SummaryCard dashboard={dashboard} onPress={openTodayReport} />
             <PendingWork />
           </View>
-          {isWide && <SalesBreakdown dashboard={dashboard} />}
+          {hasTwoPanes && <SalesBreakdown dashboard={dashboard} />}
         </View>
-        <View style={tw.style('gap-6', isWide && 'flex-1')}>
-          {!setupProgress.tables && checklist}
-          <TableGrid />
-          {setupProgress.tables && checklist}
-          {!isWide && <SalesBreakdown dashboard={dashboard} />}
+        <View style={tw.style('gap-6', hasTwoPanes && 'flex-1')}>
+          {hasTables && <TableGrid />}
+          {hasChecklist && <SetupChecklist progress={setupProgress} onNewParcel={openNewParcel} />}
+          {!hasTwoPanes && <SalesBreakdown dashboard={dashboard} />}
+          {!hasTables && !hasChecklist && (
+            <ListGroup>
+              <ListRow
+                icon="armchair"
+                label={t('checklist.tables')}
+                onPress={() => router.navigate('/more/tables')}
+              />
+            </ListGroup>
+          )}
         </View>
       </View>
     </Screen>

@@ -4,9 +4,10 @@ import { View } from 'react-native';
 
 import { getLocalizedName } from '@/core/locale/language';
 import { MEAL_TIMES } from '@/core/meal-times/meal-time-tables';
-import { formatCount, formatRupees } from '@/core/money/format-money';
+import { formatRupees } from '@/core/money/format-money';
 import type { Dashboard } from '@/core/sales/dashboard';
 import { useLanguage } from '@/presentation/i18n';
+import { useReportLabels } from '@/presentation/reports/use-report-labels';
 import { Card, type RankedBarRow, RankedBars, SectionTitle, useTheme } from '@/presentation/theme';
 
 function BarSection({ title, rows }: { title: string; rows: RankedBarRow[] }): ReactElement {
@@ -24,6 +25,7 @@ function BarSection({ title, rows }: { title: string; rows: RankedBarRow[] }): R
 export function SalesBreakdown({ dashboard }: { dashboard: Dashboard }): ReactElement | null {
   const { t } = useTranslation(['home', 'common']);
   const language = useLanguage();
+  const { formatBillCount, formatSoldCount } = useReportLabels();
   if (dashboard.billCount === 0) return null;
 
   const mealTimeRows = MEAL_TIMES.map((key) => {
@@ -31,7 +33,7 @@ export function SalesBreakdown({ dashboard }: { dashboard: Dashboard }): ReactEl
     return {
       key,
       label: t(`common:mealTimes.${key}`),
-      caption: t('common:counts.bills', { count }),
+      caption: formatBillCount(count),
       value: amountPaise,
       valueText: formatRupees(amountPaise),
     };
@@ -39,9 +41,9 @@ export function SalesBreakdown({ dashboard }: { dashboard: Dashboard }): ReactEl
   const itemRows = dashboard.topItems.map(({ key, names, count, amountPaise }) => ({
     key,
     label: names ? getLocalizedName(names, language) : '',
-    caption: formatRupees(Math.round(amountPaise / 100) * 100),
+    caption: t('itemTotal', { amount: formatRupees(Math.round(amountPaise / 100) * 100) }),
     value: count,
-    valueText: t('sold', { quantity: formatCount(count) }),
+    valueText: formatSoldCount(count),
   }));
 
   return (

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatCount, formatRupees } from '@/core/money/format-money';
+import { formatRupees } from '@/core/money/format-money';
 import type { Dashboard } from '@/core/sales/dashboard';
+import { useReportLabels } from '@/presentation/reports/use-report-labels';
 import { type ColorRole, Icon, Text, type TextProps, Touchable, useTheme } from '@/presentation/theme';
 
 function useCardColors(): { fill: ColorRole; foreground: ColorRole } {
@@ -25,9 +26,7 @@ function OrderTypeBar({ dineInPaise, parcelPaise }: Dashboard): ReactElement {
     <View style={tw`gap-1.5`}>
       <View style={tw`h-2 flex-row gap-0.5 overflow-hidden rounded-full`}>
         {dineInPaise > 0 && <View style={[tw.style(`bg-${foreground}`), { flex: dineInPaise }]} />}
-        {(parcelPaise > 0 || dineInPaise === 0) && (
-          <View style={[tw.style(`bg-${foreground} opacity-40`), { flex: parcelPaise || 1 }]} />
-        )}
+        {parcelPaise > 0 && <View style={[tw.style(`bg-${foreground} opacity-40`), { flex: parcelPaise }]} />}
       </View>
       <View style={tw`flex-row flex-wrap justify-between gap-x-4`}>
         <CardText
@@ -53,6 +52,7 @@ export function SummaryCard({
   const { tw } = useTheme();
   const { t } = useTranslation('home');
   const { fill, foreground } = useCardColors();
+  const { formatBillCount } = useReportLabels();
   const { salesPaise, billCount, averageBillPaise } = dashboard;
   return (
     <Touchable onPress={onPress} style={tw.style(`gap-3 rounded-2xl bg-${fill} p-4`)}>
@@ -65,10 +65,12 @@ export function SummaryCard({
           {formatRupees(salesPaise)}
         </CardText>
         <CardText isNumeric>
-          {`${t('billCount', { count: billCount, countText: formatCount(billCount) })} · ${t('averageBill', { amount: formatRupees(averageBillPaise) })}`}
+          {billCount === 0
+            ? t('noBills')
+            : `${formatBillCount(billCount)} · ${t('averageBill', { amount: formatRupees(averageBillPaise) })}`}
         </CardText>
       </View>
-      <OrderTypeBar {...dashboard} />
+      {salesPaise > 0 && <OrderTypeBar {...dashboard} />}
     </Touchable>
   );
 }

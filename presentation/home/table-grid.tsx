@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -8,7 +7,7 @@ import { useCurrentMinute } from '@/presentation/database/use-current-minute';
 import { useLiveQuery } from '@/presentation/database/use-live-query';
 import { SeatsSheet } from '@/presentation/ordering/seats-sheet';
 import { useOrderNavigation } from '@/presentation/ordering/use-order-navigation';
-import { ListGroup, ListRow, SectionTitle, Text, useTheme } from '@/presentation/theme';
+import { SectionTitle, Text, useTheme } from '@/presentation/theme';
 
 import { TableTile } from './table-tile';
 
@@ -24,7 +23,6 @@ function getColumnCount(windowWidth: number, tableCount: number): number {
 export function TableGrid(): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation('home');
-  const router = useRouter();
   const { openOrder } = useOrderNavigation();
   const states = useLiveQuery(listTableStates);
   const timeMs = useCurrentMinute();
@@ -38,13 +36,6 @@ export function TableGrid(): ReactElement {
     else setSheetTableId(table.id);
   }
 
-  if (states.length === 0) {
-    return (
-      <ListGroup>
-        <ListRow icon="armchair" label={t('noTables')} onPress={() => router.navigate('/more/tables')} />
-      </ListGroup>
-    );
-  }
   return (
     <View style={tw`gap-2`}>
       <View style={tw`flex-row items-center gap-2`}>

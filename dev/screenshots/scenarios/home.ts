@@ -1,4 +1,9 @@
+import { saveBill } from '@/core/billing/save-bill';
+import { addItem } from '@/core/orders/add-item';
+import { getCounterLocation } from '@/core/orders/store-order';
 import { createOutlet } from '@/core/outlet/outlet';
+import { deleteTable, listTables } from '@/core/tables/table-commands';
+import { ITEMS } from '@/test/support/small-outlet';
 
 import { defineScenario } from '../scenario';
 
@@ -14,6 +19,20 @@ defineScenario('home', async ({ page, phone, t, capture }) => {
   await page.getByRole('button', { name: t('common:actions.close') }).click();
   await page.getByRole('group', { name: t('home:topItems') }).scrollIntoViewIfNeeded();
   await capture('breakdown');
+});
+
+defineScenario('counter only', async ({ page, phone, t, capture }) => {
+  await phone.openSignedIn({
+    arrange(context) {
+      for (const { id } of listTables(context.database)) deleteTable(context, id);
+      for (const { id: itemId } of [ITEMS.idli, ITEMS.idli, ITEMS.dosa]) {
+        addItem(context, 'counter-order', getCounterLocation('parcel'), { itemId });
+      }
+      saveBill(context, 'counter-order', { mode: 'cash' });
+    },
+  });
+  await page.getByText(t('home:topItems')).waitFor();
+  await capture('counter-only');
 });
 
 defineScenario('new outlet', async ({ page, phone, t, capture }) => {

@@ -20,7 +20,7 @@ export function RankedBar({ row, progress }: { row: RankedBarRow; progress: numb
   const { onPress } = row;
   const content = (
     <>
-      <View style={tw`flex-row items-end gap-3`}>
+      <View style={tw`flex-row items-baseline gap-3`}>
         <View style={tw`flex-1 flex-row flex-wrap items-baseline gap-x-2`}>
           <Text variant="secondary" weight="medium" style={tw`shrink`}>
             {row.label}

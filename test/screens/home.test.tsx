@@ -1,0 +1,25 @@
+import { screen } from '@testing-library/react-native';
+
+import { deleteTable, listTables } from '@/core/tables/table-commands';
+import { createBill } from '@/test/support/billing-factories';
+import { renderApp } from '@/test/support/render-app';
+import { ITEMS } from '@/test/support/small-outlet';
+
+test('a day without bills shows no average and no order types', async () => {
+  await renderApp();
+
+  expect(await screen.findByText('No bills yet')).toBeOnTheScreen();
+  expect(screen.queryByText(/average|Dine-in/)).toBeNull();
+});
+
+test.each([false, true])('an outlet without tables gets one prompt (has a bill: %s)', async (hasBill) => {
+  await renderApp({
+    arrange(context) {
+      for (const { id } of listTables(context.database)) deleteTable(context, id);
+      if (hasBill) createBill(context, [[ITEMS.idli, 2]]);
+    },
+  });
+
+  expect(await screen.findAllByRole('button', { name: /tables/ })).toHaveLength(1);
+  expect(screen.getByText('Add tables or use parcel')).toBeOnTheScreen();
+});
