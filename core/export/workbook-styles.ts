@@ -5,7 +5,7 @@
  * - amount: integer paise, stored as rupees. plainAmount is the same without digit grouping.
  * - date: an `IsoDate`. time: minutes after midnight.
  */
-export const CELL_TYPES = ['text', 'number', 'amount', 'plainAmount', 'date', 'time'] as const;
+const CELL_TYPES = ['text', 'number', 'amount', 'plainAmount', 'date', 'time'] as const;
 export type CellType = (typeof CELL_TYPES)[number];
 
 /** The cells of a heading row or a label row are text, aligned as their type is. */

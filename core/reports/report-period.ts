@@ -9,7 +9,7 @@ export const PERIOD_PRESETS = [
   'lastMonth',
   'financialYear',
 ] as const;
-export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
+type PeriodPreset = (typeof PERIOD_PRESETS)[number];
 
 export type ReportPeriod = { preset: PeriodPreset } | { preset: 'custom'; range: DateRange };
 

@@ -10,7 +10,7 @@ import type { DateRange } from '@/core/time/india-time';
 import { getSalesFigures, type SalesFigures } from './sales-figures';
 import { getSalesSeries, type HourPoint, listHourPoints, type SalesSeries } from './sales-series';
 
-export interface CancellationGroup {
+interface CancellationGroup {
   reason: string;
   billCount: number;
   amountPaise: number;

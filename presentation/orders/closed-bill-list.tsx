@@ -1,13 +1,12 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { listDuplicateBills, searchBills } from '@/core/billing/search-bills';
-import type { IsoDate } from '@/core/time/india-time';
 import { HistoryNotice, useIsHistoryIncomplete } from '@/presentation/backup';
 import { useBusinessDate } from '@/presentation/database/use-business-date';
 import { useLiveQuery } from '@/presentation/database/use-live-query';
-import { Banner, EmptyState, useTheme, VirtualList } from '@/presentation/theme';
+import { Banner, EmptyState, useSelectedDate, useTheme, VirtualList } from '@/presentation/theme';
 
 import { BillRow } from './bill-row';
 import { DateStepper } from './date-stepper';
@@ -28,9 +27,7 @@ export function ClosedBillList({
   const { tw } = useTheme();
   const { t } = useTranslation(['orders', 'common']);
   const today = useBusinessDate();
-  // Null follows the current day, so that the list moves on when the day ends.
-  const [chosenDate, setChosenDate] = useState<IsoDate | null>(null);
-  const businessDate = chosenDate ?? today;
+  const [businessDate, selectDate] = useSelectedDate(today);
   const { bills, loadMore } = useBillPages(searchBills, { businessDate, searchText });
   const duplicate = useLiveQuery(listDuplicateBills, businessDate).at(-1);
   const isHistoryIncomplete = useIsHistoryIncomplete();
@@ -54,11 +51,7 @@ export function ClosedBillList({
 
   return (
     <View style={tw`flex-1`}>
-      <DateStepper
-        date={businessDate}
-        today={today}
-        onChange={(date) => setChosenDate(date === today ? null : date)}
-      />
+      <DateStepper date={businessDate} today={today} onChange={selectDate} />
       <VirtualList
         key={businessDate}
         data={bills}

@@ -53,6 +53,7 @@ export { useDiscardGuard } from './hooks/use-discard-guard';
 export { type Disclosure, useDisclosure } from './hooks/use-disclosure';
 export { useGoBack } from './hooks/use-go-back';
 export { useIsWide } from './hooks/use-is-wide';
+export { useSelectedDate } from './hooks/use-selected-date';
 export { MissingRecordScreen } from './layout/missing-record-screen';
 export { NotFoundScreen } from './layout/not-found-screen';
 export { ScreenHeader } from './layout/screen-header';

@@ -31,20 +31,20 @@ export function BarChart({
   const { tw } = useTheme();
   const { t } = useTranslation('reports');
   const { formatBillCount } = useReportLabels();
-  const [chosenIndex, setChosenIndex] = useState<number | null>(null);
-  const selectedIndex = Math.min(chosenIndex ?? initialIndex, bars.length - 1);
+  const [pressedIndex, setPressedIndex] = useState<number | null>(null);
+  const selectedIndex = Math.min(pressedIndex ?? initialIndex, bars.length - 1);
   const bar = bars[selectedIndex];
   if (!bar) return null;
 
   return (
     <View testID={testID} style={tw`gap-2`}>
-      <BarPlot bars={bars} selectedIndex={selectedIndex} onSelect={setChosenIndex} labelWidth={labelWidth} />
+      <BarPlot bars={bars} selectedIndex={selectedIndex} onSelect={setPressedIndex} labelWidth={labelWidth} />
       <View style={tw`flex-row items-center rounded-xl bg-background`}>
         <IconButton
           icon="chevron-left"
           label={t('chart.previous')}
           isDisabled={selectedIndex === 0}
-          onPress={() => setChosenIndex(selectedIndex - 1)}
+          onPress={() => setPressedIndex(selectedIndex - 1)}
         />
         <Touchable aria-live="polite" onPress={bar.onOpen} style={tw`min-h-14 flex-1 justify-center py-1.5`}>
           <Text variant="label" color="muted" align="center">
@@ -63,7 +63,7 @@ export function BarChart({
           icon="chevron-right"
           label={t('chart.next')}
           isDisabled={selectedIndex === bars.length - 1}
-          onPress={() => setChosenIndex(selectedIndex + 1)}
+          onPress={() => setPressedIndex(selectedIndex + 1)}
         />
       </View>
     </View>

@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { isEmployedOn, markRemainingPresent } from '@/core/staff/salary-entries';
 import { listStaffSummaries } from '@/core/staff/staff-list';
-import type { IsoDate } from '@/core/time/india-time';
 import { useAccountContext } from '@/presentation/database/account-context';
 import { useBusinessDate } from '@/presentation/database/use-business-date';
 import { useLiveQuery } from '@/presentation/database/use-live-query';
@@ -16,6 +15,7 @@ import {
   playSuccessHaptic,
   Screen,
   SectionTitle,
+  useSelectedDate,
   useTheme,
   VirtualList,
 } from '@/presentation/theme';
@@ -33,9 +33,7 @@ export function StaffListScreen(): ReactElement {
   const { t } = useTranslation('staff');
   const context = useAccountContext();
   const today = useBusinessDate();
-  // Null follows `today` when the business day ends.
-  const [pastDate, setPastDate] = useState<IsoDate | null>(null);
-  const date = pastDate ?? today;
+  const [date, selectDate] = useSelectedDate(today);
   const members = useLiveQuery(listStaffSummaries, today, date);
   const employedMembers = members.filter((member) => isEmployedOn(member, date));
   const unmarkedCount = employedMembers.filter(({ attendance }) => attendance === null).length;
@@ -82,12 +80,7 @@ export function StaffListScreen(): ReactElement {
         keyExtractor={({ id }) => id}
         contentContainerStyle={tw`pb-4`}
         ListHeaderComponent={
-          <StaffListHeader
-            members={members}
-            today={today}
-            date={date}
-            onDateChange={(selectedDate) => setPastDate(selectedDate === today ? null : selectedDate)}
-          />
+          <StaffListHeader members={members} today={today} date={date} onDateChange={selectDate} />
         }
         renderItem={({ item }) => (
           <>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { formatRupees } from '@/core/money/format-money';
 import { findMonthRegister } from '@/core/staff/month-register';
 import { sendSalaryStatement } from '@/core/staff/salary-statement';
+import type { IsoDate } from '@/core/time/india-time';
 import { HistoryNotice } from '@/presentation/backup';
 import { useAccountContext } from '@/presentation/database/account-context';
 import { useBusinessDate } from '@/presentation/database/use-business-date';
@@ -50,7 +51,7 @@ export function RegisterScreen({ staffId }: { staffId: string }): ReactElement {
     entrySheet.open();
   }
 
-  function openDay(selectedDate: string): void {
+  function openDay(selectedDate: IsoDate): void {
     setDate(selectedDate);
     daySheet.open();
   }
