@@ -1,4 +1,9 @@
+import { saveBill } from '@/core/billing/save-bill';
+import { addItem } from '@/core/orders/add-item';
+import { getCounterLocation } from '@/core/orders/store-order';
 import { DEMO_PIN } from '@/dev/demo/seed-demo-outlet';
+import { YESTERDAY } from '@/test/support/cash-factories';
+import { ITEMS } from '@/test/support/small-outlet';
 
 import { defineScenario } from '../scenario';
 
@@ -24,6 +29,30 @@ defineScenario('orders', async ({ page, phone, t, capture }) => {
   await press(t('orders:cancel.title'));
   for (const digit of DEMO_PIN) await page.getByRole('button', { name: digit, exact: true }).click();
   await capture('cancelled-bill');
+});
+
+defineScenario('earlier cash bill', async ({ page, phone, t, capture }) => {
+  const press = (name: string): Promise<void> => page.getByRole('button', { name }).last().click();
+  await phone.openSignedIn({
+    arrange(context) {
+      const { clock } = context.services;
+      const currentTimeMs = clock.getTimeMs();
+      const orderId = 'earlier-order';
+      clock.setTime(`${YESTERDAY}T20:00:00+05:30`);
+      addItem(context, orderId, getCounterLocation('parcel'), { itemId: ITEMS.dosa.id });
+      const bill = saveBill(context, orderId, { mode: 'cash' });
+      clock.setTime(currentTimeMs);
+      return bill;
+    },
+    path: (bill) => `/bill/${bill.id}`,
+  });
+  await press(t('common:actions.moreOptions'));
+  await press(t('orders:cancel.title'));
+  await capture('cancel-earlier-cash');
+  await press(t('common:actions.close'));
+  await press(t('common:actions.moreOptions'));
+  await press(t('orders:cancel.rebill'));
+  await capture('rebill-earlier-cash');
 });
 
 defineScenario('no orders', async ({ page, phone, t, capture }) => {
