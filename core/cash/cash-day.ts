@@ -4,9 +4,10 @@ import type { PaymentMode } from '@/core/billing/bill-tables';
 import type { Database } from '@/core/database/database';
 import { findRecord } from '@/core/database/records';
 import { sumBy } from '@/core/money/arithmetic';
+import { getOutlet } from '@/core/outlet/outlet';
 import { getSalesTotal, listSales } from '@/core/sales/sales-queries';
 import { isHistoryIncomplete } from '@/core/sync/sync-progress';
-import type { IsoDate } from '@/core/time/india-time';
+import { addDays, getBusinessDate, type IsoDate } from '@/core/time/india-time';
 
 import {
   cashEntries,
@@ -90,6 +91,15 @@ export function isClosingPending(database: Database, businessDate: IsoDate): boo
   const { closing, figures, hasOpening, movements } = getCashDay(database, businessDate);
   const hasActivity = figures.billCount > 0 || hasOpening || movements.length > 0;
   return hasActivity && closing === undefined && !isHistoryIncomplete(database);
+}
+
+/** False for the days that a cashier works on: `today`, and yesterday if its first count was left for today. */
+export function isPastCashDay(database: Database, businessDate: IsoDate, today: IsoDate): boolean {
+  if (businessDate !== addDays(today, -1)) return businessDate < today;
+  const closing = findRecord(database, dayClosings, getClosingId(businessDate));
+  if (!closing) return false;
+  const firstCount = closing.earlierCounts[0] ?? closing;
+  return getBusinessDate(firstCount.closedAt, getOutlet(database).dayEndMinute) < today;
 }
 
 /** Positive when the drawer holds more than expected. */

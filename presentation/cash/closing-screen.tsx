@@ -17,6 +17,7 @@ import { usePrint } from '@/presentation/printing/use-print';
 import { ReceiptView } from '@/presentation/receipts/receipt-view';
 import { Button, Card, NotFoundScreen, Screen, useCommand, useTheme } from '@/presentation/theme';
 
+import { CashDayGate } from './cash-day-gate';
 import { openCount, useDateParameter } from './cash-routes';
 import { ChangedNotice } from './changed-notice';
 import { CountedCash } from './counted-cash';
@@ -83,5 +84,10 @@ function ClosingDetail({ date }: { date: IsoDate }): ReactElement {
 
 export function ClosingScreen(): ReactElement {
   const date = useDateParameter();
-  return date === undefined ? <NotFoundScreen /> : <ClosingDetail date={date} />;
+  if (date === undefined) return <NotFoundScreen />;
+  return (
+    <CashDayGate date={date}>
+      <ClosingDetail date={date} />
+    </CashDayGate>
+  );
 }

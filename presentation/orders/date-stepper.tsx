@@ -7,6 +7,7 @@ import { getSalesTotal } from '@/core/sales/sales-queries';
 import { addDays, type IsoDate } from '@/core/time/india-time';
 import { useLiveQuery } from '@/presentation/database/use-live-query';
 import { useDateFormat } from '@/presentation/i18n';
+import { useAreReportsLocked } from '@/presentation/reports/use-are-reports-locked';
 import { DateSheet, Icon, IconButton, Text, Touchable, useDisclosure, useTheme } from '@/presentation/theme';
 
 interface DateStepperProps {
@@ -15,13 +16,14 @@ interface DateStepperProps {
   onChange: (date: IsoDate) => void;
 }
 
-/** Chooses the day of the closed list, and shows that day's total. */
+/** Selects a business day and shows its sales, which for an earlier day are hidden while Reports is locked. */
 export function DateStepper({ date, today, onChange }: DateStepperProps): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation(['orders', 'common']);
   const { formatRelativeDate } = useDateFormat();
   const sheet = useDisclosure();
   const total = useLiveQuery(getSalesTotal, { startDate: date, endDate: date });
+  const isTotalHidden = useAreReportsLocked() && date < today;
 
   return (
     <View style={tw`flex-row items-center border-b border-border px-1`}>
@@ -33,9 +35,11 @@ export function DateStepper({ date, today, onChange }: DateStepperProps): ReactE
             {formatRelativeDate(date, today)}
           </Text>
         </View>
-        <Text variant="label" color="muted" isNumeric>
-          {`${t('common:counts.bills', { count: total.count })} · ${formatRupees(total.amountPaise)}`}
-        </Text>
+        {!isTotalHidden && (
+          <Text variant="label" color="muted" isNumeric>
+            {`${t('common:counts.bills', { count: total.count })} · ${formatRupees(total.amountPaise)}`}
+          </Text>
+        )}
       </Touchable>
       <IconButton
         icon="chevron-right"

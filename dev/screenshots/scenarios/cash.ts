@@ -154,6 +154,17 @@ defineScenario('past day during a restore', async ({ page, phone, t, capture }) 
   await capture('restoring');
 });
 
+defineScenario('locked earlier day', async ({ page, phone, t, capture }) => {
+  await phone.openSignedIn({
+    path: '/cash',
+    arrange: (context) => updateOutlet(context, { isBackOfficeLocked: true }),
+  });
+  await pressButton(page, t('orders:previousDay'));
+  await pressButton(page, t('orders:previousDay'));
+  await page.getByText(t('cash:locked.title')).waitFor();
+  await capture('locked');
+});
+
 defineScenario('past closings', async ({ page, phone, t, capture }) => {
   await phone.openSignedIn({
     path: '/reports',

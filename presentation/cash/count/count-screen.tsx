@@ -26,6 +26,7 @@ import {
   useTheme,
 } from '@/presentation/theme';
 
+import { CashDayGate } from '../cash-day-gate';
 import { dismissToClosing, useDateParameter } from '../cash-routes';
 import { CountedCash } from '../counted-cash';
 import { useCashCommand } from '../use-cash-command';
@@ -93,5 +94,10 @@ function CountForm({ date }: { date: IsoDate }): ReactElement {
 export function CountScreen(): ReactElement {
   const date = useDateParameter();
   const today = useBusinessDate();
-  return date === undefined || date > today ? <NotFoundScreen /> : <CountForm date={date} />;
+  if (date === undefined || date > today) return <NotFoundScreen />;
+  return (
+    <CashDayGate date={date}>
+      <CountForm date={date} />
+    </CashDayGate>
+  );
 }

@@ -1,6 +1,6 @@
 import { cancelBill, correctPayment } from '@/core/billing/amend-bill';
 import { addCashMovement, removeCashMovement, setOpeningCash } from '@/core/cash/cash-commands';
-import { getCashDay, getDifferencePaise, isClosingPending } from '@/core/cash/cash-day';
+import { getCashDay, getDifferencePaise, isClosingPending, isPastCashDay } from '@/core/cash/cash-day';
 import { getCurrentBusinessDate } from '@/core/outlet/outlet';
 import { updateSyncProgress } from '@/core/sync/sync-progress';
 import { createBill, createItem } from '@/test/support/billing-factories';
@@ -202,5 +202,36 @@ describe('while history is being restored', () => {
     addCashMovement(context, TODAY, MILK);
 
     expect(getToday()).toMatchObject({ figures: { paidOutPaise: 500_00 }, hasChangedSinceClosing: false });
+  });
+});
+
+describe('isPastCashDay', () => {
+  test.each([
+    [TODAY, false],
+    [YESTERDAY, false],
+    ['2026-10-12', true],
+  ])('for the unclosed day %s returns %s', (businessDate, expected) => {
+    expect(isPastCashDay(context.database, businessDate, TODAY)).toBe(expected);
+  });
+
+  test.each([
+    ['03:59', true],
+    ['04:00', false],
+  ])('for a yesterday closed at %s, with the day ending at 04:00, returns %s', (time, expected) => {
+    context.services.clock.setTime(`${TODAY}T${time}:00+05:30`);
+
+    closeWithTotal(context, YESTERDAY, 0);
+
+    expect(isPastCashDay(context.database, YESTERDAY, TODAY)).toBe(expected);
+  });
+
+  test("stays true after the owner's recount of yesterday", () => {
+    context.services.clock.setTime(`${YESTERDAY}T22:00:00+05:30`);
+    closeWithTotal(context, YESTERDAY, 0);
+    context.services.clock.setTime(`${TODAY}T09:00:00+05:30`);
+
+    closeWithTotal(context, YESTERDAY, 100_00);
+
+    expect(isPastCashDay(context.database, YESTERDAY, TODAY)).toBe(true);
   });
 });
