@@ -1,6 +1,7 @@
 import { File } from 'expo-file-system';
 import { defaultDatabaseDirectory, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
+import { type SqlStatement, StatementCache } from '@/core/database/statement-cache';
 import type { DatabaseFiles, SqlConnection, SqlValue } from '@/core/platform/sql-connection';
 
 // The main file goes last: a write-ahead log without it would be replayed into the next file of that name.
@@ -11,18 +12,26 @@ function getFile(fileName: string): File {
   return new File(`file://${encodeURI(defaultDatabaseDirectory)}`, fileName);
 }
 
-function createConnection(database: SQLiteDatabase): SqlConnection {
+function prepareStatement(database: SQLiteDatabase, sql: string): SqlStatement {
+  const statement = database.prepareSync(sql);
+  const columnNames = statement.getColumnNamesSync();
   return {
-    executeSql(sql, parameters = []) {
-      const statement = database.prepareSync(sql);
-      try {
-        const rows = statement.executeForRawResultSync<Record<string, SqlValue>>(parameters).getAllSync();
-        return { columnNames: rows.length > 0 ? statement.getColumnNamesSync() : [], rows };
-      } finally {
-        statement.finalizeSync();
-      }
+    execute: (parameters) => ({
+      columnNames,
+      rows: statement.executeForRawResultSync<Record<string, SqlValue>>(parameters).getAllSync(),
+    }),
+    finalize: () => statement.finalizeSync(),
+  };
+}
+
+function createConnection(database: SQLiteDatabase): SqlConnection {
+  const statements = new StatementCache((sql) => prepareStatement(database, sql));
+  return {
+    executeSql: (sql, parameters) => statements.executeSql(sql, parameters),
+    close() {
+      statements.clear();
+      database.closeSync();
     },
-    close: () => database.closeSync(),
   };
 }
 

@@ -1,7 +1,8 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { AccountContext } from '@/core/database/account-context';
 import type { Database } from '@/core/database/database';
+import { definePreparedQuery } from '@/core/database/prepared-query';
 import { putRecord } from '@/core/database/records';
 import { getFinancialYear, type IsoDate } from '@/core/time/india-time';
 
@@ -11,6 +12,10 @@ import { type Bill, billCounters } from './bill-tables';
 const MAX_SEQUENCE = 999_999;
 
 type BillNumberParts = Pick<Bill, 'series' | 'financialYear' | 'sequence'>;
+
+const getCountersQuery = definePreparedQuery((orm) =>
+  orm.select().from(billCounters).where(eq(billCounters.financialYear, sql.placeholder('financialYear'))).prepare(),
+);
 
 /** "INV2627B-0101" */
 export function formatBillNumber(
@@ -25,12 +30,12 @@ export function formatBillNumber(
 
 /** The next number of `series`, without taking it. A series starts after the highest sequence of its year. */
 export function getNextBillNumberParts(
-  { orm }: Database,
+  database: Database,
   series: string,
   invoiceDate: IsoDate,
 ): BillNumberParts {
   const financialYear = getFinancialYear(invoiceDate);
-  const counters = orm.select().from(billCounters).where(eq(billCounters.financialYear, financialYear)).all();
+  const counters = getCountersQuery(database).all({ financialYear });
   const lastSequence =
     counters.find((counter) => counter.series === series)?.lastSequence ??
     Math.max(0, ...counters.map((counter) => counter.lastSequence));

@@ -18,6 +18,11 @@ export function definePreparedQuery<Query>(prepare: (orm: Orm) => Query): (datab
   };
 }
 
+/** `inArray` for a prepared query, whose placeholder `name` takes the array as JSON text. */
+export function isInJsonArray(column: SQLiteColumn, name: string): SQL {
+  return sql`${column} in (select value from json_each(${sql.placeholder(name)}))`;
+}
+
 /** The value that the conflicting insert gave `column`. */
 export function getInsertedValue(column: SQLiteColumn): SQL {
   return sql`excluded.${sql.identifier(toSnakeCase(column.name))}`;

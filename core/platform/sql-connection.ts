@@ -6,7 +6,7 @@ export interface SqlResult {
 }
 
 export interface SqlConnection {
-  /** Runs one statement to completion and releases it. */
+  /** Runs one statement to completion. */
   executeSql(sql: string, parameters?: SqlValue[]): SqlResult;
   close(): void;
 }
