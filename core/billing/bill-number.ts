@@ -14,7 +14,11 @@ const MAX_SEQUENCE = 999_999;
 type BillNumberParts = Pick<Bill, 'series' | 'financialYear' | 'sequence'>;
 
 const getCountersQuery = definePreparedQuery((orm) =>
-  orm.select().from(billCounters).where(eq(billCounters.financialYear, sql.placeholder('financialYear'))).prepare(),
+  orm
+    .select()
+    .from(billCounters)
+    .where(eq(billCounters.financialYear, sql.placeholder('financialYear')))
+    .prepare(),
 );
 
 /** "INV2627B-0101" */

@@ -1,8 +1,7 @@
-import { inArray } from 'drizzle-orm';
-
 import type { StockUsage } from '@/core/billing/bill-tables';
 import type { AccountContext } from '@/core/database/account-context';
 import type { Database } from '@/core/database/database';
+import { definePreparedQuery, isInJsonArray } from '@/core/database/prepared-query';
 import { deleteRecord, findRecord, putRecord } from '@/core/database/records';
 import { sumBy } from '@/core/money/arithmetic';
 
@@ -29,16 +28,16 @@ function getRecipeId({ itemId, variationId }: DishKey): string {
   return `recipe:${itemId}:${variationId ?? ''}`;
 }
 
+const getRecipesQuery = definePreparedQuery((orm) =>
+  orm.select().from(recipes).where(isInJsonArray(recipes.id, 'idsJson')).prepare(),
+);
+
 /** Loads the recipes that can apply to `dishes`. */
 export function loadRecipeIndex(database: Database, dishes: DishKey[]): RecipeIndex {
   const ids = new Set(
     dishes.flatMap((dish) => [getRecipeId(dish), getRecipeId({ ...dish, variationId: null })]),
   );
-  const rows = database.orm
-    .select()
-    .from(recipes)
-    .where(inArray(recipes.id, [...ids]))
-    .all();
+  const rows = getRecipesQuery(database).all({ idsJson: JSON.stringify([...ids]) });
   if (rows.length === 0) return new Map();
 
   const stockItemIds = new Set(rows.flatMap(({ lines }) => lines.map((line) => line.stockItemId)));

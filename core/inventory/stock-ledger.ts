@@ -1,7 +1,12 @@
-import { and, eq, gte, inArray, sql } from 'drizzle-orm';
+import { and, eq, gte, sql } from 'drizzle-orm';
 
 import type { Database } from '@/core/database/database';
-import { defineUpsert, getInsertedValue } from '@/core/database/prepared-query';
+import {
+  definePreparedQuery,
+  defineUpsert,
+  getInsertedValue,
+  isInJsonArray,
+} from '@/core/database/prepared-query';
 import type { IsoDate } from '@/core/time/india-time';
 
 import { collectMovements } from './collect-movements';
@@ -25,33 +30,37 @@ function deleteStockDay({ orm }: Database, stockItemId: string, date: IsoDate): 
     .run();
 }
 
-/** Each stock item's balance at the start of `date`. One with no earlier movement is absent. */
-function getOpeningBalances(
-  { orm }: Database,
-  stockItemIds: string[],
-  date: IsoDate,
-): Map<string, StockBalance> {
+const getOpeningBalancesQuery = definePreparedQuery((orm) => {
   const { stockItemId, quantityMilli, averageCostPaise } = stockDays;
-  const rows = orm
+  return orm
     .select({ stockItemId, quantityMilli, averageCostPaise })
     .from(stockDays)
     .where(
       sql`rowid in (
-        select (select rowid from ${stockDays} where stock_item_id = ids.value and date < ${date}
+        select (select rowid from ${stockDays} where stock_item_id = ids.value and date < ${sql.placeholder('date')}
                 order by date desc limit 1)
-        from json_each(${JSON.stringify(stockItemIds)}) as ids)`,
+        from json_each(${sql.placeholder('idsJson')}) as ids)`,
     )
-    .all();
-  return new Map(rows.map(({ stockItemId: id, ...balance }) => [id, balance]));
+    .prepare();
+});
+
+/** Each stock item's balance at the start of `date`. One with no earlier movement is absent. */
+function getOpeningBalances(
+  database: Database,
+  stockItemIds: string[],
+  date: IsoDate,
+): Map<string, StockBalance> {
+  const rows = getOpeningBalancesQuery(database).all({ date, idsJson: JSON.stringify(stockItemIds) });
+  return new Map(rows.map(({ stockItemId, ...balance }) => [stockItemId, balance]));
 }
 
-function copyLatestBalances({ orm }: Database, stockItemIds: string[]): void {
-  // SQLite needs a WHERE clause between a join and ON CONFLICT.
+// SQLite needs a WHERE clause between a join and ON CONFLICT.
+const getCopyLatestBalancesQuery = definePreparedQuery((orm) =>
   orm
     .insert(stockBalances)
     .select(
       sql`select ids.value, coalesce(latest.quantity_milli, 0), latest.average_cost_paise
-        from json_each(${JSON.stringify(stockItemIds)}) as ids
+        from json_each(${sql.placeholder('idsJson')}) as ids
         left join ${stockDays} as latest on latest.rowid = (
           select rowid from ${stockDays} where stock_item_id = ids.value order by date desc limit 1)
         where true`,
@@ -63,8 +72,17 @@ function copyLatestBalances({ orm }: Database, stockItemIds: string[]): void {
         averageCostPaise: getInsertedValue(stockBalances.averageCostPaise),
       },
     })
-    .run();
-}
+    .prepare(),
+);
+
+const getDaysFromDateQuery = definePreparedQuery((orm) =>
+  orm
+    .select()
+    .from(stockDays)
+    .where(and(isInJsonArray(stockDays.stockItemId, 'idsJson'), gte(stockDays.date, sql.placeholder('date'))))
+    .orderBy(stockDays.stockItemId, stockDays.date)
+    .prepare(),
+);
 
 /** Stores `days` with their closing balances. The days of each stock item are consecutive, from the first date. */
 export function storeDays(database: Database, days: DayMovements[]): void {
@@ -79,7 +97,7 @@ export function storeDays(database: Database, days: DayMovements[]): void {
     if (movements.length > 0) upsertStockDay(database, { stockItemId, date, movements, ...balance });
     else deleteStockDay(database, stockItemId, date);
   }
-  copyLatestBalances(database, stockItemIds);
+  getCopyLatestBalancesQuery(database).run({ idsJson: JSON.stringify(stockItemIds) });
 }
 
 /** Replaces the movements of `stockItemIds` on `date`, and carries the new balances through their later days. */
@@ -89,12 +107,7 @@ export function updateDay(
   stockItemIds: string[],
   getMovements: (stockItemId: string, storedMovements: StockMovement[]) => StockMovement[],
 ): void {
-  const storedDays = database.orm
-    .select()
-    .from(stockDays)
-    .where(and(inArray(stockDays.stockItemId, stockItemIds), gte(stockDays.date, date)))
-    .orderBy(stockDays.stockItemId, stockDays.date)
-    .all();
+  const storedDays = getDaysFromDateQuery(database).all({ date, idsJson: JSON.stringify(stockItemIds) });
   const updatedDays = stockItemIds.map((stockItemId) => {
     const storedDay = storedDays.find((day) => day.stockItemId === stockItemId && day.date === date);
     return { stockItemId, date, movements: getMovements(stockItemId, storedDay?.movements ?? []) };

@@ -1,6 +1,7 @@
-import { eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '@/core/database/database';
+import { definePreparedQuery, isInJsonArray } from '@/core/database/prepared-query';
 import { sumBy } from '@/core/money/arithmetic';
 
 import { type StockBalance, stockBalances, type StockItem, stockItems } from './inventory-tables';
@@ -9,31 +10,39 @@ import { calculateValuePaise } from './quantity';
 export type StockLevel = StockItem & StockBalance;
 export type StockStatus = 'normal' | 'low' | 'negative';
 
-function selectStockLevels({ orm }: Database, condition?: SQL): StockLevel[] {
+function defineStockLevelsQuery(
+  condition?: SQL,
+): (database: Database, values?: Record<string, string>) => StockLevel[] {
   const { id, name, unit, lowStockMilli } = stockItems;
-  return orm
-    .select({
-      id,
-      name,
-      unit,
-      lowStockMilli,
-      quantityMilli: sql<number>`coalesce(${stockBalances.quantityMilli}, 0)`,
-      averageCostPaise: stockBalances.averageCostPaise,
-    })
-    .from(stockItems)
-    .leftJoin(stockBalances, eq(stockBalances.stockItemId, id))
-    .where(condition)
-    .orderBy(sql`${name} collate nocase`, id)
-    .all();
+  const getQuery = definePreparedQuery((orm) =>
+    orm
+      .select({
+        id,
+        name,
+        unit,
+        lowStockMilli,
+        quantityMilli: sql<number>`coalesce(${stockBalances.quantityMilli}, 0)`,
+        averageCostPaise: stockBalances.averageCostPaise,
+      })
+      .from(stockItems)
+      .leftJoin(stockBalances, eq(stockBalances.stockItemId, id))
+      .where(condition)
+      .orderBy(sql`${name} collate nocase`, id)
+      .prepare(),
+  );
+  return (database, values) => getQuery(database).all(values);
 }
+
+const selectAll = defineStockLevelsQuery();
+const selectByIds = defineStockLevelsQuery(isInJsonArray(stockItems.id, 'idsJson'));
 
 /** Every stock item with its current balance, by name. */
 export function listStockLevels(database: Database): StockLevel[] {
-  return selectStockLevels(database);
+  return selectAll(database);
 }
 
 export function findStockLevel(database: Database, stockItemId: string): StockLevel | undefined {
-  return selectStockLevels(database, eq(stockItems.id, stockItemId))[0];
+  return getStockLevelsById(database, [stockItemId]).get(stockItemId);
 }
 
 export function indexStockLevels(levels: StockLevel[]): Map<string, StockLevel> {
@@ -42,7 +51,7 @@ export function indexStockLevels(levels: StockLevel[]): Map<string, StockLevel> 
 
 /** A deleted stock item is absent. */
 export function getStockLevelsById(database: Database, stockItemIds: string[]): Map<string, StockLevel> {
-  return indexStockLevels(selectStockLevels(database, inArray(stockItems.id, stockItemIds)));
+  return indexStockLevels(selectByIds(database, { idsJson: JSON.stringify(stockItemIds) }));
 }
 
 export function getStockStatus({ quantityMilli, lowStockMilli }: StockLevel): StockStatus {
