@@ -33,7 +33,7 @@ export const CartPane = memo(function CartPane(): ReactElement {
         />
       )}
       <View style={tw`gap-2 border-t border-border px-4 py-3`}>
-        {!order && hasLastBill && <EmptyCartBar />}
+        {hasLastBill && <EmptyCartBar />}
         <OrderActions />
       </View>
     </View>

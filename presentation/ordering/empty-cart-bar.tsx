@@ -59,10 +59,12 @@ function LastBill({ bill }: { bill: Bill }): ReactElement {
 }
 
 /** Stands in for the cart's summary: the bill that was just saved, or else a hint. */
-export function EmptyCartBar(): ReactElement {
+export function EmptyCartBar(): ReactElement | null {
   const { tw } = useTheme();
   const { t } = useTranslation('ordering');
   const lastBill = useCart((state) => state.lastBill);
+  const isEmpty = useCart(({ order }) => order === undefined);
+  if (!isEmpty) return null;
   if (lastBill) return <LastBill bill={lastBill} />;
   return (
     <View style={tw`min-h-12 flex-row items-center gap-3`}>

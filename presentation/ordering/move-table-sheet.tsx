@@ -49,7 +49,7 @@ function MoveTableForm({ order, onMoved }: { order: OpenOrder; onMoved: () => vo
   const move = useCommand(() => {
     if (!destination) return showFailure(t('move.chooseTable'));
     if (destination.seats.length === 0) return showFailure(t('seatPicker.noneSelected'));
-    changeOrder(order.id, () => moveOrder(context, order.id, destination.table.id, destination.seats));
+    changeOrder(order, () => moveOrder(context, order.id, destination.table.id, destination.seats));
     onMoved();
     showToast(t('move.moved', { table: destination.table.label }), { tone: 'success' });
   });

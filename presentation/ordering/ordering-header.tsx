@@ -42,7 +42,7 @@ function OrderTypeChip(): ReactElement | null {
   const switchType = useCommand(
     () => {
       const { order, location } = store.getState();
-      if (order) changeOrder(order.id, () => setOrderType(context, order.id, otherType));
+      if (order) changeOrder(order, () => setOrderType(context, order.id, otherType));
       else store.setState({ location: { ...location, orderType: otherType } });
     },
     { isRepeatable: true },

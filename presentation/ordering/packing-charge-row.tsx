@@ -19,7 +19,7 @@ export function PackingChargeRow({ order }: { order: OpenOrder }): ReactElement 
   const changeOrder = useOrderChange();
   const outletChargePaise = useLiveQuery(getOutlet).packingChargePaise;
   const toggle = useCommand((isCharged: boolean) =>
-    changeOrder(order.id, () => setPackingCharge(context, order.id, isCharged)),
+    changeOrder(order, () => setPackingCharge(context, order.id, isCharged)),
   );
 
   const chargePaise = order.packingChargePaise || (order.orderType === 'parcel' ? outletChargePaise : 0);

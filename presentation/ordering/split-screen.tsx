@@ -83,7 +83,7 @@ function SplitForm({ order }: { order: OpenOrder }): ReactElement {
   }
 
   const split = useCommand(() =>
-    changeOrder(order.id, () => {
+    changeOrder(order, () => {
       const newOrder = splitOrder(context, order.id, part);
       requestPayment(context, newOrder.id);
       router.replace(getReviewHref(newOrder.id, true));

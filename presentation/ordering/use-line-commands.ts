@@ -26,8 +26,8 @@ export function useLineCommands(): LineCommands {
 
   const addCommand = useCommand(
     (itemId: string, variationId: string | null) => {
-      const { orderId, location } = store.getState();
-      changeOrder(orderId, () => addItem(context, orderId, location, { itemId, variationId }));
+      const { orderId, order, location } = store.getState();
+      changeOrder(order, () => addItem(context, orderId, location, { itemId, variationId }));
       playLightHaptic();
     },
     { isRepeatable: true },
@@ -35,9 +35,9 @@ export function useLineCommands(): LineCommands {
 
   const quantityCommand = useCommand(
     (line: OrderLine, quantity: number) => {
-      const { orderId } = store.getState();
+      const { orderId, order } = store.getState();
       const applyQuantity = (): void =>
-        changeOrder(orderId, () => setLineQuantity(context, orderId, line.id, quantity));
+        changeOrder(order, () => setLineQuantity(context, orderId, line.id, quantity));
       if (quantity >= getProtectedQuantity(line)) return applyQuantity();
 
       const detail = `${getLineName(line, language)}: ${line.quantity} → ${quantity}`;

@@ -2,18 +2,18 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findOpenOrder } from '@/core/orders/order-queries';
+import type { OpenOrder } from '@/core/orders/order-tables';
 import { useAccountContext } from '@/presentation/database/account-context';
 import { showToast } from '@/presentation/theme';
 
-/** Returns a function that runs `change` on an order and tells the cashier if that removed its discount. */
-export function useOrderChange(): (orderId: string, change: () => unknown) => void {
+/** Returns a function that runs `change` on `order` and tells the cashier if that removed its discount. */
+export function useOrderChange(): (order: OpenOrder | undefined, change: () => unknown) => void {
   const { database } = useAccountContext();
   const { t } = useTranslation('ordering');
   return useCallback(
-    (orderId, change) => {
-      const previousDiscount = findOpenOrder(database, orderId)?.discount;
+    (order, change) => {
       change();
-      if (previousDiscount && findOpenOrder(database, orderId)?.discount === null) {
+      if (order?.discount && findOpenOrder(database, order.id)?.discount === null) {
         showToast(t('discountRemoved'), { tone: 'warning' });
       }
     },

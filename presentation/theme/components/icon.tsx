@@ -1,6 +1,6 @@
 // The native build embeds the font. The package's main entry would put a second copy in the bundle.
 import { Lucide } from '@react-native-vector-icons/lucide/static';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { ColorRole } from '../colors';
 import { useTheme } from '../theme-context';
@@ -13,7 +13,7 @@ interface IconProps {
 }
 
 /** Decorative: the enclosing control carries the accessible name. */
-export function Icon({ name, size = 20, color = 'muted' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 20, color = 'muted' }: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Lucide
@@ -24,4 +24,4 @@ export function Icon({ name, size = 20, color = 'muted' }: IconProps): ReactElem
       style={{ width: size, height: size, lineHeight: size }}
     />
   );
-}
+});

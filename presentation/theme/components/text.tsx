@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 
 import { useLanguage } from '@/presentation/i18n';
@@ -25,7 +25,7 @@ export interface TextProps extends NativeTextProps {
 
 const NUMERIC_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   weight,
@@ -57,4 +57,4 @@ export function Text({
       ]}
     />
   );
-}
+});
