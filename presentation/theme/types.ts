@@ -1,6 +1,7 @@
-import type { LucideIconName } from '@react-native-vector-icons/lucide';
+import type glyphMap from '@/assets/fonts/lucide-glyphs.json';
 
-export type IconName = LucideIconName;
+/** The icons in the bundled font. To add one from lucide.dev, use its name and run `npm run generate:fonts`. */
+export type IconName = keyof typeof glyphMap;
 
 export interface Action {
   label: string;

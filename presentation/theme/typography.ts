@@ -20,6 +20,7 @@ interface TextMetrics {
 }
 
 export const FONT_SOURCES = {
+  Lucide: require('@/assets/fonts/lucide.ttf'),
   NotoSansDevanagari_400Regular,
   NotoSansDevanagari_500Medium,
   NotoSansDevanagari_600SemiBold,

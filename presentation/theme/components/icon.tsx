@@ -1,6 +1,7 @@
-// The native build embeds the font. The package's main entry would put a second copy in the bundle.
-import { Lucide } from '@react-native-vector-icons/lucide/static';
 import { memo, type ReactElement } from 'react';
+import { Text } from 'react-native';
+
+import glyphMap from '@/assets/fonts/lucide-glyphs.json';
 
 import type { ColorRole } from '../colors';
 import { useTheme } from '../theme-context';
@@ -16,12 +17,20 @@ interface IconProps {
 export const Icon = memo(function Icon({ name, size = 20, color = 'muted' }: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <Lucide
+    <Text
       aria-hidden
-      name={name}
-      size={size}
-      color={colors[color]}
-      style={{ width: size, height: size, lineHeight: size }}
-    />
+      allowFontScaling={false}
+      selectable={false}
+      style={{
+        width: size,
+        height: size,
+        color: colors[color],
+        fontFamily: 'Lucide',
+        fontSize: size,
+        lineHeight: size,
+      }}
+    >
+      {String.fromCodePoint(glyphMap[name])}
+    </Text>
   );
 });
