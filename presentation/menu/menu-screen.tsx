@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { listActiveMenu } from '@/core/menu/menu-queries';
 import type { Category } from '@/core/menu/menu-tables';
 import { useLiveQuery } from '@/presentation/database/use-live-query';
-import { useAreaUnlock } from '@/presentation/pin';
+import { useAreaLock, useAreaUnlock } from '@/presentation/pin';
 import { EmptyState, Fab, IconButton, Screen, useDisclosure } from '@/presentation/theme';
 
 import { CategorySheet } from './category-sheet';
@@ -26,6 +26,11 @@ export function MenuScreen(): ReactElement {
   const [filterCategoryId, setFilterCategoryId] = useState<string>();
   const categoryId = menu.categories.find(({ id }) => id === filterCategoryId)?.id;
   const isEmpty = menu.categories.length === 0 && menu.items.length === 0;
+
+  useAreaLock('menu', () => {
+    categorySheet.close();
+    actionsSheet.close();
+  });
 
   async function openCategorySheet(openSheet: () => void, category?: Category): Promise<void> {
     if (!(await requestUnlock())) return;

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { deleteRecord } from '@/core/database/records';
 import { deleteCategory } from '@/core/menu/category-commands';
@@ -6,8 +6,10 @@ import { archiveMenuItem } from '@/core/menu/item-commands';
 import { findMenuItem, listActiveCategories, listMenuItems } from '@/core/menu/menu-queries';
 import { categories } from '@/core/menu/menu-tables';
 import { updateOutlet } from '@/core/outlet/outlet';
+import { UNLOCK_MS } from '@/core/pin/pin-areas';
 import { renderApp } from '@/test/support/render-app';
-import { ITEMS } from '@/test/support/small-outlet';
+import { enterPin } from '@/test/support/screen-actions';
+import { ITEMS, OWNER_PIN } from '@/test/support/small-outlet';
 
 const findButton = (name) => screen.findByRole('button', { name });
 const listCategoryNames = ({ database }) => listActiveCategories(database).map(({ names }) => names.en);
@@ -91,6 +93,18 @@ test('a link into a locked menu shows the PIN pad and no form', async () => {
 
   expect(await findButton('Delete last digit')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Item name')).not.toBeOnTheScreen();
+});
+
+test('the category actions close when the menu locks again', async () => {
+  const { user, services } = await renderApp({ path: '/menu', arrange: lockMenu });
+  await user.press(await findButton('Options for Tiffin'));
+  await enterPin(user, OWNER_PIN);
+  await findButton('Delete category');
+
+  services.clock.advanceTime(UNLOCK_MS);
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  await waitFor(() => expect(screen.queryByText('Delete category')).not.toBeOnTheScreen());
 });
 
 test('deleting a category states its item count first', async () => {
