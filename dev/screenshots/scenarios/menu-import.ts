@@ -41,4 +41,8 @@ defineScenario('menu file', async ({ page, phone, t, capture }) => {
   await chooseFile('Item,Price\nIdli,40');
   await page.getByText(t('menuImport:review.upToDateTitle')).waitFor();
   await capture('file-up-to-date');
+  await page.getByRole('button', { name: t('menuImport:file.chooseAnother') }).click();
+  await chooseFile('Item,Price,GST %\nPongal,sixty,5\nVada,20,7');
+  await page.getByText(t('menuImport:review.notRead')).waitFor();
+  await capture('file-errors');
 });

@@ -85,6 +85,9 @@ defineScenario('menu order and archive', async ({ page, phone, t, capture }) => 
   await phone.openSignedIn({ outlet: 'demo', path: '/menu-reorder' });
   await page.getByText(t('menu:reorder.hint')).waitFor();
   await capture('reorder');
+  await phone.open('/menu');
+  await page.getByRole('searchbox').waitFor();
+  await capture('list-demo');
   await phone.open('/menu-archive');
   await page.getByText(t('menu:archive.emptyTitle')).waitFor();
   await capture('archive-empty');

@@ -1,6 +1,7 @@
 import { getStringAsync } from 'expo-clipboard';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { MAX_LINE_COUNT } from '@/core/menu/import/import-limits';
 import { splitLines } from '@/core/menu/parse-menu-text';
@@ -71,9 +72,14 @@ export function PasteEditor({ text, onChangeText, onReview }: PasteEditorProps):
         <Text variant="secondary" color="muted">
           {t('paste.help')}
         </Text>
-        <Text variant="secondary" weight="medium" style={tw`rounded-lg bg-selected px-3 py-2`}>
-          {t('paste.example')}
-        </Text>
+        <View style={tw`gap-1 rounded-lg bg-selected px-3 py-2`}>
+          <Text variant="label" weight="semibold" color="primary">
+            {t('paste.exampleTitle')}
+          </Text>
+          <Text variant="secondary" weight="medium">
+            {t('paste.example')}
+          </Text>
+        </View>
       </Card>
     </Screen>
   );

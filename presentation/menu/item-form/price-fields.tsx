@@ -66,7 +66,7 @@ export function PriceFields({ priceHint }: { priceHint?: string }): ReactElement
   return (
     <View style={tw`-mb-1 gap-1`}>
       <FormMoneyField control={control} name="price" label={t('item.price')} hint={priceHint} />
-      <ChipRow>
+      <ChipRow isWrapped>
         {VARIATION_PRESETS.map((labels) => (
           <Chip
             key={labels.join()}
@@ -75,7 +75,12 @@ export function PriceFields({ priceHint }: { priceHint?: string }): ReactElement
             onPress={() => startVariations(labels)}
           />
         ))}
-        <Chip icon="plus" label={t('variations.custom')} onPress={() => startVariations(['', ''])} />
+        <Chip
+          icon="plus"
+          label={t('variations.custom')}
+          aria-label={t('variations.customDescription')}
+          onPress={() => startVariations(['', ''])}
+        />
       </ChipRow>
     </View>
   );

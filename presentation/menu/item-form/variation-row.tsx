@@ -17,6 +17,7 @@ export function VariationRow({ index, onRemove }: { index: number; onRemove: () 
   const nameErrors = useFormState({ control, name: path }).errors.variations?.[index]?.names;
   const [isExpanded, setIsExpanded] = useState(false);
   const showsTranslations = isExpanded || Boolean(nameErrors?.ta ?? nameErrors?.hi);
+  const translations = [names?.ta, names?.hi].filter(Boolean).join(' · ');
   const subject = t('variations.numbered', { number: index + 1 });
 
   return (
@@ -31,11 +32,6 @@ export function VariationRow({ index, onRemove }: { index: number; onRemove: () 
           style={tw`flex-1`}
         />
       </View>
-      {showsTranslations && (
-        <View style={tw`gap-3 pt-3`}>
-          <TranslationFields path={path} subject={subject} />
-        </View>
-      )}
       <View style={tw`-mr-2 flex-row items-center`}>
         <Touchable
           aria-label={`${subject}, ${t('variations.translations')}`}
@@ -45,17 +41,22 @@ export function VariationRow({ index, onRemove }: { index: number; onRemove: () 
         >
           <Icon name="languages" size={16} />
           <Text variant="secondary" color="muted" style={tw`shrink`}>
-            {[names?.ta, names?.hi].filter(Boolean).join(' · ') || t('variations.translations')}
+            {showsTranslations || translations === '' ? t('variations.translations') : translations}
           </Text>
           <Icon name={showsTranslations ? 'chevron-up' : 'chevron-down'} size={16} />
         </Touchable>
         <IconButton
-          icon="x"
+          icon="trash-2"
           color="muted"
           label={t('variations.remove', { number: index + 1 })}
           onPress={onRemove}
         />
       </View>
+      {showsTranslations && (
+        <View style={tw`gap-3 pb-3`}>
+          <TranslationFields path={path} subject={subject} />
+        </View>
+      )}
     </View>
   );
 }
