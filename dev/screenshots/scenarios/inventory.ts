@@ -28,6 +28,7 @@ defineScenario('inventory empty', async ({ page, phone, t, capture }) => {
   await page.getByLabel(t('inventory:fields.name')).fill('Karaikudi special sambar masala powder');
   await page.getByRole('button', { name: t('common:actions.save') }).click();
   await page.getByRole('button', { name: /^Karaikudi/ }).click();
+  await page.getByRole('status').waitFor({ state: 'detached' });
   await capture('detail-without-history');
 });
 
@@ -51,6 +52,12 @@ defineScenario('inventory detail', async ({ page, phone, t, capture }) => {
   });
   await page.getByTestId('stock-quantity').waitFor();
   await capture('detail');
+  await page
+    .getByRole('button', { name: t('inventory:wastage.action'), exact: true })
+    .first()
+    .click();
+  await capture('wastage-sheet');
+  await page.getByRole('button', { name: t('common:actions.close') }).click();
   await page.getByRole('button', { name: t('inventory:purchase.add') }).click();
   await page.getByLabel(t('inventory:fields.quantity'), { exact: true }).fill('25');
   await page.getByRole('radio', { name: t('inventory:fields.totalPaid') }).click();
@@ -119,6 +126,29 @@ defineScenario('inventory recipe with variations', async ({ page, phone, t, capt
   await page.getByRole('button', { name: /^(Large|பெரியது|बड़ा)$/ }).click();
   await page.getByText(t('inventory:recipe.usesCommon')).waitFor();
   await capture('recipe-variation');
+});
+
+defineScenario('inventory limits', async ({ page, phone, t, capture }) => {
+  await phone.openSignedIn({
+    path: '/inventory',
+    arrange: (context) =>
+      createRecipe(context, ITEMS.dosa.id, {
+        [createStock(context, 'Karaikudi special sambar masala powder', 12_500.125, 1250.5)]: 1500,
+      }),
+  });
+  const stockRow = page.getByRole('button', { name: /^Karaikudi/ });
+  await stockRow.waitFor();
+  await capture('list-limits');
+  await page.getByRole('radio', { name: t('inventory:tabs.dishes') }).click();
+  await page.getByRole('button', { name: t('inventory:dishes.views.missing', { dishCount: 5 }) }).click();
+  await capture('dishes-without-recipe');
+  await page.getByRole('radio', { name: t('inventory:tabs.stock') }).click();
+  await stockRow.click();
+  await page.getByTestId('stock-quantity').waitFor();
+  await capture('detail-limits');
+  await phone.open(`/inventory/recipe?itemId=${ITEMS.dosa.id}`);
+  await page.getByTestId('food-cost').waitFor();
+  await capture('recipe-limits');
 });
 
 defineScenario('inventory deleted item', async ({ page, phone, t, capture }) => {

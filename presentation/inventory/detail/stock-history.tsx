@@ -10,10 +10,11 @@ import { useLiveQuery } from '@/presentation/database/use-live-query';
 import { useDateFormat } from '@/presentation/i18n';
 import {
   ActionSheet,
+  EmptyState,
   GUTTER,
   ListGroup,
+  SectionTitle,
   showToast,
-  Text,
   useCommand,
   useDisclosure,
   useTheme,
@@ -54,11 +55,23 @@ export function StockHistory({ level, header }: { level: StockLevel; header: Rea
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: GUTTER }}
         onEndReached={() => hasMore && setDayCount(days.length + DAYS_PER_PAGE)}
-        ListHeaderComponent={header}
+        ListHeaderComponent={
+          <>
+            {header}
+            {days.length > 0 && (
+              <View style={tw`px-5 pt-4`}>
+                <SectionTitle title={t('history.title')} />
+              </View>
+            )}
+          </>
+        }
         ListEmptyComponent={
-          <Text variant="secondary" color="muted" style={tw`px-4 pt-2`}>
-            {t('history.empty')}
-          </Text>
+          <EmptyState
+            icon="shopping-basket"
+            tone="neutral"
+            title={t('history.emptyTitle')}
+            message={t('history.empty')}
+          />
         }
         renderItem={({ item: { date, movements } }) => (
           <View style={tw`px-4 pb-2 pt-1`}>

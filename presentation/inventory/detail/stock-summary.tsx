@@ -5,16 +5,7 @@ import { View } from 'react-native';
 import { getStockStatus, getStockValuePaise, type StockLevel } from '@/core/inventory/stock-levels';
 import { formatRupees } from '@/core/money/format-money';
 import { HistoryNotice } from '@/presentation/backup';
-import {
-  Banner,
-  Button,
-  Card,
-  Divider,
-  SectionTitle,
-  Text,
-  useDisclosure,
-  useTheme,
-} from '@/presentation/theme';
+import { Banner, Button, Card, Divider, Text, useDisclosure, useTheme } from '@/presentation/theme';
 
 import { Figure } from '../figure';
 import { STATUS_COLORS, StockStatusLabel } from '../stock-status-label';
@@ -81,7 +72,6 @@ export function StockSummary({ level }: { level: StockLevel }): ReactElement {
         />
       </View>
       <UsedInRow level={level} />
-      <SectionTitle title={t('history.title')} />
       <AdjustmentSheet kind="count" sheet={countSheet} level={level} />
       <AdjustmentSheet kind="wastage" sheet={wastageSheet} level={level} />
     </View>

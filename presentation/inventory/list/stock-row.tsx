@@ -19,13 +19,13 @@ export function StockRow({ level }: { level: StockLevel }): ReactElement {
       style={tw`min-h-16 flex-row items-center gap-3 px-4 py-2.5`}
     >
       <View style={tw`flex-1`}>
+        <Text>{level.name}</Text>
         <View style={tw`flex-row flex-wrap items-center gap-x-2`}>
-          <Text style={tw`shrink`}>{level.name}</Text>
+          <Text variant="secondary" color="muted">
+            {formatUnitCost(level.averageCostPaise, level.unit)}
+          </Text>
           <StockStatusLabel status={status} />
         </View>
-        <Text variant="secondary" color="muted">
-          {formatUnitCost(level.averageCostPaise, level.unit)}
-        </Text>
       </View>
       <View style={tw`max-w-[50%] items-end`}>
         <Text weight="semibold" align="right" color={STATUS_COLORS[status]}>

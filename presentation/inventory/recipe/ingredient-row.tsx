@@ -21,7 +21,7 @@ export function IngredientRow({ name, level, onRemove }: IngredientRowProps): Re
   const { t } = useTranslation('inventory');
   const { control, setValue, formState } = useFormContext<RecipeFormValues>();
   const line = useWatch({ control, name });
-  const quantityMilli = recipeLineSchema.safeParse(line).data?.quantityMilli ?? 0;
+  const quantityMilli = recipeLineSchema.safeParse(line).data?.quantityMilli;
   const label = level?.name ?? t('missing.title');
   const unit = level?.unit ?? 'pc';
   const subunit = SUBUNITS[unit];
@@ -60,11 +60,16 @@ export function IngredientRow({ name, level, onRemove }: IngredientRowProps): Re
       />
       <View style={tw`min-h-14 flex-row items-center`}>
         <Text variant="secondary" align="right" isNumeric style={tw`min-w-14`}>
-          {averageCostPaise === null
+          {averageCostPaise === null || quantityMilli === undefined
             ? '–'
             : formatRupees(calculateValuePaise(quantityMilli, averageCostPaise))}
         </Text>
-        <IconButton icon="x" label={t('recipe.removeIngredient', { name: label })} onPress={onRemove} />
+        <IconButton
+          icon="x"
+          color="muted"
+          label={t('recipe.removeIngredient', { name: label })}
+          onPress={onRemove}
+        />
       </View>
     </View>
   );
