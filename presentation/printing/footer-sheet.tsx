@@ -8,13 +8,14 @@ import { receiptFooterSchema } from '@/core/printing/receipt-footer-schema';
 import { useAccountContext } from '@/presentation/database/account-context';
 import { type Disclosure, FormSheet, FormTextField, useCommand } from '@/presentation/theme';
 
-export function FooterSheet({
-  sheet,
-  receiptFooter,
-}: {
+interface FooterSheetProps {
   sheet: Disclosure;
   receiptFooter: string | null;
-}): ReactElement {
+  /** Printed while `receiptFooter` is null. */
+  defaultFooter: string;
+}
+
+export function FooterSheet({ sheet, receiptFooter, defaultFooter }: FooterSheetProps): ReactElement {
   const context = useAccountContext();
   const { t } = useTranslation(['printing', 'common']);
   const values = { receiptFooter: receiptFooter ?? '' };
@@ -38,6 +39,7 @@ export function FooterSheet({
         name="receiptFooter"
         label={t('settings.footerField')}
         hint={t('settings.footerHint')}
+        placeholder={defaultFooter}
         multiline
         autoFocus
       />

@@ -37,6 +37,7 @@ export function ReceiptSettings(): ReactElement {
   const languageSheet = useDisclosure();
   const footerSheet = useDisclosure();
   const previewSheet = useDisclosure();
+  const defaultFooter = getTranslator(outlet.printLanguage, 'receipt')('thankYou');
   const update = useCommand((fields: Partial<OutletFields>) => updateOutlet(context, fields));
 
   return (
@@ -51,7 +52,7 @@ export function ReceiptSettings(): ReactElement {
         <ListRow
           icon="message-square-text"
           label={t('settings.footer')}
-          description={outlet.receiptFooter ?? getTranslator(outlet.printLanguage, 'receipt')('thankYou')}
+          description={outlet.receiptFooter ?? defaultFooter}
           onPress={footerSheet.open}
         />
         {outlet.upiId === null ? (
@@ -80,7 +81,7 @@ export function ReceiptSettings(): ReactElement {
         value={outlet.printLanguage}
         onChange={(printLanguage) => update.run({ printLanguage })}
       />
-      <FooterSheet sheet={footerSheet} receiptFooter={outlet.receiptFooter} />
+      <FooterSheet sheet={footerSheet} receiptFooter={outlet.receiptFooter} defaultFooter={defaultFooter} />
       <BottomSheet
         isOpen={previewSheet.isOpen}
         onClose={previewSheet.close}

@@ -20,6 +20,7 @@ export function UnprintedJobCard({ job, onRetry, onDiscard }: UnprintedJobCardPr
   const { t } = useTranslation(['printing', 'common']);
   const { formatRelativeDate, formatTime } = useDateFormat();
   const { icon, title, detail } = useJobSummary(job.content);
+  const isFailed = job.status === 'failed';
   return (
     <Card aria-label={title} style={tw`mt-3 gap-3`}>
       <View style={tw`flex-row gap-3`}>
@@ -36,9 +37,12 @@ export function UnprintedJobCard({ job, onRetry, onDiscard }: UnprintedJobCardPr
           <Text variant="secondary" color="muted">
             {`${formatRelativeDate(getIndiaDate(job.createdAt))}, ${formatTime(job.createdAt)}`}
           </Text>
+          {!isFailed && (
+            <StatusLabel label={t('printing')} tone="info" icon="printer" style={tw`mt-1 self-start`} />
+          )}
         </View>
       </View>
-      {job.status === 'failed' ? (
+      {isFailed && (
         <View style={tw`flex-row gap-2`}>
           <Button
             label={t('common:actions.discard')}
@@ -55,8 +59,6 @@ export function UnprintedJobCard({ job, onRetry, onDiscard }: UnprintedJobCardPr
             onPress={onRetry}
           />
         </View>
-      ) : (
-        <StatusLabel label={t('printing')} tone="info" icon="printer" />
       )}
     </Card>
   );

@@ -88,9 +88,11 @@ export function UnprintedScreen(): ReactElement {
           contentContainerStyle={tw`px-4 pb-4`}
           ListHeaderComponent={failureCode && <FailureBanner code={failureCode} />}
           ListFooterComponent={
-            <Text variant="secondary" color="muted" align="center" style={tw`px-4 pt-4`}>
-              {t('unprinted.hint')}
-            </Text>
+            failedJobIds.length > 0 ? (
+              <Text variant="secondary" color="muted" align="center" style={tw`px-4 pt-4`}>
+                {t('unprinted.hint')}
+              </Text>
+            ) : null
           }
           renderItem={({ item }) => (
             <UnprintedJobCard

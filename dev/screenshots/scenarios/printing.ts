@@ -69,6 +69,10 @@ defineScenario('paired printer', async ({ page, phone, t, capture, language }) =
   await page.getByText('POS-5805').waitFor();
   await capture('printer');
 
+  await page.getByRole('button', { name: t('printing:card.options') }).click();
+  await capture('printer-options');
+  await page.getByRole('button', { name: t('common:actions.close') }).click();
+
   await page.getByRole('button', { name: t('printing:settings.preview') }).click();
   await capture('receipt-preview');
   await page.getByTestId('receipt').evaluate((element) => element.scrollIntoView(false));
