@@ -38,6 +38,7 @@ export function SheetContent({
   const { tw } = useTheme();
   const { t } = useTranslation('common');
   const [hasFocusedInput, setHasFocusedInput] = useState(false);
+  const [isScrolled, setIsScrolled] = useState(false);
   const maxHeight = useSheetMaxHeight(hasFocusedInput);
   const confirmRequest = useOverlayStore((state) =>
     state.confirmRequest?.sheetId === sheetId ? state.confirmRequest : null,
@@ -76,7 +77,9 @@ export function SheetContent({
             nestedScrollEnabled
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
-            style={tw`shrink grow-0`}
+            scrollEventThrottle={100}
+            onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+            style={tw.style('shrink grow-0 border-t', isScrolled ? 'border-border' : 'border-transparent')}
             contentContainerStyle={bodyStyle}
           >
             {children}

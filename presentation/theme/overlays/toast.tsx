@@ -37,14 +37,14 @@ function ToastCard({
         role="status"
         style={[
           tw.style(
-            'flex-row flex-wrap items-center justify-end rounded-2xl border border-border p-1',
+            'flex-row flex-wrap items-center justify-end rounded-2xl border border-border p-1.5',
             `bg-${fill}`,
           ),
           FLOATING_SHADOW,
         ]}
       >
         {/* A long action label wraps below the message and leaves it the full width. */}
-        <View style={tw`min-h-12 shrink grow basis-52 flex-row items-center gap-3 px-3 py-2`}>
+        <View style={tw`min-h-12 shrink grow basis-52 flex-row items-center gap-3 px-2.5 py-1.5`}>
           <Icon name={TONE_ICONS[tone]} color={foreground} />
           <View style={tw`flex-1`}>
             <Text variant="secondary" weight="semibold" color={foreground}>
