@@ -58,6 +58,7 @@ export function RecipeForm({ item, initialValues, initialIndex }: RecipeFormProp
     return { ...dish, ingredients: parseIngredients(recipes[recipeIndex]?.lines ?? [], levelsById) };
   });
   const costedDishes = dishes.filter(({ ingredients }) => ingredients.length > 0);
+  const canSave = form.formState.isDirty || recipes.some(({ lines }) => lines.length > 0);
 
   const save = useCommand((output: RecipeFormOutput) => {
     context.database.runTransaction(() => {
@@ -87,7 +88,9 @@ export function RecipeForm({ item, initialValues, initialIndex }: RecipeFormProp
         title={getLocalizedName(item.names, language)}
         subtitle={t('recipe.subtitle')}
         footer={
-          <RecipeFooter dishes={costedDishes} onSave={form.handleSubmit(save.run, showInvalidRecipe)} />
+          canSave && (
+            <RecipeFooter dishes={costedDishes} onSave={form.handleSubmit(save.run, showInvalidRecipe)} />
+          )
         }
       >
         <HistoryNotice />
