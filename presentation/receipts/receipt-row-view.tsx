@@ -1,13 +1,13 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import QrCode from 'react-native-qrcode-svg';
 
 import { findLogoBase64 } from '@/core/outlet/outlet';
 import type { ItemTableRow, ReceiptRow } from '@/core/receipts/receipt-document';
 import { useLiveQuery } from '@/presentation/database/use-live-query';
 import { Divider, LIGHT_COLORS, useTheme } from '@/presentation/theme';
 
+import { QrCode } from './qr-code';
 import { ReceiptText } from './receipt-text';
 
 const QR_CODE_SIZE = 136;
@@ -85,7 +85,7 @@ export function ReceiptRowView({ row }: { row: ReceiptRow }): ReactElement | nul
     case 'qrCode':
       return (
         <View style={tw`items-center gap-2 py-3`}>
-          <QrCode value={row.content} size={QR_CODE_SIZE} />
+          <QrCode content={row.content} size={QR_CODE_SIZE} />
           <ReceiptText align="center">{row.caption}</ReceiptText>
         </View>
       );
