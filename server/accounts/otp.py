@@ -36,7 +36,7 @@ def hash_code(phone: str, code: str) -> str:
     return salted_hmac("accounts.otp", f"{phone}:{code}", algorithm="sha256").hexdigest()
 
 
-def refuse_until(deadline: datetime | None, code: ErrorCode) -> None:
+def raise_if_before(deadline: datetime | None, code: ErrorCode) -> None:
     remaining_seconds = math.ceil((deadline - timezone.now()).total_seconds()) if deadline else 0
     if remaining_seconds > 0:
         raise ApiError(code, f"retry in {remaining_seconds} s", remaining_seconds)
@@ -46,9 +46,9 @@ def refuse_until(deadline: datetime | None, code: ErrorCode) -> None:
 def request_otp(phone: str) -> None:
     """Sends a new code. A gateway failure rolls back, so the previous code stays valid."""
     challenge, _ = OtpChallenge.objects.select_for_update().get_or_create(phone=phone)
-    refuse_until(challenge.locked_until, ErrorCode.PHONE_LOCKED)
+    raise_if_before(challenge.locked_until, ErrorCode.PHONE_LOCKED)
     if challenge.code_hash:
-        refuse_until(challenge.sent_at + RESEND_INTERVAL, ErrorCode.RESEND_TOO_SOON)
+        raise_if_before(challenge.sent_at + RESEND_INTERVAL, ErrorCode.RESEND_TOO_SOON)
     enforce_phone_limit(phone)
 
     code = import_string(settings.OTP_CODE_GENERATOR)(phone)
@@ -66,13 +66,13 @@ def request_otp(phone: str) -> None:
 
 
 def consume_code(phone: str, code: str) -> bool:
-    """Uses up a correct `code`, or counts a wrong one and returns False.
+    """Consumes a correct `code`, or counts a wrong one and returns False.
 
     The caller's transaction must commit on False, or the attempt is not counted.
     """
     challenge = OtpChallenge.objects.select_for_update().filter(phone=phone).first()
     if challenge:
-        refuse_until(challenge.locked_until, ErrorCode.PHONE_LOCKED)
+        raise_if_before(challenge.locked_until, ErrorCode.PHONE_LOCKED)
     now = timezone.now()
     if not challenge or not challenge.code_hash or now >= challenge.sent_at + CODE_LIFETIME:
         raise ApiError(ErrorCode.CODE_EXPIRED, "phone has no unexpired, unused code")

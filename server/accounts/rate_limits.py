@@ -1,4 +1,4 @@
-"""Hourly and daily caps, which bound SMS cost and guessing. The rates are OTP_RATE_LIMITS."""
+"""Hourly and daily limits, which bound SMS cost and guessing. The rates are OTP_RATE_LIMITS."""
 
 from typing import Any
 
@@ -28,7 +28,7 @@ def raise_if_exceeded(group: str, exceeded_usages: list[dict[str, int]]) -> None
     if exceeded_usages:
         # A window includes its last second.
         retry_after_seconds = max(usage["time_left"] for usage in exceeded_usages) + 1
-        raise ApiError(ErrorCode.RATE_LIMITED, f"{group} cap is reached", retry_after_seconds)
+        raise ApiError(ErrorCode.RATE_LIMITED, f"{group} limit is reached", retry_after_seconds)
 
 
 def enforce_address_limit(request: HttpRequest, group: str) -> None:

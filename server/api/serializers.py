@@ -3,14 +3,14 @@ from typing import Any
 from rest_framework import serializers
 
 from api.errors import ErrorCode
-from api.time import to_epoch_ms
+from api.time import convert_to_epoch_ms
 
 
 class EpochMillisecondsField(serializers.IntegerField):
     """Writes a datetime as epoch milliseconds."""
 
     def to_representation(self, value: Any) -> int:
-        return to_epoch_ms(value)
+        return convert_to_epoch_ms(value)
 
 
 class ApiErrorSerializer(serializers.Serializer[Any]):

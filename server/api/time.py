@@ -3,9 +3,9 @@ from datetime import datetime
 from django.utils import timezone
 
 
-def to_epoch_ms(moment: datetime) -> int:
-    return round(moment.timestamp() * 1000)
+def convert_to_epoch_ms(value: datetime) -> int:
+    return round(value.timestamp() * 1000)
 
 
 def get_current_epoch_ms() -> int:
-    return to_epoch_ms(timezone.now())
+    return convert_to_epoch_ms(timezone.now())

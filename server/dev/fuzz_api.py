@@ -6,12 +6,8 @@ import subprocess
 import sys
 
 from accounts.tokens import create_token
-from dev.sandbox import (
-    SERVER_DIRECTORY,
-    create_signed_in_device,
-    run_gunicorn,
-    use_temporary_database,
-)
+from dev.processes import SERVER_DIRECTORY, run_gunicorn
+from dev.temporary_database import create_signed_in_device, use_temporary_database
 
 # These two invalidate the token, so each runs alone, with a token of its own.
 OPERATION_FILTERS = [

@@ -74,7 +74,10 @@ def select_newer_envelopes(
     account: Account, envelopes: list[Envelope]
 ) -> dict[uuid.UUID, Envelope]:
     """Returns the newest envelope per record key, unless the stored record is as new."""
-    keys = [derive_record_key(account.id, item.table_name, item.record_id) for item in envelopes]
+    keys = [
+        derive_record_key(account.id, envelope.table_name, envelope.record_id)
+        for envelope in envelopes
+    ]
     updated_at_by_key = dict(Record.objects.filter(key__in=keys).values_list("key", "updated_at"))
     envelope_by_key = {}
     for key, envelope in zip(keys, envelopes, strict=True):

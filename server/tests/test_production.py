@@ -8,7 +8,7 @@ import pytest
 import requests
 from django.core.management import call_command
 
-from dev.sandbox import (
+from dev.processes import (
     SERVER_DIRECTORY,
     create_production_environment,
     get_active_database_url,
@@ -85,7 +85,7 @@ def base_url(transactional_db):
 
 @pytest.fixture
 def proxy_session():
-    """Sends the TLS proxy's headers. The address is random, because caps persist in Redis."""
+    """Sends the TLS proxy's headers. The address is random, as rate limits persist in Redis."""
     with requests.Session() as session:
         session.headers["X-Forwarded-Proto"] = "https"
         session.headers["X-Forwarded-For"] = f"2001:db8:{secrets.token_hex(2)}::1"

@@ -8,7 +8,7 @@ from redis import Redis
 from accounts.models import Account, Device, OtpChallenge
 from api.errors import ApiError
 from config import celery_app
-from dev.sandbox import run_module, wait_until
+from dev.processes import run_module, wait_until
 from sync.models import PendingPurge, Record
 from sync.push import push_records
 from sync.tasks import purge_account_records, purge_pending_accounts

@@ -13,7 +13,7 @@ def set_limit(settings):
     return set_rates
 
 
-def test_caps_a_phone_at_six_codes_an_hour():
+def test_limits_a_phone_at_six_codes_an_hour():
     for _ in range(6):
         sign_in()
 
@@ -21,14 +21,14 @@ def test_caps_a_phone_at_six_codes_an_hour():
     assert ApiClient().request_code(OTHER_PHONE).status_code == 204
 
 
-def test_applies_the_daily_cap_beside_the_hourly_one(set_limit):
+def test_applies_the_daily_limit_beside_the_hourly_one(set_limit):
     set_limit("codes_per_phone", "5/h", "1/d")
     sign_in()
 
     assert get_error(ApiClient().request_code()) == (429, "rate_limited")
 
 
-def test_cap_ends_after_retry_after(set_limit, clock):
+def test_limit_ends_after_retry_after(set_limit, clock):
     set_limit("codes_per_phone", "1/h")
     sign_in()
 
@@ -37,7 +37,7 @@ def test_cap_ends_after_retry_after(set_limit, clock):
     assert ApiClient().request_code().status_code == 204
 
 
-def test_refused_resends_do_not_count_towards_the_phone_cap(set_limit):
+def test_refused_resends_do_not_count_towards_the_phone_limit(set_limit):
     set_limit("codes_per_phone", "2/h")
     client = ApiClient()
     for _ in range(5):
@@ -47,7 +47,7 @@ def test_refused_resends_do_not_count_towards_the_phone_cap(set_limit):
     assert client.request_code().status_code == 204
 
 
-def test_caps_requests_per_address(set_limit):
+def test_limits_requests_per_address(set_limit):
     set_limit("requests_per_address", "1/h")
     ApiClient().request_code()
 
@@ -55,7 +55,7 @@ def test_caps_requests_per_address(set_limit):
     assert ApiClient(REMOTE_ADDR="192.0.2.1").request_code(OTHER_PHONE).status_code == 204
 
 
-def test_caps_verifications_per_address(set_limit):
+def test_limits_verifications_per_address(set_limit):
     set_limit("verifications_per_address", "1/h")
     sign_in()
 

@@ -40,7 +40,7 @@ class ApiClient(Client):
         assert response.status_code == 200, response.content
         return response.json()
 
-    def pull_all(self, **parameters):
+    def pull_all_pages(self, **parameters):
         """Follows nextCursor to the last page, and returns the records and the last cursor."""
         cursor_name = "before" if "before" in parameters else "since"
         records = []

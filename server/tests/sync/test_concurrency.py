@@ -32,7 +32,7 @@ def test_paged_pull_skips_nothing_during_concurrent_pushes(client):
         pulled_ids, cursor, is_finished = [], 0, False
         while not is_finished:
             is_finished = finished_writers.qsize() == WRITER_COUNT
-            records, cursor = client.pull_all(since=cursor, limit=17)
+            records, cursor = client.pull_all_pages(since=cursor, limit=17)
             pulled_ids += get_ids(records)
         return pulled_ids
 

@@ -22,7 +22,7 @@ def test_pages_follow_the_stored_order_across_tables(client, limit):
     ]
     client.push_records(*records)
 
-    assert client.pull_all(limit=limit)[0] == records
+    assert client.pull_all_pages(limit=limit)[0] == records
 
 
 def test_full_last_page_has_no_more(client):
@@ -63,7 +63,7 @@ def test_names_every_table_whatever_the_filter(client):
     assert client.pull_page(tables="a")["tableNames"] == ["a", "b"]
 
 
-def test_caps_a_page_in_records(client):
+def test_limits_a_page_in_records(client):
     client.push_records(*create_records(limits.MAX_PAGE_RECORDS))
     client.push_records(create_record("last"))
 
@@ -72,12 +72,12 @@ def test_caps_a_page_in_records(client):
     assert (len(page["records"]), page["hasMore"]) == (limits.MAX_PAGE_RECORDS, True)
 
 
-def test_caps_a_page_in_bytes(client):
+def test_limits_a_page_in_bytes(client):
     records = create_records(10, data="a" * (limits.MAX_DATA_BYTES - 2))
     client.push_records(*records)
 
     assert len(client.pull_page()["records"]) == 8
-    assert get_ids(client.pull_all()[0]) == get_ids(records)
+    assert get_ids(client.pull_all_pages()[0]) == get_ids(records)
 
 
 def test_compresses_the_response(client):

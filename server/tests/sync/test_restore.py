@@ -16,13 +16,13 @@ def start_cursor(client):
 
 
 def test_state_omits_old_tombstones(client, start_cursor):
-    records, _ = client.pull_all(tables="orders", tombstonesSince=start_cursor, limit=2)
+    records, _ = client.pull_all_pages(tables="orders", tombstonesSince=start_cursor, limit=2)
 
     assert records == OPEN_ORDERS
 
 
 def test_state_cursor_passes_old_tombstones(client, start_cursor):
-    _, cursor = client.pull_all(tables="orders", tombstonesSince=start_cursor)
+    _, cursor = client.pull_all_pages(tables="orders", tombstonesSince=start_cursor)
 
     assert client.pull_page(tables="orders", since=cursor)["records"] == []
 
@@ -32,7 +32,7 @@ def test_state_includes_a_deletion_during_the_restore(client, start_cursor):
     tombstone = first_page["records"][0] | {"deleted": True, "updatedAt": 101}
     client.push_records(tombstone)
 
-    records, _ = client.pull_all(
+    records, _ = client.pull_all_pages(
         tables="orders", tombstonesSince=start_cursor, since=first_page["nextCursor"]
     )
 
@@ -40,7 +40,7 @@ def test_state_includes_a_deletion_during_the_restore(client, start_cursor):
 
 
 def test_history_comes_newest_first(client, start_cursor):
-    records, _ = client.pull_all(tables="bills", before=start_cursor + 1, limit=3)
+    records, _ = client.pull_all_pages(tables="bills", before=start_cursor + 1, limit=3)
 
     assert records == BILLS[::-1]
 
@@ -60,8 +60,10 @@ def test_history_and_forward_pages_cover_changes_during_the_restore(client, star
     changes = [BILLS[0] | {"updatedAt": 101}, create_record("new-bill")]
     client.push_records(*changes)
 
-    older_records, _ = client.pull_all(tables="bills", before=first_page["nextCursor"], limit=3)
-    newer_records, _ = client.pull_all(tables="bills", since=start_cursor)
+    older_records, _ = client.pull_all_pages(
+        tables="bills", before=first_page["nextCursor"], limit=3
+    )
+    newer_records, _ = client.pull_all_pages(tables="bills", since=start_cursor)
 
     assert get_ids(first_page["records"] + older_records) == get_ids(BILLS[:0:-1])
     assert newer_records == changes

@@ -1,4 +1,4 @@
-"""A temporary database and a loopback server for the fuzzer, the benchmarks and the tests."""
+"""Runs gunicorn or a Celery worker as a subprocess of a test, a benchmark or the fuzzer."""
 
 import os
 import socket
@@ -14,9 +14,7 @@ import requests
 from django.conf import settings
 from django.db import connection
 
-from accounts.models import Account, Device
-from accounts.services import register_device
-from dev.settings import DATABASE_URL
+from dev.settings import DATABASE_URL, REDIS_URL
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
 
@@ -29,24 +27,8 @@ def wait_until(condition: Callable[[], bool], timeout_seconds: float = 60) -> No
         time.sleep(0.05)
 
 
-def create_signed_in_device(phone: str) -> Device:
-    account, _ = Account.objects.get_or_create(phone=phone)
-    return register_device(account, device_id=None, name="")
-
-
 def get_active_database_url() -> str:
     return urlsplit(DATABASE_URL)._replace(path=f"/{connection.settings_dict['NAME']}").geturl()
-
-
-@contextmanager
-def use_temporary_database() -> Iterator[None]:
-    original_name = connection.settings_dict["NAME"]
-    connection.settings_dict["TEST"]["NAME"] = f"raseed_sandbox_{os.getpid()}"
-    connection.creation.create_test_db(verbosity=0, autoclobber=True, serialize=False)
-    try:
-        yield
-    finally:
-        connection.creation.destroy_test_db(original_name, verbosity=0)
 
 
 @contextmanager
@@ -91,7 +73,7 @@ def create_production_environment() -> dict[str, str]:
         "DJANGO_SETTINGS_MODULE": "config.settings",
         "SECRET_KEY": settings.SECRET_KEY,
         "ALLOWED_HOSTS": "127.0.0.1",
-        "REDIS_URL": os.environ.get("REDIS_URL", "redis://127.0.0.1:6379/0"),
+        "REDIS_URL": REDIS_URL,
         "SMS_GATEWAY_URL": "http://gateway.invalid/send?to=91{phone}&content={message}",
         "SMS_MESSAGE_TEMPLATE": "{code} is your Raseed code",
     }
