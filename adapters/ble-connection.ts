@@ -9,8 +9,9 @@ import type {
 
 import { type PrinterConnection, PrinterError } from '@/core/printing/printer-transport';
 
-import { applyTimeout, convertToPrinterError, waitForDuration } from './ble-operations';
+import { convertToPrinterError } from './ble-errors';
 import { findWriteCharacteristic } from './ble-profiles';
+import { applyTimeout, waitForDuration } from './ble-timers';
 
 const CONNECT_TIMEOUT_MS = 8000;
 const NEGOTIATION_TIMEOUT_MS = 2000;

@@ -7,8 +7,10 @@ import type {
 } from '@/core/printing/printer-transport';
 
 import { type BleConnection, openBleConnection } from './ble-connection';
-import { convertToPrinterError, waitForDuration, waitUntilPoweredOn } from './ble-operations';
+import { convertToPrinterError } from './ble-errors';
 import { describeDevice } from './ble-profiles';
+import { waitUntilPoweredOn } from './ble-state';
+import { waitForDuration } from './ble-timers';
 
 const SCAN_DURATION_MS = 10_000;
 const LOW_LATENCY_SCAN: ScanMode.LowLatency = 2;
@@ -28,7 +30,7 @@ export class BlePrinterTransport implements PrinterTransport {
   private manager: BleManager | null = null;
   private connection: BleConnection | null = null;
   private lastOperation: Promise<unknown> = Promise.resolve();
-  private scanStartTimes: number[] = [];
+  private scanStartTimesMs: number[] = [];
 
   constructor(platform: BlePlatform) {
     this.platform = platform;
@@ -36,10 +38,10 @@ export class BlePrinterTransport implements PrinterTransport {
 
   async scan(onDevice: (device: DiscoveredDevice) => void, signal: AbortSignal): Promise<void> {
     const manager = await this.prepareManager('scan');
-    const windowStart = this.scanStartTimes.at(-MAX_SCANS_PER_WINDOW) ?? -Infinity;
-    await waitForDuration(windowStart + SCAN_WINDOW_MS - performance.now(), signal);
+    const windowStartMs = this.scanStartTimesMs.at(-MAX_SCANS_PER_WINDOW) ?? -Infinity;
+    await waitForDuration(windowStartMs + SCAN_WINDOW_MS - performance.now(), signal);
     if (signal.aborted) return;
-    this.scanStartTimes = [...this.scanStartTimes, performance.now()].slice(-MAX_SCANS_PER_WINDOW);
+    this.scanStartTimesMs = [...this.scanStartTimesMs, performance.now()].slice(-MAX_SCANS_PER_WINDOW);
 
     try {
       await new Promise<void>((resolve, reject) => {

@@ -5,7 +5,7 @@ import { findOutlet } from '@/core/outlet/outlet';
 import { rebuildStaleDates } from './derived-data';
 import { pullBackfillPage, pullStatePage } from './pull-records';
 import { getSyncProgress, updateSyncProgress } from './sync-progress';
-import { sendPull, type SyncRun } from './sync-run';
+import { sendPull, type SyncRun } from './sync-requests';
 
 export const INITIAL_HISTORY_RECORD_COUNT = 2000;
 

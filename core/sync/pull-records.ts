@@ -1,7 +1,7 @@
 import { applyPage } from './apply-page';
 import { HISTORY_TABLES, joinTableNames, STATE_TABLES } from './record-registry';
 import { getSyncProgress } from './sync-progress';
-import { sendPull, type SyncRun } from './sync-run';
+import { sendPull, type SyncRun } from './sync-requests';
 
 /** Pulls and applies up to `limit` records. Resolves to whether more remain. */
 export type PullPage = (run: SyncRun, limit: number) => Promise<boolean>;

@@ -8,7 +8,7 @@ import { findRecord } from '@/core/database/records';
 import { listUnsentVersions, type RecordVersion } from './pending-records';
 import { encodeRow } from './record-format';
 import { findSyncedTable } from './record-registry';
-import { sendPush, type SyncRun } from './sync-run';
+import { sendPush, type SyncRun } from './sync-requests';
 
 // A character takes at most 3 bytes, so a batch stays below the server's 1,000 records and 5 MB.
 const MAX_BATCH_RECORDS = 200;

@@ -6,7 +6,7 @@ import { pullBackfillPage, pullHistoryPage, type PullPage, pullStatePage } from 
 import { pushDirtyRecords } from './push-records';
 import { REGISTRY_SIGNATURE } from './record-format';
 import { getSyncProgress, isHistoryIncomplete, resetCursors, updateSyncProgress } from './sync-progress';
-import { EpochChangedError, type SyncRun } from './sync-run';
+import { EpochChangedError, type SyncRun } from './sync-requests';
 
 // A page is applied on the thread that handles taps, so it is small.
 const PAGE_SIZE = 100;

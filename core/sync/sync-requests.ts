@@ -37,7 +37,7 @@ function recordClockOffset(context: AccountContext, serverTimeMs: number): void 
   recordedClockOffsets.set(context.database, offsetMs);
 }
 
-function checkResponse<Response>(run: SyncRun, response: Response): Response {
+function processResponse<Response>(run: SyncRun, response: Response): Response {
   throwIfAborted(run);
   const { database } = run.context;
   const { serverTime, databaseEpoch } = responseSchema.parse(response);
@@ -54,9 +54,9 @@ function checkResponse<Response>(run: SyncRun, response: Response): Response {
 }
 
 export async function sendPush(run: SyncRun, records: SyncRecord[]): Promise<PushResponse> {
-  return checkResponse(run, await run.api.pushRecords(records, run.signal));
+  return processResponse(run, await run.api.pushRecords(records, run.signal));
 }
 
 export async function sendPull(run: SyncRun, query: PullQuery): Promise<PullResponse> {
-  return checkResponse(run, await run.api.pullRecords(query, run.signal));
+  return processResponse(run, await run.api.pullRecords(query, run.signal));
 }
