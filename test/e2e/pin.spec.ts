@@ -64,7 +64,7 @@ test('the PIN sheet opens over another sheet, which keeps its text when the PIN 
   await cancelButton.click();
   await expect(page.getByText('Enter the owner PIN')).toBeVisible();
 
-  await clickButton(page, 'Close').last();
+  await getButton(page, 'Close').last().click();
 
   await expect(page.getByText('Enter the owner PIN')).toBeHidden();
   await expect(page.getByLabel('Reason')).toHaveValue('Wrong table');

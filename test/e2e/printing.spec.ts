@@ -1,27 +1,17 @@
 import { join } from 'node:path';
 
-import { bills } from '@/core/billing/bill-tables';
 import { setCustomer } from '@/core/orders/edit-order';
 import { getSlipText } from '@/dev/printer/decode-escpos';
 import { createBill, createOrder } from '@/test/support/billing-factories';
 import { pairFakePrinter } from '@/test/support/pair-fake-printer';
 import { matchesReferenceImage } from '@/test/support/slip-images';
 import { ITEMS } from '@/test/support/small-outlet';
+import { listBillNumbers } from '@/test/support/sync-phone';
 import { TEST_TIME } from '@/test/support/test-services';
 
 import { expect, test } from './support/fixtures';
 import { clickButton, getButton } from './support/page-actions';
 import { updatePrinter, waitForSlips } from './support/printer-actions';
-
-function listBillNumbers(phone) {
-  return phone.runQuery(({ database }) =>
-    database.orm
-      .select()
-      .from(bills)
-      .all()
-      .map((bill) => bill.billNumber),
-  );
-}
 
 function openBillReview(phone, arrangeOrder) {
   return phone.openSignedIn({
@@ -69,7 +59,7 @@ test('acceptance 8: with the printer off, Print shows "Printer not connected" an
 
   await expect(page.getByText('Printer not connected')).toBeVisible();
   await updatePrinter(page, { isOn: true });
-  expect(await listBillNumbers(phone)).toEqual(['INV2627-0001']);
+  expect(await phone.runQuery(listBillNumbers)).toEqual(['INV2627-0001']);
   await clickButton(page, 'Retry');
   expect(getSlipText((await waitForSlips(page, 1))[0])).toContain('INV2627-0001');
 });
@@ -90,7 +80,7 @@ test("acceptance 9: Send on WhatsApp opens the chat of the parcel's number with 
   expect(url.searchParams.get('text')).toMatch(
     /Sample Bhavan[^]*INV2627-0001[^]*Idli\s+2 × 40.00 = 80.00[^]*Total: ₹84.00/,
   );
-  expect(await listBillNumbers(phone)).toEqual(['INV2627-0001']);
+  expect(await phone.runQuery(listBillNumbers)).toEqual(['INV2627-0001']);
 });
 
 test('with no printer paired, Print saves the bill and offers to set one up', async ({ page, phone }) => {
@@ -100,7 +90,7 @@ test('with no printer paired, Print saves the bill and offers to set one up', as
   await clickButton(page, 'Set up printer');
 
   await expect(getButton(page, 'Find printer')).toBeVisible();
-  expect(await listBillNumbers(phone)).toEqual(['INV2627-0001']);
+  expect(await phone.runQuery(listBillNumbers)).toEqual(['INV2627-0001']);
 });
 
 test('one-tap payments print, and the next order is taken while the printer is busy', async ({

@@ -41,7 +41,8 @@ test('a failed restore offers Retry, also after a restart, and never Setup', asy
   await expect(secondPhone.page.getByText('The restore did not finish')).toBeVisible();
   await secondPhone.page.unrouteAll();
 
-  await expectHome(secondPhone.page);
+  // The retry delay doubles with each failure, and a slow machine has had more of them by now.
+  await expectHome(secondPhone.page, 60_000);
 });
 
 for (const path of ['/menu', '/more/backup', '/restore', '/verify-code']) {

@@ -13,8 +13,8 @@ export async function submitSignIn(phone: Phone): Promise<void> {
   await codeField.fill(await phone.getSignInCode());
 }
 
-export async function expectHome(page: Page): Promise<void> {
-  await expect(page.getByRole('heading', { name: 'Sample Bhavan' })).toBeVisible();
+export async function expectHome(page: Page, timeout?: number): Promise<void> {
+  await expect(page.getByRole('heading', { name: 'Sample Bhavan' })).toBeVisible({ timeout });
 }
 
 export async function expectSetup(page: Page): Promise<void> {
