@@ -13,21 +13,21 @@ async function loadCanvasKitApi(): Promise<SkiaApi> {
 }
 
 export async function readFontBytes(path: string): Promise<Uint8Array> {
-  return new Uint8Array(readFileSync(requireModule.resolve(`@expo-google-fonts/${path}.ttf`)));
+  return new Uint8Array(readFileSync(requireModule.resolve(path)));
 }
 
 /** Shared by a test file's contexts. CanvasKit loads only in a file that draws a bitmap. */
 export const loadSkia = createSkiaLoader(
   loadCanvasKitApi,
   {
-    ReceiptLatin: ['noto-sans/500Medium/NotoSans_500Medium', 'noto-sans/700Bold/NotoSans_700Bold'],
+    ReceiptLatin: ['../../assets/fonts/noto-sans-500.ttf', '../../assets/fonts/noto-sans-700.ttf'],
     ReceiptTamil: [
-      'noto-sans-tamil/500Medium/NotoSansTamil_500Medium',
-      'noto-sans-tamil/700Bold/NotoSansTamil_700Bold',
+      '@expo-google-fonts/noto-sans-tamil/500Medium/NotoSansTamil_500Medium.ttf',
+      '@expo-google-fonts/noto-sans-tamil/700Bold/NotoSansTamil_700Bold.ttf',
     ],
     ReceiptDevanagari: [
-      'noto-sans-devanagari/500Medium/NotoSansDevanagari_500Medium',
-      'noto-sans-devanagari/700Bold/NotoSansDevanagari_700Bold',
+      '@expo-google-fonts/noto-sans-devanagari/500Medium/NotoSansDevanagari_500Medium.ttf',
+      '@expo-google-fonts/noto-sans-devanagari/600SemiBold/NotoSansDevanagari_600SemiBold.ttf',
     ],
   },
   readFontBytes,

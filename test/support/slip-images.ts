@@ -11,7 +11,9 @@ import { loadSkia, readFontBytes } from './printing-services';
 const MARGIN_DOTS = 24;
 
 export async function drawSlipBitmap(slip: PaperElement[], widthDots = 384): Promise<Bitmap> {
-  const fontBytes = await readFontBytes('noto-sans-mono/500Medium/NotoSansMono_500Medium');
+  const fontBytes = await readFontBytes(
+    '@expo-google-fonts/noto-sans-mono/500Medium/NotoSansMono_500Medium.ttf',
+  );
   return drawSlip(createPaperRenderer((await loadSkia()).skia, fontBytes), slip, widthDots);
 }
 
