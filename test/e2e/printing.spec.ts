@@ -139,7 +139,7 @@ test('only the second copy of a closed bill is a duplicate', async ({ page, phon
     path: (bill) => `/bill/${bill.id}`,
   });
 
-  await clickButton(page, 'Reprint');
+  await clickButton(page, 'Print');
   await waitForSlips(page, 1);
   await getButton(page, 'Reprint').click({ delay: 500 });
 
