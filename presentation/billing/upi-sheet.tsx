@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
 import type { OutletSnapshot } from '@/core/billing/bill-tables';
 import { createUpiUri } from '@/core/billing/payments';
 import { formatRupees } from '@/core/money/format-money';
+import { QrCode } from '@/presentation/receipts/qr-code';
 import {
   BottomSheet,
   Button,
@@ -60,7 +60,7 @@ export function UpiSheet({
           aria-label={t('upi.qrCode')}
           style={[tw`rounded-2xl border border-border p-5`, { backgroundColor: LIGHT_COLORS.background }]}
         >
-          <QRCode size={200} value={createUpiUri({ upiId, payeeName, amountPaise, note })} />
+          <QrCode size={200} content={createUpiUri({ upiId, payeeName, amountPaise, note })} />
         </View>
         <Text variant="secondary" color="muted" align="center">{`${payeeName}\n${upiId}`}</Text>
       </View>
