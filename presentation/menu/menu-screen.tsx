@@ -11,6 +11,7 @@ import { CategorySheet } from './category-sheet';
 import { CategoryActionsSheet } from './list/category-actions-sheet';
 import { MenuBrowser } from './list/menu-browser';
 import { MenuOptionsSheet } from './list/menu-options-sheet';
+import { useListFilter } from './list/use-list-filter';
 import { useOpenMenuEditor } from './use-open-menu-editor';
 
 /** Anyone can browse the menu and mark stock. Each way into editing asks for the PIN if the menu is locked. */
@@ -23,8 +24,7 @@ export function MenuScreen(): ReactElement {
   const optionsSheet = useDisclosure();
   const actionsSheet = useDisclosure();
   const [editedCategory, setEditedCategory] = useState<Category>();
-  const [filterCategoryId, setFilterCategoryId] = useState<string>();
-  const categoryId = menu.categories.find(({ id }) => id === filterCategoryId)?.id;
+  const filter = useListFilter(menu);
   const isEmpty = menu.categories.length === 0 && menu.items.length === 0;
 
   useAreaLock('menu', () => {
@@ -62,7 +62,9 @@ export function MenuScreen(): ReactElement {
           !isEmpty && (
             <Fab
               label={t('item.add')}
-              onPress={() => openEditor({ pathname: '/menu-item/new', params: { categoryId } })}
+              onPress={() =>
+                openEditor({ pathname: '/menu-item/new', params: { categoryId: filter.categoryId } })
+              }
             />
           )
         }
@@ -86,8 +88,7 @@ export function MenuScreen(): ReactElement {
         ) : (
           <MenuBrowser
             menu={menu}
-            selectedCategoryId={categoryId}
-            onSelectCategory={setFilterCategoryId}
+            filter={filter}
             onAddCategory={() => openCategorySheet(categorySheet.open)}
             onOpenCategoryActions={(category) => openCategorySheet(actionsSheet.open, category)}
           />
@@ -97,7 +98,7 @@ export function MenuScreen(): ReactElement {
       <CategorySheet
         sheet={categorySheet}
         category={editedCategory}
-        onSaved={editedCategory ? undefined : setFilterCategoryId}
+        onSaved={editedCategory ? undefined : filter.selectCategory}
       />
       {editedCategory && (
         <CategoryActionsSheet

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { deleteRecord } from '@/core/database/records';
 import { deleteCategory } from '@/core/menu/category-commands';
-import { archiveMenuItem } from '@/core/menu/item-commands';
+import { archiveMenuItem, setMenuItemInStock } from '@/core/menu/item-commands';
 import { findMenuItem, listActiveCategories, listMenuItems } from '@/core/menu/menu-queries';
 import { categories } from '@/core/menu/menu-tables';
 import { updateOutlet } from '@/core/outlet/outlet';
@@ -116,6 +116,29 @@ test('deleting a category states its item count first', async () => {
   await user.press(await findButton('Delete'));
 
   await waitFor(() => expect(listMenuItems(context.database)).toHaveLength(2));
+});
+
+describe('the out-of-stock filter', () => {
+  const arrange = (context) => setMenuItemInStock(context, ITEMS.vada.id, false);
+
+  test('lists only the items that are out of stock', async () => {
+    const { user } = await renderApp({ path: '/menu', arrange });
+
+    await user.press(await findButton('1 out of stock'));
+
+    expect(screen.getByText('Vada')).toBeOnTheScreen();
+    expect(screen.queryByText('Idli')).not.toBeOnTheScreen();
+  });
+
+  test('turns off when the last item is back in stock', async () => {
+    const { user } = await renderApp({ path: '/menu', arrange });
+    await user.press(await findButton('1 out of stock'));
+
+    await user.press(screen.getByRole('switch', { name: 'Vada in stock' }));
+    await user.press(await screen.findByRole('switch', { name: 'Idli in stock' }));
+
+    expect(await findButton('1 out of stock')).not.toBeSelected();
+  });
 });
 
 test('an arrow moves a category', async () => {

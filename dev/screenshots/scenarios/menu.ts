@@ -38,6 +38,9 @@ defineScenario('menu list', async ({ page, phone, t, capture }) => {
   const searchField = page.getByRole('searchbox');
   await searchField.waitFor();
   await capture('list');
+  await page.getByRole('button', { name: t('menu:outOfStockFilter', { count: 1 }) }).click();
+  await capture('list-out-of-stock');
+  await page.getByRole('button', { name: t('common:states.all'), exact: true }).click();
   await searchField.fill('dosai');
   await capture('search');
   await searchField.fill('Pizza');

@@ -9,23 +9,22 @@ import { createMenuSearchIndex, searchMenu } from '@/core/menu/search-menu';
 import { EmptyState, SearchField, useTheme } from '@/presentation/theme';
 
 import { useOpenMenuEditor } from '../use-open-menu-editor';
-import { CategoryChips } from './category-chips';
+import { FilterChips } from './filter-chips';
 import { MenuList } from './menu-list';
 import { createItemRows, createSectionRows } from './menu-rows';
+import type { ListFilter } from './use-list-filter';
 
 interface MenuBrowserProps {
   menu: Menu;
-  selectedCategoryId: string | undefined;
-  onSelectCategory: (categoryId: string | undefined) => void;
+  filter: ListFilter;
   onAddCategory: () => void;
   onOpenCategoryActions: (category: Category) => void;
 }
 
-/** The search field, the category filter and the items that they leave. */
+/** The search field, the filter chips and the items that they leave. */
 export function MenuBrowser({
   menu,
-  selectedCategoryId,
-  onSelectCategory,
+  filter,
   onAddCategory,
   onOpenCategoryActions,
 }: MenuBrowserProps): ReactElement {
@@ -35,6 +34,7 @@ export function MenuBrowser({
   const [searchText, setSearchText] = useState('');
   const query = searchText.trim();
   const isSearching = query !== '';
+  const { categoryId, isOutOfStockOnly, outOfStockItems } = filter;
 
   const searchIndex = useMemo(
     () => (isSearching ? createMenuSearchIndex(menu.items) : null),
@@ -42,27 +42,23 @@ export function MenuBrowser({
   );
   const rows = useMemo(() => {
     if (searchIndex) return createItemRows(searchMenu(searchIndex, query), menu.categories);
+    if (isOutOfStockOnly) return createItemRows(outOfStockItems);
     return groupMenuSections(menu)
-      .filter(({ category }) => !selectedCategoryId || category?.id === selectedCategoryId)
+      .filter(({ category }) => !categoryId || category?.id === categoryId)
       .flatMap(createSectionRows);
-  }, [menu, searchIndex, query, selectedCategoryId]);
+  }, [menu, searchIndex, query, categoryId, isOutOfStockOnly, outOfStockItems]);
 
   return (
     <>
-      <View style={tw.style('gap-1 px-4', isSearching && 'pb-3')}>
+      <View style={tw.style('gap-1 px-4', (isSearching || isOutOfStockOnly) && 'pb-3')}>
         <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('search')} />
         {!isSearching && (
-          <CategoryChips
-            categories={menu.categories}
-            selectedId={selectedCategoryId}
-            onSelect={onSelectCategory}
-            onAdd={onAddCategory}
-          />
+          <FilterChips categories={menu.categories} filter={filter} onAddCategory={onAddCategory} />
         )}
       </View>
       {rows.length > 0 ? (
         <MenuList
-          filterKey={`${selectedCategoryId}:${query}`}
+          filterKey={`${categoryId}:${isOutOfStockOnly}:${query}`}
           rows={rows}
           onOpenCategoryActions={onOpenCategoryActions}
         />
