@@ -31,7 +31,7 @@ export interface TaxGroup extends TaxAmounts {
   gstRate: number;
 }
 
-export interface BillTotals extends LineAmounts {
+interface BillTotals extends LineAmounts {
   subtotalPaise: number;
   roundOffPaise: number;
   totalPaise: number;

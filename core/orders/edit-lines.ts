@@ -27,7 +27,7 @@ export function findLineToReduce(order: OpenOrder, itemId: string): OrderLine | 
   return itemLines.find((line) => line.quantity > getProtectedQuantity(line)) ?? itemLines[0];
 }
 
-export function getLine(order: OpenOrder, lineId: string): OrderLine {
+function getLine(order: OpenOrder, lineId: string): OrderLine {
   const line = order.lines.find(({ id }) => id === lineId);
   if (!line) throw new Error(`order ${order.id} has no line with id ${lineId}`);
   return line;

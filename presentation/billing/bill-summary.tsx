@@ -7,9 +7,9 @@ import { getLineAmountPaise } from '@/core/billing/calculate-bill';
 import { formatAmount } from '@/core/money/format-money';
 import { getLineName } from '@/core/orders/line-name';
 import { useLanguage } from '@/presentation/i18n';
-import { Card, Divider, Icon, Text, Touchable, useIsWide, useTheme } from '@/presentation/theme';
+import { AmountRow, Card, Divider, Icon, Text, Touchable, useIsWide, useTheme } from '@/presentation/theme';
 
-import { BillTotals } from './bill-totals';
+import { BillBreakdown } from './bill-breakdown';
 
 /** On a phone, a longer bill starts collapsed, so that the payment modes stay near the first screenful. */
 const COLLAPSED_LINE_COUNT = 4;
@@ -55,7 +55,10 @@ export const BillSummary = memo(function BillSummary({ draft }: { draft: BillDra
         </Touchable>
       )}
       <Divider isDashed />
-      <BillTotals draft={draft} totalEmphasis="total" />
+      <View>
+        <BillBreakdown draft={draft} />
+        <AmountRow emphasis="total" label={t('receipt:total')} amountPaise={draft.totalPaise} />
+      </View>
     </Card>
   );
 });

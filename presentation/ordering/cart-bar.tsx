@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { BottomSheet, useDisclosure, useTheme } from '@/presentation/theme';
 
-import { CartLines } from './cart-lines';
+import { CartLines, CartTotal } from './cart-lines';
 import { useCart } from './cart-store';
 import { CartSummary } from './cart-summary';
 import { EmptyCartBar } from './empty-cart-bar';
@@ -23,7 +23,12 @@ function Cart(): ReactElement {
         isOpen={sheet.isOpen}
         onClose={sheet.close}
         title={t('cart.title')}
-        footer={<OrderActions onAction={sheet.close} />}
+        footer={
+          <>
+            {sheetOrder && <CartTotal order={sheetOrder} />}
+            <OrderActions onAction={sheet.close} />
+          </>
+        }
       >
         {sheetOrder && <CartLines order={sheetOrder} />}
       </BottomSheet>

@@ -41,15 +41,17 @@ export function CartLine({ line, onChangeQuantity, onEdit }: CartLineProps): Rea
           {formatRupees(getLineAmountPaise(line))}
         </Text>
       </View>
-      <View style={tw`flex-row items-center gap-2 pb-1`}>
+      <View style={tw`flex-row items-center gap-2 pb-2`}>
         <Touchable
           aria-label={t('cart.editLine', { name })}
           onPress={() => onEdit(line)}
           style={tw`min-h-12 flex-1 justify-center py-1`}
         >
-          <Text variant="label" color="muted" isNumeric>
-            {t('cart.unitPrice', { price: formatRupees(line.unitPricePaise) })}
-          </Text>
+          {line.quantity > 1 && (
+            <Text variant="label" color="muted" isNumeric>
+              {t('cart.unitPrice', { price: formatRupees(line.unitPricePaise) })}
+            </Text>
+          )}
           <View style={tw`flex-row items-center gap-1`}>
             <Icon name="pencil" size={13} color="primary" />
             <Text variant="secondary" weight="medium" color="primary" numberOfLines={2} style={tw`shrink`}>

@@ -1,10 +1,11 @@
 import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { OpenOrder, OrderLine } from '@/core/orders/order-tables';
-import { BillTotals } from '@/presentation/billing/bill-totals';
+import { BillBreakdown } from '@/presentation/billing/bill-breakdown';
 import { useBillDraft } from '@/presentation/billing/use-bill-draft';
-import { useDisclosure, useTheme } from '@/presentation/theme';
+import { AmountRow, useDisclosure, useTheme } from '@/presentation/theme';
 
 import { CartLine } from './cart-line';
 import { LineSheet } from './line-sheet';
@@ -30,11 +31,17 @@ export function CartLines({ order }: { order: OpenOrder }): ReactElement {
       ))}
       <PackingChargeRow order={order} />
       <View style={tw`pt-2`}>
-        <BillTotals draft={draft} totalEmphasis="strong" />
+        <BillBreakdown draft={draft} />
       </View>
       {editedLine && (
         <LineSheet order={order} line={editedLine} sheet={lineSheet} onChangeQuantity={changeQuantity} />
       )}
     </View>
   );
+}
+
+/** Docked above the order's buttons, so that a long order cannot scroll its amount out of view. */
+export function CartTotal({ order }: { order: OpenOrder }): ReactElement {
+  const { t } = useTranslation('receipt');
+  return <AmountRow emphasis="total" label={t('total')} amountPaise={useBillDraft(order).totalPaise} />;
 }

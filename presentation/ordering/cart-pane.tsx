@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 
 import { EmptyState, Text, useTheme } from '@/presentation/theme';
 
-import { CartLines } from './cart-lines';
+import { CartLines, CartTotal } from './cart-lines';
 import { useCart } from './cart-store';
 import { EmptyCartBar } from './empty-cart-bar';
 import { OrderActions } from './order-actions';
@@ -33,6 +33,7 @@ export const CartPane = memo(function CartPane(): ReactElement {
         />
       )}
       <View style={tw`gap-2 border-t border-border px-4 py-3`}>
+        {order && <CartTotal order={order} />}
         {hasLastBill && <EmptyCartBar />}
         <OrderActions />
       </View>

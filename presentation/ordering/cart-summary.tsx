@@ -48,9 +48,11 @@ export function CartSummary({ onPress }: { onPress: () => void }): ReactElement 
       onPress={onPress}
       style={tw.style('min-h-12 flex-row items-center gap-3', !order && 'hidden')}
     >
-      <View style={tw`h-9 min-w-9 justify-center rounded-full bg-selected px-2`}>
-        <PulsingCount count={itemCount} color="primary" />
-      </View>
+      <PulsingCount
+        count={itemCount}
+        color="primary"
+        containerStyle={tw`h-9 min-w-9 justify-center rounded-full bg-selected px-2`}
+      />
       <CartTitle />
       <Text variant="title" isNumeric>
         {totalText}

@@ -73,7 +73,8 @@ export function ItemGrid({ items, columnCount, filterKey }: ItemGridProps): Reac
         renderItem={({ item }) => <ItemTile item={item} onAdd={handleAdd} onReduce={handleReduce} />}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={tw`px-3 pb-3`}
+        // An opaque page lets the renderer draw all tiles in one layer.
+        contentContainerStyle={tw`bg-background px-3 pb-3`}
       />
       <VariationSheet item={variationItem} onSelect={addOne} onClose={() => setVariationItem(null)} />
     </>

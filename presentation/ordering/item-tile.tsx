@@ -44,7 +44,7 @@ export const ItemTile = memo(function ItemTile({ item, onAdd, onReduce }: ItemTi
           variant="secondary"
           color="muted"
           isNumeric
-          style={tw.style('pt-1', quantity > 0 && (quantity > 99 ? 'pr-16' : 'pr-12'))}
+          style={tw.style('pt-1', quantity > 0 && (quantity > 99 ? 'pr-19' : 'pr-16'))}
         >
           {priceText}
         </Text>
@@ -53,12 +53,15 @@ export const ItemTile = memo(function ItemTile({ item, onAdd, onReduce }: ItemTi
         <Touchable
           aria-label={t('removeOne', { name, quantity })}
           onPress={() => onReduce(item)}
-          style={tw`absolute bottom-1 right-1 min-h-12 min-w-12 justify-end p-1.5`}
+          style={tw`absolute bottom-1 right-1 min-h-12 flex-row items-center gap-2 px-1.5 pt-2`}
         >
-          <View style={tw`min-h-7 flex-row items-center gap-1.5 rounded-full bg-primary pl-2 pr-2.5`}>
-            <Icon name="minus" size={14} color="on-primary" />
-            <PulsingCount count={quantity} variant="secondary" color="on-primary" />
-          </View>
+          <Icon name="circle-minus" size={26} color="primary" />
+          <PulsingCount
+            count={quantity}
+            variant="secondary"
+            color="on-primary"
+            containerStyle={tw`min-h-7 min-w-7 justify-center rounded-full bg-primary px-1.5`}
+          />
         </Touchable>
       )}
     </View>

@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import type { Menu } from '@/core/menu/menu-queries';
 import { Chip, EmptyState, SearchField, useIsWide, useTheme } from '@/presentation/theme';
 
 import { CategoryChips, CategoryList } from './category-filter';
@@ -35,16 +36,16 @@ function NoItems({ filter }: { filter: MenuFilter }): ReactElement {
   );
 }
 
-/** Takes no props and reads no order, so adding an item never renders it again. */
-export const MenuBrowser = memo(function MenuBrowser(): ReactElement {
+/** Reads no order, so adding an item never renders it again. */
+export const MenuBrowser = memo(function MenuBrowser({ menu }: { menu: Menu }): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation(['ordering', 'common']);
   const router = useRouter();
   const isWide = useIsWide();
   const gridWidth = useWindowDimensions().width - (isWide ? SIDE_PANES_WIDTH : 0);
-  const filter = useMenuFilter();
+  const filter = useMenuFilter(menu);
 
-  if (filter.isMenuEmpty) {
+  if (menu.items.length === 0) {
     return (
       <EmptyState
         icon="book-open"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatRupees } from '@/core/money/format-money';
+import { countUnsentItems } from '@/core/orders/kot';
 import { getLineName } from '@/core/orders/line-name';
 import type { OpenOrder } from '@/core/orders/order-tables';
 import { useBillDraft } from '@/presentation/billing/use-bill-draft';
@@ -20,10 +21,11 @@ export function OpenOrderCard({ order, onPress }: { order: OpenOrder; onPress: (
   const { identity } = useAccountContext();
   const draft = useBillDraft(order);
   const { fullTitle } = useOrderTitle()(order);
+  const unsentCount = order.tableId !== null && order.status === 'open' ? countUnsentItems(order) : 0;
 
   return (
     <Card variant="outlined" onPress={onPress} style={tw`grow gap-1 py-3`}>
-      <View style={tw`flex-row gap-3`}>
+      <View style={tw`flex-row items-baseline gap-3`}>
         <Text weight="semibold" style={tw`flex-1`}>
           {fullTitle}
         </Text>
@@ -40,6 +42,9 @@ export function OpenOrderCard({ order, onPress }: { order: OpenOrder; onPress: (
         </Text>
         {order.deviceId !== identity.deviceId && (
           <StatusLabel tone="info" icon="smartphone" label={t('otherPhone.label')} />
+        )}
+        {unsentCount > 0 && (
+          <StatusLabel tone="warning" icon="chef-hat" label={t('cart.unsent', { quantity: unsentCount })} />
         )}
         {order.status === 'awaitingPayment' && (
           <StatusLabel tone="warning" icon="receipt-indian-rupee" label={t('awaitingPayment')} />

@@ -2,11 +2,13 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { listActiveMenu } from '@/core/menu/menu-queries';
+import { useLiveQuery } from '@/presentation/database/use-live-query';
 import { Screen, useIsWide, useTheme } from '@/presentation/theme';
 
 import { CartBar } from './cart-bar';
 import { CartPane } from './cart-pane';
-import { CartProvider } from './cart-store';
+import { CartProvider, useCart } from './cart-store';
 import { CartSync } from './cart-sync';
 import { MenuBrowser } from './menu-browser';
 import type { OrderRouteParams } from './order-routes';
@@ -15,14 +17,16 @@ import { OrderingHeader } from './ordering-header';
 const OrderingLayout = memo(function OrderingLayout(): ReactElement {
   const { tw } = useTheme();
   const isWide = useIsWide();
+  const menu = useLiveQuery(listActiveMenu);
+  const hasCart = useCart(({ order }) => menu.items.length > 0 || order !== undefined);
   return (
-    <Screen isScrollable={false} isPadded={false} isFullWidth footer={!isWide && <CartBar />}>
+    <Screen isScrollable={false} isPadded={false} isFullWidth footer={hasCart && !isWide && <CartBar />}>
       <View style={tw`flex-1 flex-row`}>
         <View style={tw`flex-1`}>
           <OrderingHeader />
-          <MenuBrowser />
+          <MenuBrowser menu={menu} />
         </View>
-        {isWide && <CartPane />}
+        {hasCart && isWide && <CartPane />}
       </View>
     </Screen>
   );

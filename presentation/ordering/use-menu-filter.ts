@@ -1,15 +1,13 @@
 import { useMemo, useState } from 'react';
 
 import type { MealTime } from '@/core/meal-times/meal-time-tables';
-import { listActiveMenu } from '@/core/menu/menu-queries';
+import type { Menu } from '@/core/menu/menu-queries';
 import type { Category, MenuItem } from '@/core/menu/menu-tables';
 import { createMenuSearchIndex, searchMenu } from '@/core/menu/search-menu';
-import { useLiveQuery } from '@/presentation/database/use-live-query';
 
 import { useCurrentMealTime } from './use-current-meal-time';
 
 export interface MenuFilter {
-  isMenuEmpty: boolean;
   /** The categories that have an item at the chosen meal time. */
   categories: Category[];
   items: readonly MenuItem[];
@@ -23,8 +21,7 @@ export interface MenuFilter {
 }
 
 /** A search covers the whole menu, whatever the category and the meal time. */
-export function useMenuFilter(): MenuFilter {
-  const menu = useLiveQuery(listActiveMenu);
+export function useMenuFilter(menu: Menu): MenuFilter {
   const mealTime = useCurrentMealTime();
   const [searchText, setSearchText] = useState('');
   const [chosenCategoryId, setChosenCategoryId] = useState<string | null>(null);
@@ -40,7 +37,6 @@ export function useMenuFilter(): MenuFilter {
   const categoryId = !isSearching && servedCategoryIds.has(chosenCategoryId ?? '') ? chosenCategoryId : null;
 
   return {
-    isMenuEmpty: menu.items.length === 0,
     categories: menu.categories.filter(({ id }) => servedCategoryIds.has(id)),
     items: searchIndex
       ? searchMenu(searchIndex, searchText)

@@ -1,5 +1,5 @@
 import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -26,6 +26,10 @@ interface ScreenProps extends PropsWithChildren, Partial<ScreenHeaderProps> {
 
 /** Room between a focused input and the footer, for the field's error line. */
 const FOCUSED_FIELD_MARGIN = 56;
+
+const styles = StyleSheet.create({
+  fabLayer: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'box-none' },
+});
 
 export function Screen({
   title,
@@ -93,7 +97,7 @@ export function Screen({
             <View style={[columnStyle, tw.style('flex-1', isPadded && 'px-4')]}>{content}</View>
           </KeyboardAvoidingView>
         )}
-        {fab}
+        {fab ? <View style={[columnStyle, styles.fabLayer]}>{fab}</View> : null}
       </View>
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottomInset }}>

@@ -5,16 +5,10 @@ import { View } from 'react-native';
 import type { BillDraft } from '@/core/billing/bill-draft';
 import { createTotalRows } from '@/core/receipts/bill-sections';
 import { useLanguage } from '@/presentation/i18n';
-import { AmountRow, Text, useTheme } from '@/presentation/theme';
+import { Text, useTheme } from '@/presentation/theme';
 
-/** The receipt's own rows from subtotal to total, in the interface language. */
-export function BillTotals({
-  draft,
-  totalEmphasis,
-}: {
-  draft: BillDraft;
-  totalEmphasis: 'strong' | 'total';
-}): ReactElement {
+/** The receipt's own rows between its lines and its total, in the interface language. */
+export function BillBreakdown({ draft }: { draft: BillDraft }): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation('receipt');
   const rows = createTotalRows({ ...draft, outlet: { ...draft.outlet, printLanguage: useLanguage() } });
@@ -40,7 +34,6 @@ export function BillTotals({
           </View>
         );
       })}
-      <AmountRow label={t('total')} amountPaise={draft.totalPaise} emphasis={totalEmphasis} />
     </View>
   );
 }
