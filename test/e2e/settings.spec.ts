@@ -9,7 +9,7 @@ import { clickButton, getButton } from './support/page-actions';
 
 test('Outlet details saves its fields, and More shows the new name', async ({ page, phone }) => {
   await phone.openSignedIn({ path: '/more' });
-  await clickButton(page, /^Outlet details/);
+  await clickButton(page, /Outlet details/);
   await enterPin(page, OWNER_PIN);
   await page.getByLabel('Outlet name').fill('Sample Mess');
   await page.getByLabel('Packing charge').fill('10/-');
