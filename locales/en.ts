@@ -1,3 +1,4 @@
+import account from './en/account.json';
 import activity from './en/activity.json';
 import auth from './en/auth.json';
 import backup from './en/backup.json';
@@ -21,6 +22,7 @@ import staff from './en/staff.json';
 import tables from './en/tables.json';
 
 export const en = {
+  account,
   activity,
   auth,
   backup,

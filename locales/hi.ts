@@ -1,4 +1,5 @@
 import type { en } from './en';
+import account from './hi/account.json';
 import activity from './hi/activity.json';
 import auth from './hi/auth.json';
 import backup from './hi/backup.json';
@@ -22,6 +23,7 @@ import staff from './hi/staff.json';
 import tables from './hi/tables.json';
 
 export const hi: typeof en = {
+  account,
   activity,
   auth,
   backup,

@@ -1,4 +1,5 @@
 import type { en } from './en';
+import account from './ta/account.json';
 import activity from './ta/activity.json';
 import auth from './ta/auth.json';
 import backup from './ta/backup.json';
@@ -22,6 +23,7 @@ import staff from './ta/staff.json';
 import tables from './ta/tables.json';
 
 export const ta: typeof en = {
+  account,
   activity,
   auth,
   backup,

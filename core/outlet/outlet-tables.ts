@@ -2,7 +2,7 @@ import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Language } from '../locale/language';
 
-export type GstScheme = 'regular' | 'composition';
+type GstScheme = 'regular' | 'composition';
 
 /** Holds one row, whose id is `OUTLET_ID`. */
 export const outlets = sqliteTable('outlets', {
@@ -26,7 +26,7 @@ export const outlets = sqliteTable('outlets', {
   receiptFooter: text(),
   /** Minutes after midnight, from 0 to 300, at which the business day ends. */
   dayEndMinute: integer().notNull(),
-  /** Whether Reports, Inventory and menu editing ask for the owner PIN. */
+  /** Whether Reports, earlier days' totals, Inventory and menu editing ask for the owner PIN. */
   isBackOfficeLocked: integer({ mode: 'boolean' }).notNull(),
 });
 

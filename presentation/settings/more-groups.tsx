@@ -87,7 +87,7 @@ export function PinGroup(): ReactElement {
 }
 
 export function AppGroup(): ReactElement {
-  const { t } = useTranslation(['settings', 'backup', 'common']);
+  const { t } = useTranslation(['settings', 'account', 'backup', 'common']);
   const language = useLanguage();
   const backupSummary = useBackupSummary();
   const isSummaryEnabled = useLiveQuery(isDailySummaryEnabled);
@@ -106,8 +106,8 @@ export function AppGroup(): ReactElement {
         label={t('more.notifications')}
         value={t(isSummaryEnabled ? 'common:states.on' : 'common:states.off')}
       />
-      <LinkRow href="/more/privacy" icon="shield-check" label={t('backup:privacy.title')} />
-      <LinkRow href="/more/delete-account" icon="trash-2" label={t('backup:deletion.title')} isDestructive />
+      <LinkRow href="/more/privacy" icon="shield-check" label={t('account:privacy.title')} />
+      <LinkRow href="/more/delete-account" icon="trash-2" label={t('account:deletion.title')} isDestructive />
     </ListGroup>
   );
 }

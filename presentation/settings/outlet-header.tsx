@@ -8,7 +8,7 @@ import { useLiveQuery } from '@/presentation/database/use-live-query';
 import { Card, Icon, Text, useTheme } from '@/presentation/theme';
 
 import { OutletLogo } from './outlet-logo';
-import { useStateName } from './state-field';
+import { useStateName } from './use-state-name';
 
 export function OutletHeader(): ReactElement {
   const { tw } = useTheme();

@@ -3,17 +3,11 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getStateName, STATE_CODES } from '@/core/outlet/gst-states';
-import { findTranslation } from '@/locales';
 import { useLanguage } from '@/presentation/i18n';
 import { FormSelectField } from '@/presentation/theme';
 
 import type { PresetSelectProps } from './preset-select-props';
-
-/** Returns a function that names a GST state code in the interface language. */
-export function useStateName(): (stateCode: string) => string {
-  const language = useLanguage();
-  return (stateCode) => findTranslation(language, `settings:states.${stateCode}`) ?? getStateName(stateCode);
-}
+import { useStateName } from './use-state-name';
 
 export function FormStateField<Values extends FieldValues, Output>({
   label,

@@ -4,7 +4,7 @@ import { FormProvider } from 'react-hook-form';
 
 import { ProfileFields } from '@/presentation/settings/profile-fields';
 
-import { useSetupForms } from './setup-forms';
+import { useSetupForms } from './setup-forms-context';
 import { SetupStep } from './setup-step';
 import { SignedInNumber } from './signed-in-number';
 

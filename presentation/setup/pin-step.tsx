@@ -6,7 +6,7 @@ import { outletBillingSchema, outletProfileSchema } from '@/core/outlet/outlet-s
 import { useAccountContext } from '@/presentation/database/account-context';
 import { NewPinEntry } from '@/presentation/pin/new-pin-entry';
 
-import { useSetupForms } from './setup-forms';
+import { useSetupForms } from './setup-forms-context';
 import { SetupStep } from './setup-step';
 
 /** The account's navigator leaves Setup for Home as soon as the outlet exists. */

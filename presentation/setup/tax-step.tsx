@@ -6,7 +6,7 @@ import { PrintingFields } from '@/presentation/settings/printing-fields';
 import { TaxFields } from '@/presentation/settings/tax-fields';
 import { useLongFormSubmit } from '@/presentation/settings/use-long-form-submit';
 
-import { useSetupForms } from './setup-forms';
+import { useSetupForms } from './setup-forms-context';
 import { SetupStep } from './setup-step';
 
 export function TaxStep(): ReactElement {

@@ -1,1 +1,1 @@
-export { DeleteAccountScreen as default } from '@/presentation/backup/delete-account-screen';
+export { DeleteAccountScreen as default } from '@/presentation/account/delete-account-screen';

@@ -1,1 +1,1 @@
-export { PrivacyScreen as default } from '@/presentation/backup/privacy-screen';
+export { PrivacyScreen as default } from '@/presentation/account/privacy-screen';

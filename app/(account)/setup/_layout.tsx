@@ -1,1 +1,1 @@
-export { SetupNavigator as default } from '@/presentation/setup/setup-forms';
+export { SetupNavigator as default } from '@/presentation/setup/setup-navigator';

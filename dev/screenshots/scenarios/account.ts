@@ -120,18 +120,18 @@ defineScenario('signed out during a restore', async ({ page, phone, t, capture }
 
 defineScenario('account deletion', async ({ page, phone, t, capture }) => {
   await phone.openSignedIn({ path: '/more/delete-account', arrange: (context) => saveBills(context, 1) });
-  await waitForText(page, t('backup:deletion.recordsTitle'));
+  await waitForText(page, t('account:deletion.recordsTitle'));
   await capture('delete-account');
 
-  await pressButton(page, t('backup:deletion.title'));
+  await pressButton(page, t('account:deletion.title'));
   for (const digit of OWNER_PIN) await pressButton(page, digit);
-  await page.getByLabel(t('backup:deletion.confirmLabel')).fill('DELET');
-  await pressButton(page, t('backup:deletion.confirm'));
+  await page.getByLabel(t('account:deletion.confirmLabel')).fill('DELET');
+  await pressButton(page, t('account:deletion.confirm'));
   await capture('delete-account-confirm');
 });
 
 defineScenario('privacy', async ({ page, phone, t, capture }) => {
   await phone.openSignedIn({ path: '/more/privacy' });
-  await waitForText(page, t('backup:privacy.promise'));
+  await waitForText(page, t('account:privacy.promise'));
   await capture('privacy');
 });

@@ -61,6 +61,7 @@ defineScenario('meal times', async ({ page, phone, t, capture }) => {
     .first()
     .click();
   await page.getByRole('radio', { name: t('common:dates.pm') }).click();
+  await capture('meal-times-picker');
   await page.getByRole('button', { name: t('common:actions.done') }).click();
   await page.getByRole('button', { name: t('common:actions.save') }).click();
   await capture('meal-times-overlap');

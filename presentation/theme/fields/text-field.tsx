@@ -31,7 +31,7 @@ export function TextField({
   const { inputStyle, inputProps } = useInputStyle(textInputProps.value);
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
-  const { value, multiline, editable = true } = textInputProps;
+  const { value, multiline } = textInputProps;
   const isLabelRaised = isFocused || Boolean(value || prefix || placeholder || multiline);
   const labelColor = error ? 'error' : isFocused ? 'primary' : 'muted';
 
@@ -73,10 +73,7 @@ export function TextField({
               onBlur?.(event);
             }}
             textAlignVertical={multiline ? 'top' : 'center'}
-            style={[
-              inputStyle,
-              tw.style('py-0', multiline ? 'max-h-60 min-h-18 pt-0.5' : 'min-h-6', !editable && 'text-muted'),
-            ]}
+            style={[inputStyle, tw.style('py-0', multiline ? 'max-h-60 min-h-18 pt-0.5' : 'min-h-6')]}
           />
           {suffix && isLabelRaised ? <Text color="muted">{suffix}</Text> : null}
         </View>

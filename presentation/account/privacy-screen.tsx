@@ -15,7 +15,7 @@ const SECTIONS = [
 ] as const;
 
 export function PrivacyScreen(): ReactElement {
-  const { t } = useTranslation('backup');
+  const { t } = useTranslation('account');
   const router = useRouter();
   return (
     <Screen title={t('privacy.title')}>

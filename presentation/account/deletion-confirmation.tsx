@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { deleteServerAccount, DELETION_ERROR_CODES, isConfirmationWord } from '@/core/account/delete-account';
 import { formatMobileNumber } from '@/core/input/parse-input';
+import { useSyncScheduler } from '@/presentation/backup/sync-provider';
 import { useSessionState } from '@/presentation/session/session-context';
 import { Banner, Button, Screen, showToast, TextField, useCommand } from '@/presentation/theme';
 
-import { useSyncScheduler } from './sync-provider';
-
 export function DeletionConfirmation({ onBack }: { onBack: () => void }): ReactElement {
-  const { t } = useTranslation('backup');
+  const { t } = useTranslation('account');
   const scheduler = useSyncScheduler();
   const eraseAccount = useSessionState((state) => state.eraseAccount);
   const [text, setText] = useState('');

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getOutlet } from '@/core/outlet/outlet';
 import { isPinResetRecent } from '@/core/pin/pin-reset';
+import { HistoryNotice } from '@/presentation/backup';
 import { useAccountContext } from '@/presentation/database/account-context';
 import { useLiveQuery } from '@/presentation/database/use-live-query';
 import { usePinPrompt, useVerificationTimeout } from '@/presentation/pin';
@@ -10,11 +11,10 @@ import { ExportAllButton } from '@/presentation/reports/export-all-button';
 import { Banner, Button, Screen, showFailure } from '@/presentation/theme';
 
 import { DeletionConfirmation } from './deletion-confirmation';
-import { HistoryNotice } from './history-notice';
 import { NoteCard } from './note-card';
 
 export function DeleteAccountScreen(): ReactElement {
-  const { t } = useTranslation('backup');
+  const { t } = useTranslation('account');
   const { database, services } = useAccountContext();
   const { billPrefix } = useLiveQuery(getOutlet);
   const requestPin = usePinPrompt();
