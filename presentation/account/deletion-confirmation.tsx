@@ -2,10 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { deleteServerAccount, DELETION_ERROR_CODES, isConfirmationWord } from '@/core/account/delete-account';
-import { formatMobileNumber } from '@/core/input/parse-input';
 import { useSyncScheduler } from '@/presentation/backup/sync-provider';
 import { useSessionState } from '@/presentation/session/session-context';
 import { Banner, Button, Screen, showToast, TextField, useCommand } from '@/presentation/theme';
+
+import { useAccountNumberText } from './use-account-number-text';
 
 export function DeletionConfirmation({ onBack }: { onBack: () => void }): ReactElement {
   const { t } = useTranslation('account');
@@ -14,7 +15,7 @@ export function DeletionConfirmation({ onBack }: { onBack: () => void }): ReactE
   const [text, setText] = useState('');
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const { session } = scheduler;
-  const phoneNumber = formatMobileNumber(session.context.identity.phoneNumber);
+  const phoneNumber = useAccountNumberText();
 
   const deleteAccount = useCommand(
     () =>

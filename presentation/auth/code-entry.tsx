@@ -11,14 +11,14 @@ import { useSessionState } from '@/presentation/session/session-context';
 import { Banner, Button, showToast, Text, useConfirm, useTheme } from '@/presentation/theme';
 
 import { CODE_LENGTH, CodeField } from './code-field';
+import { CodeRecipient, type CodeRecipientProps } from './code-recipient';
+import { HeadingIcon } from './heading-icon';
 import { useAuthRequest } from './use-auth-request';
 import { useCountdown } from './use-countdown';
 
 const RESEND_INTERVAL_SECONDS = 30;
 
-interface CodeEntryProps {
-  /** The number to which a code was just sent. */
-  phoneNumber: string;
+interface CodeEntryProps extends CodeRecipientProps {
   onVerified?: (serverTimeMs: number) => void;
 }
 
@@ -28,7 +28,7 @@ function isRetryable(error: unknown): boolean {
 }
 
 /** Signs in on the sixth digit. For the current account's own number, that only renews the token. */
-export function CodeEntry({ phoneNumber, onVerified }: CodeEntryProps): ReactElement {
+export function CodeEntry({ phoneNumber, onChangeNumber, onVerified }: CodeEntryProps): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const { tw } = useTheme();
   const services = useServices();
@@ -81,7 +81,9 @@ export function CodeEntry({ phoneNumber, onVerified }: CodeEntryProps): ReactEle
   }
 
   return (
-    <View style={tw`gap-4`}>
+    <View style={tw`w-full max-w-100 gap-4 self-center`}>
+      <HeadingIcon name="message-square-lock" />
+      <CodeRecipient phoneNumber={phoneNumber} onChangeNumber={onChangeNumber} />
       <CodeField
         ref={fieldRef}
         hasError={Boolean(request.errorMessage) && code === ''}
@@ -96,7 +98,7 @@ export function CodeEntry({ phoneNumber, onVerified }: CodeEntryProps): ReactEle
         />
       )}
       {countdown.remainingSeconds > 0 ? (
-        <Text variant="secondary" color="muted" style={tw`py-3.5`}>
+        <Text variant="secondary" color="muted" align="center" style={tw`py-3.5`}>
           {t('code.resendIn', { seconds: countdown.remainingSeconds })}
         </Text>
       ) : (
@@ -107,7 +109,7 @@ export function CodeEntry({ phoneNumber, onVerified }: CodeEntryProps): ReactEle
           size="small"
           isLoading={request.isRunning && !isCodeComplete}
           onPress={resendCode}
-          style={tw`self-start`}
+          style={tw`self-center`}
         />
       )}
     </View>

@@ -26,7 +26,7 @@ export function CodeField({ ref, hasError, onChangeText }: CodeFieldProps): Reac
       textInputProps={{ 'aria-label': t('code.label') }}
       textProps={{ maxFontSizeMultiplier: 1.3 }}
       theme={{
-        containerStyle: tw`max-w-100 gap-2`,
+        containerStyle: tw`gap-2`,
         pinCodeContainerStyle: tw.style(
           'h-14 w-auto flex-1 rounded-md',
           hasError ? 'border-error' : 'border-outline',

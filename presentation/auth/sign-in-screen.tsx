@@ -74,9 +74,12 @@ export function SignInScreen(): ReactElement {
       }
     >
       {isSignedIn ? (
-        <Text color="muted" weight="regular">
-          {t('signIn.againMessage')}
-        </Text>
+        <Banner
+          tone="primary"
+          icon="shield-check"
+          title={t('signIn.againSafeTitle')}
+          message={t('signIn.againMessage')}
+        />
       ) : (
         <SignInHeader />
       )}

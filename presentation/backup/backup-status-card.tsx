@@ -6,11 +6,11 @@ import { clearRejections, countPendingRecords } from '@/core/sync/pending-record
 import { getSyncProgress } from '@/core/sync/sync-progress';
 import { useAccountContext } from '@/presentation/database/account-context';
 import { useLiveQuery } from '@/presentation/database/use-live-query';
-import { useDateFormat } from '@/presentation/i18n';
 import { Button, Card, Icon, Text, TONE_ROLES, useCommand, useTheme } from '@/presentation/theme';
 
 import { useSyncScheduler, useSyncStatus } from './sync-provider';
 import { useSyncFailure } from './use-sync-failure';
+import { useSyncTimeFormat } from './use-sync-time-format';
 
 const APPEARANCES = {
   upToDate: { tone: 'success', icon: 'cloud-check' },
@@ -21,7 +21,7 @@ const APPEARANCES = {
 export function BackupStatusCard(): ReactElement {
   const { t } = useTranslation('backup');
   const { tw } = useTheme();
-  const { formatDateTime } = useDateFormat();
+  const formatSyncTime = useSyncTimeFormat();
   const { database } = useAccountContext();
   const scheduler = useSyncScheduler();
   const failure = useSyncFailure();
@@ -54,10 +54,10 @@ export function BackupStatusCard(): ReactElement {
         <Text variant="secondary" color="muted" align="center">
           {lastSyncedAt === null
             ? t('status.noBackupYet')
-            : t('status.lastBackup', { time: formatDateTime(lastSyncedAt) })}
+            : t('status.lastBackup', { time: formatSyncTime(lastSyncedAt) })}
         </Text>
         {failure && failure !== 'signedOut' && (
-          <Text variant="secondary" weight="medium" color="warning" align="center">
+          <Text variant="secondary" weight="medium" color="warning" align="center" style={tw`mt-1`}>
             {t(`failures.${failure}`)}
           </Text>
         )}

@@ -6,8 +6,7 @@ import { ActivityIndicator } from 'react-native';
 import { revokeOtherDevice } from '@/core/account/sign-out';
 import type { Device } from '@/core/api/account-api';
 import { ApiError } from '@/core/api/api-error';
-import { formatMobileNumber } from '@/core/input/parse-input';
-import { useDateFormat } from '@/presentation/i18n';
+import { useAccountNumberText } from '@/presentation/account/use-account-number-text';
 import { usePinPrompt } from '@/presentation/pin';
 import {
   IconButton,
@@ -22,6 +21,7 @@ import {
 
 import { useSyncScheduler } from './sync-provider';
 import { classifyFailure, useSyncFailure } from './use-sync-failure';
+import { useSyncTimeFormat } from './use-sync-time-format';
 
 function Spinner(): ReactElement {
   const { colors } = useTheme();
@@ -41,7 +41,7 @@ function OtherDeviceRow({
   onRevoked: () => Promise<unknown>;
 }): ReactElement {
   const { t } = useTranslation('backup');
-  const { formatDateTime } = useDateFormat();
+  const formatSyncTime = useSyncTimeFormat();
   const describeDevice = useDeviceDescription();
   const { session } = useSyncScheduler();
   const confirm = useConfirm();
@@ -74,7 +74,7 @@ function OtherDeviceRow({
       icon="smartphone"
       label={name}
       description={describeDevice(
-        t('devices.lastSeen', { time: formatDateTime(device.lastSeenAt) }),
+        t('devices.lastSeen', { time: formatSyncTime(device.lastSeenAt) }),
         device.series,
       )}
       trailing={
@@ -97,7 +97,8 @@ export function DeviceList(): ReactElement {
   const { t } = useTranslation(['backup', 'common']);
   const describeDevice = useDeviceDescription();
   const { api, context } = useSyncScheduler().session;
-  const { deviceId, billSeries, phoneNumber } = context.identity;
+  const { deviceId, billSeries } = context.identity;
+  const phoneNumber = useAccountNumberText();
   // With this in the key, the list loads again when the server can be reached again.
   const hasSyncFailed = useSyncFailure() !== null;
   const devices = useQuery({
@@ -107,10 +108,7 @@ export function DeviceList(): ReactElement {
   });
 
   return (
-    <ListGroup
-      title={t('devices.title', { phoneNumber: formatMobileNumber(phoneNumber) })}
-      footer={t('devices.footer')}
-    >
+    <ListGroup title={t('devices.title', { phoneNumber })} footer={t('devices.footer')}>
       <ListRow
         icon="smartphone"
         label={context.services.deviceName}

@@ -76,7 +76,7 @@ export function NotificationsScreen(): ReactElement {
           />
         )}
       </ListGroup>
-      {isEnabled && <SummaryPreview />}
+      <SummaryPreview />
     </Screen>
   );
 }

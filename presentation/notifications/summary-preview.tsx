@@ -16,6 +16,8 @@ export function SummaryPreview(): ReactElement {
   const { formatTime } = useDateFormat();
   const today = getCurrentBusinessDate(useAccountContext());
   const summary = useLiveQuery(createDailySummary, today, useLanguage());
+  // A no-break space keeps each payment mode on the line of its amount.
+  const body = summary?.body.replace(/ ₹/g, '\u00a0₹');
 
   return (
     <Card variant="outlined" style={tw`flex-row gap-3`}>
@@ -28,7 +30,7 @@ export function SummaryPreview(): ReactElement {
         </Text>
         <Text weight="semibold">{summary?.title ?? t('preview.emptyTitle')}</Text>
         <Text variant="secondary" color="muted">
-          {summary?.body ?? t('preview.emptyMessage')}
+          {body ?? t('preview.emptyMessage')}
         </Text>
       </View>
     </Card>

@@ -1,19 +1,17 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatMobileNumber } from '@/core/input/parse-input';
+import { useAccountNumberText } from '@/presentation/account/use-account-number-text';
 import { useRequestCode } from '@/presentation/auth/use-request-code';
 import { useAccountContext } from '@/presentation/database/account-context';
 import { Banner, Button, EmptyState, Screen } from '@/presentation/theme';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 export function ForgotPinRequest({ onCodeSent }: { onCodeSent: () => void }): ReactElement {
   const { t } = useTranslation('pin');
   const { identity, services } = useAccountContext();
   const { requestCode, isRequesting, errorMessage } = useRequestCode();
   const [isOffline, setIsOffline] = useState(false);
-  const phoneNumberText = formatMobileNumber(identity.phoneNumber).replace(' ', NO_BREAK_SPACE);
+  const phoneNumberText = useAccountNumberText();
   const failureMessage = errorMessage && isOffline ? t('forgot.offline') : errorMessage;
 
   async function sendCode(): Promise<void> {

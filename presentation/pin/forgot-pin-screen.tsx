@@ -1,12 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { formatMobileNumber } from '@/core/input/parse-input';
 import { resetOwnerPin } from '@/core/pin/pin-reset';
 import { CodeEntry } from '@/presentation/auth/code-entry';
 import { useAccountContext } from '@/presentation/database/account-context';
-import { Screen, showToast, Text, useGoBack, useTheme } from '@/presentation/theme';
+import { Screen, showToast, useGoBack } from '@/presentation/theme';
 
 import { ForgotPinRequest } from './forgot-pin-request';
 import { NewPinEntry } from './new-pin-entry';
@@ -14,8 +12,7 @@ import { publishPinLock } from './use-pin-lock';
 import { useVerificationTimeout } from './use-verification-timeout';
 
 export function ForgotPinScreen(): ReactElement {
-  const { tw } = useTheme();
-  const { t } = useTranslation(['pin', 'auth']);
+  const { t } = useTranslation('pin');
   const goBack = useGoBack();
   const context = useAccountContext();
   const [isCodeSent, setIsCodeSent] = useState(false);
@@ -37,18 +34,7 @@ export function ForgotPinScreen(): ReactElement {
   return (
     <Screen title={t('forgot.title')}>
       {verifiedAt === null ? (
-        <>
-          <View style={tw`gap-1`}>
-            <Text role="heading" aria-level={2} variant="title">
-              {t('auth:code.title')}
-            </Text>
-            <Text weight="regular" color="muted">
-              {t('auth:code.sentTo')}
-            </Text>
-            <Text weight="semibold" isNumeric>{`+91 ${formatMobileNumber(phoneNumber)}`}</Text>
-          </View>
-          <CodeEntry phoneNumber={phoneNumber} onVerified={setVerifiedAt} />
-        </>
+        <CodeEntry phoneNumber={phoneNumber} onVerified={setVerifiedAt} />
       ) : (
         <NewPinEntry onSubmit={(pin) => savePin(pin, verifiedAt)} />
       )}

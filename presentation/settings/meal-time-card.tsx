@@ -24,7 +24,13 @@ interface MealTimeCardProps {
 
 const MEAL_TIME_ICONS: Record<MealTime, IconName> = { tiffin: 'sunrise', lunch: 'sun', dinner: 'moon' };
 
-function WindowFields({ control, index }: { control: ScheduleControl; index: number }): ReactElement {
+interface WindowFieldsProps {
+  control: ScheduleControl;
+  index: number;
+  mealTimeName: string;
+}
+
+function WindowFields({ control, index, mealTimeName }: WindowFieldsProps): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation('settings');
   const window = useWatch({ control, name: `windows.${index}` });
@@ -35,12 +41,14 @@ function WindowFields({ control, index }: { control: ScheduleControl; index: num
         control={control}
         name={`windows.${index}.startMinute`}
         label={t('mealTimes.start')}
+        sheetSubtitle={mealTimeName}
         style={tw`flex-1`}
       />
       <FormTimeField
         control={control}
         name={`windows.${index}.endMinute`}
         label={t('mealTimes.end')}
+        sheetSubtitle={mealTimeName}
         hint={endsNextDay ? t('mealTimes.nextDay') : undefined}
         style={tw`flex-1`}
       />
@@ -74,7 +82,7 @@ export function MealTimeCard({
         </Text>
       </View>
       {windows.map(({ id, index }) => (
-        <WindowFields key={id} control={control} index={index} />
+        <WindowFields key={id} control={control} index={index} mealTimeName={title} />
       ))}
       {removableWindow ? (
         <Button

@@ -25,6 +25,7 @@ export function ProfileFields(): ReactElement {
         control={control}
         name="addressLines"
         label={t('fields.address')}
+        placeholder={t('fields.addressPlaceholder')}
         autoCapitalize="words"
         multiline
       />

@@ -23,7 +23,8 @@ export function SetupStep({ step, onContinue, children }: SetupStepProps): React
       hasBackButton={stepNumber > 1}
       footer={onContinue && <Button label={t('common:actions.continue')} onPress={onContinue} />}
     >
-      <View style={tw`-mt-2 gap-2`}>
+      {/* The first step's header is 8 dp taller, which would move the progress marks. */}
+      <View style={tw.style('gap-2', stepNumber === 1 && '-mt-2')}>
         <View style={tw`flex-row items-center gap-1.5`}>
           {STEPS.map((name, index) => (
             <View

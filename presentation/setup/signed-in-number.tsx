@@ -3,8 +3,7 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatMobileNumber } from '@/core/input/parse-input';
-import { useAccountContext } from '@/presentation/database/account-context';
+import { useAccountNumberText } from '@/presentation/account/use-account-number-text';
 import { useSessionState } from '@/presentation/session/session-context';
 import { Button, Text, useCommand, useConfirmDiscard, useTheme } from '@/presentation/theme';
 
@@ -12,7 +11,7 @@ import { Button, Text, useCommand, useConfirmDiscard, useTheme } from '@/present
 export function SignedInNumber(): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation('setup');
-  const { phoneNumber } = useAccountContext().identity;
+  const phoneNumber = useAccountNumberText();
   const { isDirty } = useFormState();
   const confirmDiscard = useConfirmDiscard();
   const endSession = useSessionState((state) => state.endSession);
@@ -23,7 +22,7 @@ export function SignedInNumber(): ReactElement {
   return (
     <View style={tw`mt-auto items-center`}>
       <Text variant="secondary" color="muted" align="center">
-        {t('signedInAs', { phoneNumber: formatMobileNumber(phoneNumber) })}
+        {t('signedInAs', { phoneNumber })}
       </Text>
       <Button label={t('useAnotherNumber')} variant="text" size="small" onPress={signOut.run} />
     </View>

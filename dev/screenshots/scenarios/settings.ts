@@ -112,6 +112,12 @@ defineScenario('change and reset the PIN', async ({ page, phone, t, capture }) =
   await page.getByText(t('pin:currentPin')).waitFor();
   await capture('change-pin');
 
+  await enterPin(page, OWNER_PIN);
+  await page.getByText(t('pin:newPin.choose')).waitFor();
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await page.getByText(t('pin:verificationExpired')).waitFor();
+  await capture('change-pin-expired');
+
   await page.getByRole('button', { name: t('pin:forgot.link') }).click();
   const sendButton = page.getByRole('button', { name: t('pin:forgot.sendCode') });
   await sendButton.waitFor();

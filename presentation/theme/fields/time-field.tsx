@@ -8,9 +8,18 @@ import { PickerField } from './picker-field';
 import { TimeSheet, type TimeSelectionProps } from '../calendar/time-sheet';
 import { useDisclosure } from '../hooks/use-disclosure';
 
-export type TimeFieldProps = FieldProps & TimeSelectionProps;
+export interface TimeFieldProps extends FieldProps, TimeSelectionProps {
+  /** Names the field's group in the sheet, which covers the form. */
+  sheetSubtitle?: string;
+}
 
-export function TimeField({ value, onChange, style, ...fieldProps }: TimeFieldProps): ReactElement {
+export function TimeField({
+  value,
+  onChange,
+  sheetSubtitle,
+  style,
+  ...fieldProps
+}: TimeFieldProps): ReactElement {
   const sheet = useDisclosure();
   const { formatTimeOfDay } = useDateFormat();
   return (
@@ -25,6 +34,7 @@ export function TimeField({ value, onChange, style, ...fieldProps }: TimeFieldPr
         isOpen={sheet.isOpen}
         onClose={sheet.close}
         title={fieldProps.label}
+        subtitle={sheetSubtitle}
         value={value}
         onChange={onChange}
       />
