@@ -52,9 +52,11 @@ export const BillOptions = memo(function BillOptions({
           onPress={businessSheet.open}
         />
       </ChipRow>
-      <DiscountSheet order={order} sheet={discountSheet} />
-      <CustomerSheet order={order} sheet={customerSheet} />
-      <BusinessSheet order={order} placeOfSupply={draft.placeOfSupply} sheet={businessSheet} />
+      {discountSheet.hasOpened && <DiscountSheet order={order} sheet={discountSheet} />}
+      {customerSheet.hasOpened && <CustomerSheet order={order} sheet={customerSheet} />}
+      {businessSheet.hasOpened && (
+        <BusinessSheet order={order} placeOfSupply={draft.placeOfSupply} sheet={businessSheet} />
+      )}
     </>
   );
 });

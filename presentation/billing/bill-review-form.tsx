@@ -2,25 +2,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { PaymentInput } from '@/core/billing/payments';
-import { saveBill } from '@/core/billing/save-bill';
 import { issueEstimate } from '@/core/orders/edit-order';
 import type { OpenOrder } from '@/core/orders/order-tables';
-import { sendBillOnWhatsApp } from '@/core/whatsapp/send-whatsapp';
 import { useAccountContext } from '@/presentation/database/account-context';
 import { useOrderTitle } from '@/presentation/ordering/use-order-title';
-import { usePrint, useRequirePrinter } from '@/presentation/printing/use-print';
-import { Button, playSuccessHaptic, Screen, useCommand, useIsWide, useTheme } from '@/presentation/theme';
+import { usePrint } from '@/presentation/printing/use-print';
+import { Button, Screen, useIsWide, useTheme } from '@/presentation/theme';
 
 import { BillOptions } from './bill-options';
 import { BillSummary } from './bill-summary';
 import { PaymentBalance } from './payment-balance';
 import { PaymentSection } from './payment-section';
 import { useBillDraft } from './use-bill-draft';
-import { useClockCheck } from './use-clock-check';
 import { usePaymentForm } from './use-payment-form';
-
-type Delivery = 'print' | 'whatsApp' | 'none';
+import { useSubmitPayment } from './use-submit-payment';
 
 export function BillReviewForm({ order }: { order: OpenOrder }): ReactElement {
   const { tw } = useTheme();
@@ -29,26 +24,9 @@ export function BillReviewForm({ order }: { order: OpenOrder }): ReactElement {
   const isWide = useIsWide();
   const draft = useBillDraft(order);
   const form = usePaymentForm(draft.totalPaise);
-  const runWithCheckedClock = useClockCheck();
+  const submitPayment = useSubmitPayment(order.id, form);
   const print = usePrint();
-  const requirePrinter = useRequirePrinter();
   const { fullTitle } = useOrderTitle()(order);
-  const whatsApp = useCommand(sendBillOnWhatsApp, { failureMessage: t('errors.shareFailed') });
-
-  const save = useCommand((payment: PaymentInput, delivery: Delivery) =>
-    runWithCheckedClock(() => {
-      const bill = saveBill(context, order.id, payment, { isPrinted: delivery === 'print' });
-      playSuccessHaptic();
-      if (delivery === 'print') requirePrinter();
-      if (delivery === 'whatsApp')
-        void whatsApp.run(context.services, { bill, cancellation: null, correction: null });
-    }),
-  );
-
-  function submitPayment(delivery: Delivery): void {
-    void form.handleSubmit((payment) => save.run(payment, delivery))();
-  }
-
   const secondaryButtonStyle = tw.style('px-2', isWide ? 'min-w-32' : 'min-w-16');
 
   return (

@@ -45,13 +45,15 @@ export function PaymentSection({ form, draft, onUpiReceived }: PaymentSectionPro
           onPress={upiSheet.open}
         />
       )}
-      <UpiSheet
-        sheet={upiSheet}
-        outlet={outlet}
-        amountPaise={upiPaise}
-        note={draft.tableLabel ?? `Token ${draft.tokenNumber}`}
-        onReceived={onUpiReceived}
-      />
+      {upiSheet.hasOpened && (
+        <UpiSheet
+          sheet={upiSheet}
+          outlet={outlet}
+          amountPaise={upiPaise}
+          note={draft.tableLabel ?? `Token ${draft.tokenNumber}`}
+          onReceived={onUpiReceived}
+        />
+      )}
     </View>
   );
 }

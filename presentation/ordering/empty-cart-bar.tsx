@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,7 +10,7 @@ import { Icon, IconButton, Text, Touchable, useDisclosure, useTheme } from '@/pr
 
 import { useCart } from './cart-store';
 
-function LastBill({ bill }: { bill: Bill }): ReactElement {
+const LastBill = memo(function LastBill({ bill }: { bill: Bill }): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation(['ordering', 'billing', 'common']);
   const router = useRouter();
@@ -51,21 +51,18 @@ function LastBill({ bill }: { bill: Bill }): ReactElement {
             label={t('billing:upi.showQrCode')}
             onPress={upiSheet.open}
           />
-          <UpiSheet sheet={upiSheet} outlet={bill.outlet} amountPaise={upiPaise} note={bill.billNumber} />
+          {upiSheet.hasOpened && (
+            <UpiSheet sheet={upiSheet} outlet={bill.outlet} amountPaise={upiPaise} note={bill.billNumber} />
+          )}
         </>
       ) : null}
     </View>
   );
-}
+});
 
-/** Stands in for the cart's summary: the bill that was just saved, or else a hint. */
-export function EmptyCartBar(): ReactElement | null {
+function EmptyCartHint(): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation('ordering');
-  const lastBill = useCart((state) => state.lastBill);
-  const isEmpty = useCart(({ order }) => order === undefined);
-  if (!isEmpty) return null;
-  if (lastBill) return <LastBill bill={lastBill} />;
   return (
     <View style={tw`min-h-12 flex-row items-center gap-3`}>
       <View style={tw`h-9 w-9 items-center justify-center rounded-full bg-surface`}>
@@ -75,5 +72,15 @@ export function EmptyCartBar(): ReactElement | null {
         {t('cart.emptyHint')}
       </Text>
     </View>
+  );
+}
+
+/** The bill that was just saved, or else a hint. It is hidden, and stays mounted, while the cart has an order. */
+export function EmptyCartBar(): ReactElement {
+  const { tw } = useTheme();
+  const lastBill = useCart((state) => state.lastBill);
+  const hasOrder = useCart(({ order }) => order !== undefined);
+  return (
+    <View style={hasOrder && tw`hidden`}>{lastBill ? <LastBill bill={lastBill} /> : <EmptyCartHint />}</View>
   );
 }

@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getLocalizedName } from '@/core/locale/language';
 import { formatItemPrice } from '@/core/menu/item-price';
 import type { MenuItem } from '@/core/menu/menu-tables';
 import { sumBy } from '@/core/money/arithmetic';
+import { getTranslator } from '@/locales';
 import { useLanguage } from '@/presentation/i18n';
 import { Icon, PulsingCount, Text, Touchable, useTheme } from '@/presentation/theme';
 
@@ -19,8 +19,10 @@ interface ItemTileProps {
 
 export const ItemTile = memo(function ItemTile({ item, onAdd, onReduce }: ItemTileProps): ReactElement {
   const { tw } = useTheme();
-  const { t } = useTranslation('ordering');
-  const name = getLocalizedName(item.names, useLanguage());
+  const language = useLanguage();
+  // useTranslation copies the i18next instance for each component that mounts, and a grid mounts dozens.
+  const t = getTranslator(language, 'ordering');
+  const name = getLocalizedName(item.names, language);
   const quantity = useCart(({ order }) =>
     sumBy(order?.lines ?? [], (line) => (line.itemId === item.id ? line.quantity : 0)),
   );
