@@ -37,7 +37,7 @@ const MAX_QUERY_WORDS = 8;
 /** A match that costs this much more than the best one is noise. */
 const MAX_COST_SPREAD = 12;
 
-/** Build it once per menu: a search then compares each distinct word once, not once per item. */
+/** With it, a search compares each distinct word once, not once per item. */
 export function createMenuSearchIndex<Item extends { names: LocalizedName }>(
   items: readonly Item[],
 ): MenuSearchIndex<Item> {
@@ -65,6 +65,17 @@ export function createMenuSearchIndex<Item extends { names: LocalizedName }>(
     }
   });
   return { items, words: [...wordsByText.values()], names, itemIndexesByInitials };
+}
+
+const indexesByItems = new WeakMap<readonly unknown[], MenuSearchIndex<unknown>>();
+
+/** Builds the index on the first search of `items`, and reuses it for as long as that array is in use. */
+export function getMenuSearchIndex<Item extends { names: LocalizedName }>(
+  items: readonly Item[],
+): MenuSearchIndex<Item> {
+  const index = indexesByItems.get(items) ?? createMenuSearchIndex(items);
+  indexesByItems.set(items, index);
+  return index as MenuSearchIndex<Item>;
 }
 
 function keepLowerCost(costs: CostByItemIndex, itemIndex: number, cost: number): void {

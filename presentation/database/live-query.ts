@@ -31,3 +31,21 @@ export function createLiveQuery<Result>(database: Database, query: () => Result)
     },
   };
 }
+
+const sharedQueriesByDatabase = new WeakMap<Database, WeakMap<object, LiveQuery<unknown>>>();
+
+/** All screens share the cache of a query without arguments, so opening one does not read an unchanged menu again. */
+export function getLiveQuery<Arguments extends unknown[], Result>(
+  database: Database,
+  query: (database: Database, ...queryArguments: Arguments) => Result,
+  ...queryArguments: Arguments
+): LiveQuery<Result> {
+  const runQuery = (): Result => query(database, ...queryArguments);
+  if (queryArguments.length > 0) return createLiveQuery(database, runQuery);
+
+  const sharedQueries = sharedQueriesByDatabase.get(database) ?? new WeakMap<object, LiveQuery<unknown>>();
+  sharedQueriesByDatabase.set(database, sharedQueries);
+  const liveQuery = sharedQueries.get(query) ?? createLiveQuery(database, runQuery);
+  sharedQueries.set(query, liveQuery);
+  return liveQuery as LiveQuery<Result>;
+}

@@ -4,7 +4,7 @@ import { useCallback, useContext, useMemo, useSyncExternalStore } from 'react';
 import type { Database } from '@/core/database/database';
 
 import { useAccountContext } from './account-context';
-import { createLiveQuery } from './live-query';
+import { getLiveQuery } from './live-query';
 
 /**
  * Returns `query(database, ...queryArguments)` and renders again when a commit changes a table that it read.
@@ -20,7 +20,7 @@ export function useLiveQuery<Arguments extends unknown[], Result>(
   const argumentsKey = JSON.stringify(queryArguments);
 
   const liveQuery = useMemo(
-    () => createLiveQuery(database, () => query(database, ...queryArguments)),
+    () => getLiveQuery(database, query, ...queryArguments),
     // eslint-disable-next-line react-hooks/exhaustive-deps -- argumentsKey compares queryArguments by value.
     [database, query, argumentsKey],
   );

@@ -1,9 +1,9 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import type { MealTime } from '@/core/meal-times/meal-time-tables';
 import type { Menu } from '@/core/menu/menu-queries';
 import type { Category, MenuItem } from '@/core/menu/menu-tables';
-import { createMenuSearchIndex, searchMenu } from '@/core/menu/search-menu';
+import { getMenuSearchIndex, searchMenu } from '@/core/menu/search-menu';
 
 import { useCurrentMealTime } from './use-current-meal-time';
 
@@ -27,10 +27,7 @@ export function useMenuFilter(menu: Menu): MenuFilter {
   const [chosenCategoryId, setChosenCategoryId] = useState<string | null>(null);
   const [showsAllMealTimes, setShowsAllMealTimes] = useState(false);
   const isSearching = searchText.trim() !== '';
-  const searchIndex = useMemo(
-    () => (isSearching ? createMenuSearchIndex(menu.items) : null),
-    [isSearching, menu.items],
-  );
+  const searchIndex = isSearching ? getMenuSearchIndex(menu.items) : null;
 
   const servedItems = menu.items.filter((item) => showsAllMealTimes || item.mealTimes.includes(mealTime));
   const servedCategoryIds = new Set(servedItems.map((item) => item.categoryId));

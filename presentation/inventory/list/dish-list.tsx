@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { listDishesByMargin } from '@/core/inventory/dishes';
-import { createMenuSearchIndex, searchMenu } from '@/core/menu/search-menu';
+import { getMenuSearchIndex, searchMenu } from '@/core/menu/search-menu';
 import { HistoryNotice } from '@/presentation/backup';
 import { useLiveQuery } from '@/presentation/database/use-live-query';
 import {
@@ -32,7 +32,6 @@ export function DishList(): ReactElement {
   const [searchText, setSearchText] = useState('');
   const [selectedView, setSelectedView] = useState<(typeof VIEWS)[number]>('lowest');
   const dishes = useLiveQuery(listDishesByMargin);
-  const searchIndex = useMemo(() => createMenuSearchIndex(dishes), [dishes]);
   const costedDishes = dishes.filter(({ ingredients }) => ingredients.length > 0);
   const dishesByView = {
     lowest: costedDishes,
@@ -56,7 +55,7 @@ export function DishList(): ReactElement {
   }
 
   const isSearching = searchText.trim() !== '';
-  const rows = isSearching ? searchMenu(searchIndex, searchText) : dishesByView[view];
+  const rows = isSearching ? searchMenu(getMenuSearchIndex(dishes), searchText) : dishesByView[view];
   return (
     <VirtualList
       data={rows}

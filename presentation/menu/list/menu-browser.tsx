@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { Menu } from '@/core/menu/menu-queries';
 import { groupMenuSections } from '@/core/menu/menu-sections';
 import type { Category } from '@/core/menu/menu-tables';
-import { createMenuSearchIndex, searchMenu } from '@/core/menu/search-menu';
+import { getMenuSearchIndex, searchMenu } from '@/core/menu/search-menu';
 import { EmptyState, SearchField, useTheme } from '@/presentation/theme';
 
 import { useOpenMenuEditor } from '../use-open-menu-editor';
@@ -36,10 +36,7 @@ export function MenuBrowser({
   const isSearching = query !== '';
   const { categoryId, isOutOfStockOnly, outOfStockItems } = filter;
 
-  const searchIndex = useMemo(
-    () => (isSearching ? createMenuSearchIndex(menu.items) : null),
-    [isSearching, menu.items],
-  );
+  const searchIndex = isSearching ? getMenuSearchIndex(menu.items) : null;
   const rows = useMemo(() => {
     if (searchIndex) return createItemRows(searchMenu(searchIndex, query), menu.categories);
     if (isOutOfStockOnly) return createItemRows(outOfStockItems);

@@ -2,7 +2,7 @@ import { recordVersions } from '@/core/database/database-tables';
 import { migrateDatabase } from '@/core/database/migrate-database';
 import { deleteRecord, findRecord, putRecord } from '@/core/database/records';
 import { diningTables } from '@/core/tables/dining-tables';
-import { createLiveQuery } from '@/presentation/database/live-query';
+import { createLiveQuery, getLiveQuery } from '@/presentation/database/live-query';
 import { createTestContext } from '@/test/support/test-context';
 
 const TABLE = { id: 'table-1', label: 'T1', seatCount: 4, sortOrder: 0 };
@@ -82,6 +82,24 @@ test('reruns a live query only after its table changed', () => {
 
   expect(liveQuery.getResult()).toEqual(TABLE);
   expect(query).toHaveBeenCalledTimes(2);
+});
+
+test('runs a shared live query once for all of its readers', () => {
+  const query = jest.fn((database) => findRecord(database, diningTables, TABLE.id));
+  getLiveQuery(context.database, query).getResult();
+
+  getLiveQuery(context.database, query).getResult();
+
+  expect(query).toHaveBeenCalledTimes(1);
+});
+
+test('refreshes a shared live query whose table changed while nothing subscribed', () => {
+  const query = (database) => findRecord(database, diningTables, TABLE.id);
+  getLiveQuery(context.database, query).getResult();
+
+  putRecord(context, diningTables, TABLE);
+
+  expect(getLiveQuery(context.database, query).getResult()).toEqual(TABLE);
 });
 
 test('leaves the file as it was when a migration fails', () => {
