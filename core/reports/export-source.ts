@@ -4,7 +4,6 @@ import { type BillDetail, listBillDetails } from '@/core/billing/bill-queries';
 import { bills } from '@/core/billing/bill-tables';
 import type { Database } from '@/core/database/database';
 import type { ProgressCallback } from '@/core/export/zip-stream';
-import { getStateName } from '@/core/outlet/gst-states';
 import type { DateRange, IsoDate } from '@/core/time/india-time';
 
 type BillDateField = 'businessDate' | 'invoiceDate';
@@ -41,27 +40,17 @@ export function countBillsByDate(
     .all();
 }
 
-/** Passes each bill of `range` to `visit`, oldest first. One day's bills are in memory at a time. */
+/** Passes each bill of `range` to `visitBill`, oldest first. One day's bills are in memory at a time. */
 export async function visitBills(
   database: Database,
   dateField: BillDateField,
   range: DateRange,
-  visit: (detail: BillDetail) => void,
+  visitBill: (detail: BillDetail) => void,
   onProgress: ProgressCallback,
 ): Promise<void> {
   const days = countBillsByDate(database, dateField, range);
   for (const [index, { date }] of days.entries()) {
     await onProgress(index / days.length);
-    for (const detail of listBillDetails(database, eq(bills[dateField], date))) visit(detail);
+    for (const detail of listBillDetails(database, eq(bills[dateField], date))) visitBill(detail);
   }
-}
-
-/** "33-Tamil Nadu", as in the GSTR-1 template's list, which spells Lakshadweep without its second "a". */
-export function formatPlaceOfSupply(stateCode: string): string {
-  return `${stateCode}-${getStateName(stateCode).replace('Lakshadweep', 'Lakshdweep')}`;
-}
-
-/** "2026-10-14" or "2026-10-01_to_2026-10-31", for a file name. */
-export function formatRangeName({ startDate, endDate }: DateRange): string {
-  return startDate === endDate ? startDate : `${startDate}_to_${endDate}`;
 }

@@ -95,6 +95,14 @@ export function getAverageBillPaise({
   return billCount === 0 ? 0 : multiplyByRatio(salesPaise, 1, billCount * 100) * 100;
 }
 
+export function roundToRupee(paise: number): number {
+  return Math.round(paise / 100) * 100;
+}
+
+export function getPercent(part: number, whole: number): number {
+  return whole === 0 ? 0 : (100 * part) / whole;
+}
+
 /** Null when there is nothing to compare with. */
 export function getChangePercent(value: number, previousValue: number): number | null {
   return previousValue === 0 ? null : (100 * (value - previousValue)) / previousValue;

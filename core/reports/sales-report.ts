@@ -32,16 +32,6 @@ export interface SalesReport {
   cancellations: CancellationGroup[];
 }
 
-interface GrossMargin {
-  /** Without GST, and only of the lines that had a recipe. */
-  costedSalesPaise: number;
-  foodCostPaise: number;
-  marginPaise: number;
-  marginPercent: number;
-  /** The part of all sales, without GST, that had a recipe. */
-  recipeSharePercent: number;
-}
-
 /** By reason, largest amount first. */
 export function listCancellationGroups({ orm }: Database, range: DateRange): CancellationGroup[] {
   const amountPaise = sql<number>`sum(${bills.totalPaise})`;
@@ -70,26 +60,5 @@ export function getSalesReport(database: Database, range: DateRange): SalesRepor
     categories: listSales(database, 'category', range),
     gstRates: listSales(database, 'gstRate', range).sort((a, b) => Number(a.key) - Number(b.key)),
     cancellations: listCancellationGroups(database, range),
-  };
-}
-
-export function getPercent(part: number, whole: number): number {
-  return whole === 0 ? 0 : (100 * part) / whole;
-}
-
-/** Null when nothing that was sold had a recipe. Sales without one are left out, as their cost is unknown. */
-export function getGrossMargin({
-  taxablePaise,
-  costedTaxablePaise,
-  foodCostPaise,
-}: SalesMeasures): GrossMargin | null {
-  if (costedTaxablePaise === 0 && foodCostPaise === 0) return null;
-  const marginPaise = costedTaxablePaise - foodCostPaise;
-  return {
-    costedSalesPaise: costedTaxablePaise,
-    foodCostPaise,
-    marginPaise,
-    marginPercent: getPercent(marginPaise, costedTaxablePaise),
-    recipeSharePercent: getPercent(costedTaxablePaise, taxablePaise),
   };
 }

@@ -1,5 +1,6 @@
 import { getLocalizedName } from '@/core/locale/language';
 import { formatRupees } from '@/core/money/format-money';
+import { roundToRupee } from '@/core/reports/sales-figures';
 import type { SalesRow } from '@/core/sales/sales-queries';
 import type { DateRange } from '@/core/time/india-time';
 import { useLanguage } from '@/presentation/i18n';
@@ -20,7 +21,7 @@ export function useItemBar(range: DateRange, dimension: ItemDimension): (row: Sa
       label,
       caption: formatSoldCount(count),
       value: amountPaise,
-      valueText: formatRupees(amountPaise),
+      valueText: formatRupees(roundToRupee(amountPaise)),
       onPress: () => openFigureBills(label, range, dimension, key),
     };
   };

@@ -9,7 +9,8 @@ import type { ProgressCallback } from '@/core/export/zip-stream';
 import { assertHistoryComplete } from '@/core/sync/sync-progress';
 import type { DateRange } from '@/core/time/india-time';
 
-import { type ExportErrorCode, formatRangeName, visitBills } from '../export-source';
+import { formatRangeName } from '../export-labels';
+import { type ExportErrorCode, visitBills } from '../export-source';
 import { CompositionReturn } from './composition-return';
 import type { GstReturn } from './gst-return';
 import { Gstr1Return } from './gstr1-return';

@@ -5,7 +5,7 @@ import { RESTAURANT_SERVICE_SAC } from '@/core/billing/gst-rates';
 import type { Workbook } from '@/core/export/workbook';
 import type { CellValue } from '@/core/export/worksheet';
 
-import { formatPlaceOfSupply } from '../export-source';
+import { formatPlaceOfSupply } from '../export-labels';
 import { getRateKey, TaxTotals } from '../tax-totals';
 import { groupDocumentRanges, type IssuedDocument } from './document-ranges';
 import type { GstReturn } from './gst-return';

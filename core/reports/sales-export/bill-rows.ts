@@ -8,7 +8,7 @@ import { getLineName } from '@/core/orders/line-name';
 import { getMinuteOfDay } from '@/core/time/india-time';
 import { resources } from '@/locales';
 
-import { formatPlaceOfSupply } from '../export-source';
+import { formatPlaceOfSupply } from '../export-labels';
 
 const { mealTimes, orderTypes, paymentModes } = resources.en.common;
 

@@ -13,7 +13,8 @@ import { assertHistoryComplete } from '@/core/sync/sync-progress';
 import { splitByMonth } from '@/core/time/date-ranges';
 import type { DateRange } from '@/core/time/india-time';
 
-import { countBillsByDate, type ExportErrorCode, formatRangeName, visitBills } from '../export-source';
+import { formatRangeName } from '../export-labels';
+import { countBillsByDate, type ExportErrorCode, visitBills } from '../export-source';
 import { BILL_COLUMNS, createBillRow, createItemRow, ITEM_COLUMNS } from './bill-rows';
 import { TaxSummary } from './tax-summary';
 

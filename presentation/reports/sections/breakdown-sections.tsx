@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { PaymentMode } from '@/core/billing/bill-tables';
 import type { MealTime } from '@/core/meal-times/meal-time-tables';
 import { formatRupees } from '@/core/money/format-money';
-import { getPercent } from '@/core/reports/sales-report';
+import { getPercent } from '@/core/reports/sales-figures';
 import type { SalesRow } from '@/core/sales/sales-queries';
 import { RankedBars } from '@/presentation/theme';
 

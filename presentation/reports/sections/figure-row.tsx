@@ -14,7 +14,7 @@ interface FigureRowProps {
 export function FigureRow({ onPress, ...amountProps }: FigureRowProps): ReactElement {
   const { tw } = useTheme();
   return (
-    <Touchable onPress={onPress} style={tw`min-h-12 flex-row items-center gap-1`}>
+    <Touchable onPress={onPress} style={tw`min-h-12 flex-row items-center gap-1 py-0.5`}>
       <View style={tw`flex-1`}>
         <AmountRow {...amountProps} />
       </View>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatRupees } from '@/core/money/format-money';
-import { getGrossMargin } from '@/core/reports/sales-report';
+import { getGrossMargin } from '@/core/reports/gross-margin';
 import { Divider, Text, useTheme } from '@/presentation/theme';
 
 import { LegendRow } from './legend-row';

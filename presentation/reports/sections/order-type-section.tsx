@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { OrderType } from '@/core/orders/order-tables';
-import { getPercent } from '@/core/reports/sales-report';
+import { getPercent } from '@/core/reports/sales-figures';
 import { useTheme } from '@/presentation/theme';
 
 import { RingChart } from '../charts/ring-chart';

@@ -4,7 +4,7 @@ import { cancelBill } from '@/core/billing/amend-bill';
 import { saveBill } from '@/core/billing/save-bill';
 import { setCustomer } from '@/core/orders/edit-order';
 import { updateOutlet } from '@/core/outlet/outlet';
-import { formatPlaceOfSupply } from '@/core/reports/export-source';
+import { formatPlaceOfSupply } from '@/core/reports/export-labels';
 import { exportGstReturn } from '@/core/reports/gst-return/export-gst-return';
 import { listReturnPeriods } from '@/core/reports/gst-return/return-periods';
 import { updateSyncProgress } from '@/core/sync/sync-progress';

@@ -1,7 +1,8 @@
 import { cancelBill } from '@/core/billing/amend-bill';
 import { listFigureBills } from '@/core/reports/figure-bills';
+import { getGrossMargin } from '@/core/reports/gross-margin';
 import { getChangePercent, getComparison } from '@/core/reports/sales-figures';
-import { getGrossMargin, getSalesReport } from '@/core/reports/sales-report';
+import { getSalesReport } from '@/core/reports/sales-report';
 import { ZERO_MEASURES } from '@/core/sales/sales-tables';
 import { createBill, createItem } from '@/test/support/billing-factories';
 import { createRecipe, createStock } from '@/test/support/inventory-factories';
