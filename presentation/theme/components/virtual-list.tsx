@@ -34,6 +34,8 @@ export function VirtualList<Item>(
         maintainVisibleContentPosition={{ disabled: true }}
         CellRendererComponent={Cell}
         {...props}
+        // Filling the list centres its empty state, as on a screen without a list.
+        contentContainerStyle={[props.contentContainerStyle, rowCount === 0 && { flexGrow: 1 }]}
       />
     </RowCountContext>
   );
