@@ -2,8 +2,10 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type BillDetail, findBillDetail } from '@/core/billing/bill-queries';
+import { type BillDetail, findBillDetail, getCurrentPayments } from '@/core/billing/bill-queries';
+import { getPaymentMode } from '@/core/billing/payments';
 import { listDuplicateBills } from '@/core/billing/search-bills';
+import { formatRupees } from '@/core/money/format-money';
 import { hasBeenPrinted, queueBill } from '@/core/printing/queue-print';
 import { createBillReceipt } from '@/core/receipts/bill-receipt';
 import { BillShareButtons } from '@/presentation/billing/bill-share-buttons';
@@ -72,7 +74,7 @@ export function BillDetailView({
   billId: string;
   isPane?: boolean;
 }): ReactElement {
-  const { formatDateTime } = useDateFormat();
+  const { t } = useTranslation('common');
   const detail = useLiveQuery(findBillDetail, billId);
   if (!detail) return <NotFoundScreen />;
 
@@ -81,7 +83,7 @@ export function BillDetailView({
     <Screen
       isTab={isPane}
       title={bill.billNumber}
-      subtitle={formatDateTime(bill.createdAt)}
+      subtitle={`${formatRupees(bill.totalPaise)} · ${t(`paymentModes.${getPaymentMode(getCurrentPayments(detail))}`)}`}
       actions={<BillAmendments detail={detail} />}
       footer={<BillFooter detail={detail} />}
     >

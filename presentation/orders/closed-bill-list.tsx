@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,7 +15,8 @@ import { useBillPages } from './use-bill-pages';
 
 interface ClosedBillListProps {
   searchText: string;
-  selectedBillId: string | null;
+  /** Only beside a detail pane. While it is null, the list selects its first bill. */
+  selectedBillId?: string | null;
   onSelectBill: (billId: string) => void;
 }
 
@@ -31,6 +32,11 @@ export function ClosedBillList({
   const { bills, loadMore } = useBillPages(searchBills, { businessDate, searchText });
   const duplicate = useLiveQuery(listDuplicateBills, businessDate).at(-1);
   const isHistoryIncomplete = useIsHistoryIncomplete();
+  const firstBillId = bills[0]?.id;
+
+  useEffect(() => {
+    if (selectedBillId === null && firstBillId) onSelectBill(firstBillId);
+  }, [selectedBillId, firstBillId, onSelectBill]);
 
   const notices = (isHistoryIncomplete || duplicate) && (
     <View style={tw`gap-2 px-4 py-2`}>

@@ -49,7 +49,7 @@ export function OrdersScreen(): ReactElement {
           ) : (
             <ClosedBillList
               searchText={searchText}
-              selectedBillId={isWide ? selectedBillId : null}
+              selectedBillId={isWide ? selectedBillId : undefined}
               onSelectBill={isWide ? setSelectedBillId : (billId) => router.navigate(`/bill/${billId}`)}
             />
           )}

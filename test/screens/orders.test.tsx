@@ -82,6 +82,7 @@ test('corrects the payment mode with the PIN', async () => {
   await enterPin(user);
 
   expect(await screen.findByText('Paid by UPI')).toBeOnTheScreen();
+  expect(screen.getByText('₹84 · UPI')).toBeOnTheScreen();
   expect(findBillDetail(context.database, bill.id).bill).toEqual(bill);
 });
 
@@ -95,4 +96,14 @@ test('lists the bills of the chosen day only', async () => {
   await pressButton(user, 'Previous day');
 
   expect(await screen.findByText('No bills on this day')).toBeOnTheScreen();
+});
+
+test('shows the newest bill beside the list on a tablet', async () => {
+  await renderApp({
+    screenSize: 'tablet',
+    arrange: (context) => [1, 2].map((quantity) => createBill(context, [[ITEMS.idli, quantity]])),
+    path: '/orders',
+  });
+
+  expect(await screen.findByRole('heading', { name: 'INV2627-0002' })).toBeOnTheScreen();
 });

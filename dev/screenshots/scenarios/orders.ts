@@ -59,6 +59,12 @@ defineScenario('no orders', async ({ page, phone, t, capture }) => {
   await phone.openSignedIn({ path: '/orders' });
   await page.getByText(t('orders:noBills.title')).waitFor();
   await capture('no-bills');
+  await page.getByRole('searchbox').fill('0042');
+  await capture('no-results');
+  await page.getByRole('searchbox').clear();
+  await page.getByRole('button', { name: t('common:dates.today') }).click();
+  await capture('choose-day');
+  await page.getByRole('button', { name: t('common:actions.close') }).click();
   await page.getByRole('radio').first().click();
   await capture('no-open-orders');
 });
