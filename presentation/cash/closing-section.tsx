@@ -27,21 +27,21 @@ function ClosingRow({ closing, hasChangedSinceClosing }: ClosingReport['rows'][n
       onPress={() => openClosing(closing.businessDate)}
       style={tw`min-h-14 flex-row items-center gap-1 py-1.5`}
     >
-      <View style={tw`flex-1`}>
-        <View style={tw`flex-row flex-wrap items-center justify-between gap-x-2`}>
+      <View style={tw`flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1`}>
+        <View style={tw`shrink`}>
           <Text>{formatDate(closing.businessDate)}</Text>
-          <DifferenceLabel differencePaise={getDifferencePaise(closing)} />
-        </View>
-        <Text variant="label" color="muted">
-          {t(closing.earlierCounts.length > 0 ? 'report.recounted' : 'report.counted', {
-            amount: formatRupees(closing.countedPaise),
-          })}
-        </Text>
-        {hasChangedSinceClosing && (
-          <Text variant="label" weight="semibold" color="warning">
-            {t('changed.title')}
+          <Text variant="label" color="muted">
+            {t(closing.earlierCounts.length > 0 ? 'report.recounted' : 'report.counted', {
+              amount: formatRupees(closing.countedPaise),
+            })}
           </Text>
-        )}
+          {hasChangedSinceClosing && (
+            <Text variant="label" weight="semibold" color="warning">
+              {t('changed.title')}
+            </Text>
+          )}
+        </View>
+        <DifferenceLabel differencePaise={getDifferencePaise(closing)} />
       </View>
       <Icon name="chevron-right" size={18} />
     </Touchable>

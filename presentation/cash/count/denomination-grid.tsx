@@ -11,7 +11,7 @@ import {
 } from '@/core/cash/cash-schemas';
 import { formatRupees } from '@/core/money/format-money';
 import { useTranslateError } from '@/presentation/i18n';
-import { FieldMessage, FormTextField, useTheme } from '@/presentation/theme';
+import { FieldMessage, FormTextField, useIsWide, useTheme } from '@/presentation/theme';
 
 export function DenominationGrid({
   form,
@@ -19,6 +19,7 @@ export function DenominationGrid({
   form: UseFormReturn<CountFormValues, unknown, CashCount>;
 }): ReactElement {
   const { tw } = useTheme();
+  const isWide = useIsWide();
   const translateError = useTranslateError();
   const { control } = form;
   const pieceCounts = useWatch({ control, name: 'pieceCounts' });
@@ -45,7 +46,7 @@ export function DenominationGrid({
               submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}
               onSubmitEditing={isLast ? undefined : () => form.setFocus(`pieceCounts.${index + 1}`)}
               onChangeText={() => gridError && form.trigger('pieceCounts')}
-              style={tw`w-1/2 px-1`}
+              style={tw.style('px-1', isWide ? 'w-1/3' : 'w-1/2')}
             />
           );
         })}

@@ -39,7 +39,7 @@ test('shows the sales, the working of the expected cash, the difference and the 
     '*Expected cash: 1,626.00*',
     '*Counted cash: 1,600.00*',
     '*Short by: 26.00*',
-    'Note: Coins not counted',
+    'Remark: Coins not counted',
     '*Cash out*',
     'Milk: 500.00',
     '*Notes and coins*',
