@@ -12,6 +12,11 @@ import { Icon, Text, Touchable, useTheme } from '@/presentation/theme';
 
 import { AttendanceButtons } from '../attendance-buttons';
 
+function getBalanceKind(balancePaise: number): 'due' | 'overpaid' | 'settled' {
+  if (balancePaise === 0) return 'settled';
+  return balancePaise < 0 ? 'overpaid' : 'due';
+}
+
 export function StaffCard({ member, date }: { member: StaffSummary; date: IsoDate }): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation('staff');
@@ -19,7 +24,7 @@ export function StaffCard({ member, date }: { member: StaffSummary; date: IsoDat
   const { id, name, joinedOn, balancePaise } = member;
   const isOverpaid = balancePaise < 0;
   const balance = formatRupees(Math.abs(balancePaise));
-  const balanceLabel = t(isOverpaid ? 'balance.overpaidShort' : 'balance.dueShort');
+  const balanceLabel = t(`balance.${getBalanceKind(balancePaise)}Short`);
 
   return (
     <View style={tw`mx-4 mb-2 rounded-2xl bg-card`}>

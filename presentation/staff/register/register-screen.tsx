@@ -17,6 +17,7 @@ import {
   Screen,
   SectionTitle,
   useDisclosure,
+  useIsWide,
   useTheme,
 } from '@/presentation/theme';
 
@@ -33,6 +34,7 @@ export function RegisterScreen({ staffId }: { staffId: string }): ReactElement {
   const { t } = useTranslation('staff');
   const context = useAccountContext();
   const today = useBusinessDate();
+  const isWide = useIsWide();
   const daySheet = useDisclosure();
   const entrySheet = useDisclosure();
   // The screen shows the month of this date, and the day sheet shows the date itself.
@@ -45,6 +47,7 @@ export function RegisterScreen({ staffId }: { staffId: string }): ReactElement {
   if (!register) return <NotFoundScreen />;
 
   const { member } = register;
+  const columnStyle = tw.style('gap-4', isWide && 'flex-1');
 
   function openEntry(target: EntryTarget): void {
     setEntryTarget(target);
@@ -58,11 +61,12 @@ export function RegisterScreen({ staffId }: { staffId: string }): ReactElement {
 
   return (
     <Screen
+      isFullWidth={isWide}
       title={member.name}
       subtitle={t('monthlySalary', { amount: formatRupees(register.salaryPaise) })}
       actions={<StaffActions member={member} />}
       footer={
-        <View style={tw`flex-row gap-2`}>
+        <View style={tw.style('flex-row gap-2', isWide && 'w-1/2 self-end pl-3')}>
           <Button
             variant="secondary"
             label={t('statement.send')}
@@ -75,15 +79,26 @@ export function RegisterScreen({ staffId }: { staffId: string }): ReactElement {
     >
       <HistoryNotice />
       {!member.isActive && <Banner icon="user-x" message={t('member.inactive')} />}
-      <BalanceCard register={register} today={today} />
-      <AttendanceCalendar register={register} today={today} onSelectDate={openDay} onMonthChange={setDate} />
-      <SectionTitle title={t('entry.listTitle')} />
-      <EntryList
-        entries={register.moneyEntries}
-        onSelect={(entry) => openEntry({ date: entry.date, entry })}
-      />
-      <SectionTitle title={t('working.title')} />
-      <WorkingCard register={register} />
+      <View style={tw.style(isWide ? 'flex-row gap-6' : 'gap-4')}>
+        <View style={columnStyle}>
+          <BalanceCard register={register} today={today} />
+          <AttendanceCalendar
+            register={register}
+            today={today}
+            onSelectDate={openDay}
+            onMonthChange={setDate}
+          />
+        </View>
+        <View style={columnStyle}>
+          <SectionTitle title={t('entry.listTitle')} />
+          <EntryList
+            entries={register.moneyEntries}
+            onSelect={(entry) => openEntry({ date: entry.date, entry })}
+          />
+          <SectionTitle title={t('working.title')} />
+          <WorkingCard register={register} />
+        </View>
+      </View>
       <DaySheet
         sheet={daySheet}
         register={register}
