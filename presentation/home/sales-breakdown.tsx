@@ -4,11 +4,13 @@ import { View } from 'react-native';
 
 import { getLocalizedName } from '@/core/locale/language';
 import { MEAL_TIMES } from '@/core/meal-times/meal-time-tables';
-import { formatRupees } from '@/core/money/format-money';
+import { roundToRupee } from '@/core/reports/sales-figures';
 import type { Dashboard } from '@/core/sales/dashboard';
 import { useLanguage } from '@/presentation/i18n';
 import { useReportLabels } from '@/presentation/reports/use-report-labels';
 import { Card, type RankedBarRow, RankedBars, SectionTitle, useTheme } from '@/presentation/theme';
+
+import { useSalesMask } from './use-sales-mask';
 
 function BarSection({ title, rows }: { title: string; rows: RankedBarRow[] }): ReactElement {
   const { tw } = useTheme();
@@ -26,6 +28,7 @@ export function SalesBreakdown({ dashboard }: { dashboard: Dashboard }): ReactEl
   const { t } = useTranslation(['home', 'common']);
   const language = useLanguage();
   const { formatBillCount, formatSoldCount } = useReportLabels();
+  const { formatSales } = useSalesMask();
   if (dashboard.billCount === 0) return null;
 
   const mealTimeRows = MEAL_TIMES.map((key) => {
@@ -35,13 +38,13 @@ export function SalesBreakdown({ dashboard }: { dashboard: Dashboard }): ReactEl
       label: t(`common:mealTimes.${key}`),
       caption: formatBillCount(count),
       value: amountPaise,
-      valueText: formatRupees(amountPaise),
+      valueText: formatSales(amountPaise),
     };
   });
   const itemRows = dashboard.topItems.map(({ key, names, count, amountPaise }) => ({
     key,
     label: names ? getLocalizedName(names, language) : '',
-    caption: t('itemTotal', { amount: formatRupees(Math.round(amountPaise / 100) * 100) }),
+    caption: t('itemTotal', { amount: formatSales(roundToRupee(amountPaise)) }),
     value: count,
     valueText: formatSoldCount(count),
   }));

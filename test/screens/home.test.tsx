@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { deleteTable, listTables } from '@/core/tables/table-commands';
 import { createBill } from '@/test/support/billing-factories';
 import { renderApp } from '@/test/support/render-app';
+import { pressButton } from '@/test/support/screen-actions';
 import { ITEMS } from '@/test/support/small-outlet';
 
 test('a day without bills shows no average and no order types', async () => {
@@ -22,4 +23,14 @@ test.each([false, true])('an outlet without tables gets one prompt (has a bill: 
 
   expect(await screen.findAllByRole('button', { name: /tables/ })).toHaveLength(1);
   expect(screen.getByText('Add tables or use parcel')).toBeOnTheScreen();
+});
+
+test('Hide amounts masks every sales amount until Show amounts', async () => {
+  const { user } = await renderApp({ arrange: (context) => createBill(context, [[ITEMS.idli, 2]]) });
+
+  await pressButton(user, 'Hide amounts');
+  expect(screen.queryAllByText(/₹\d/)).toEqual([]);
+
+  await pressButton(user, 'Show amounts');
+  expect(screen.getByText('1 bill · ₹84 average')).toBeOnTheScreen();
 });

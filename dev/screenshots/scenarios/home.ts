@@ -33,6 +33,8 @@ defineScenario('counter only', async ({ page, phone, t, capture }) => {
   });
   await page.getByText(t('home:topItems')).waitFor();
   await capture('counter-only');
+  await page.getByRole('button', { name: t('home:hideAmounts') }).click();
+  await capture('masked');
 });
 
 defineScenario('new outlet', async ({ page, phone, t, capture }) => {
