@@ -67,6 +67,7 @@ export const BASE_CONFIG = {
     timezoneId: 'Asia/Kolkata',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    // The headless shell's default hinting spaces letters unevenly.
+    launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
   },
 } satisfies PlaywrightTestConfig;
