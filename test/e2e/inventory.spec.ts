@@ -57,5 +57,5 @@ test('a sale that takes stock to its low level shows on Home', async ({ page, ph
 
   await clickButton(page, '1 low on stock');
 
-  await expect(getButton(page, /^Rice Low .* 9.94 kg/)).toBeVisible();
+  await expect(getButton(page, /^Rice .* Low 9.94 kg/)).toBeVisible();
 });
