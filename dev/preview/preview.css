@@ -11,3 +11,9 @@
 .__expo_fast_refresh {
   display: none !important;
 }
+
+/* A covered screen keeps its layout, as on a phone. Its list would otherwise measure rows of height 0 and mount all. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}

@@ -36,3 +36,15 @@ test('shows the code that the server sent in the tools panel', async ({ page, ph
 
   await expect(page.getByText(`${phone.phoneNumber} received ${await phone.getSignInCode()}`)).toBeVisible();
 });
+
+test('keeps the row size of a covered list, as a phone does', async ({ page, phone }) => {
+  await phone.openSignedIn({ outlet: 'demo', path: '/order?id=new-order' });
+  const tile = page.locator('[aria-label^="Idli, "]');
+  await tile.click();
+  const tileHeight = await tile.evaluate((element) => element.clientHeight);
+
+  await clickButton(page, 'Bill');
+  await page.getByRole('radiogroup').waitFor();
+
+  expect(await tile.evaluate((element) => element.clientHeight)).toBe(tileHeight);
+});
