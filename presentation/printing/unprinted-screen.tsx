@@ -83,6 +83,8 @@ export function UnprintedScreen(): ReactElement {
         />
       ) : (
         <VirtualList
+          // Lets a hardware keyboard scroll jobs that are printing, which hold no control.
+          tabIndex={0}
           data={jobs}
           keyExtractor={({ id }) => String(id)}
           contentContainerStyle={tw`px-4 pb-4`}

@@ -77,10 +77,12 @@ export function ReviewList({ plan, errors, onFixLine }: ReviewListProps): ReactE
   }
   return (
     <VirtualList
+      // Lets a hardware keyboard scroll rows that hold no control.
+      tabIndex={0}
       data={rows}
       renderItem={renderRow}
       getItemType={(row) => row.type}
-      ListHeaderComponent={<PlanSummary plan={plan} />}
+      ListHeaderComponent={plan.length > 0 ? <PlanSummary plan={plan} /> : null}
       contentContainerStyle={{ paddingBottom: GUTTER }}
     />
   );
