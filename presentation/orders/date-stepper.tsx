@@ -7,7 +7,7 @@ import { getSalesTotal } from '@/core/sales/sales-queries';
 import { addDays, type IsoDate } from '@/core/time/india-time';
 import { useLiveQuery } from '@/presentation/database/use-live-query';
 import { useDateFormat } from '@/presentation/i18n';
-import { useAreReportsLocked } from '@/presentation/reports/use-are-reports-locked';
+import { useAreaLock } from '@/presentation/pin';
 import { DateSheet, Icon, IconButton, Text, Touchable, useDisclosure, useTheme } from '@/presentation/theme';
 
 interface DateStepperProps {
@@ -23,12 +23,12 @@ export function DateStepper({ date, today, onChange }: DateStepperProps): ReactE
   const { formatRelativeDate } = useDateFormat();
   const sheet = useDisclosure();
   const total = useLiveQuery(getSalesTotal, { startDate: date, endDate: date });
-  const isTotalHidden = useAreReportsLocked() && date < today;
+  const isTotalHidden = useAreaLock('reports') && date < today;
 
   return (
     <View style={tw`flex-row items-center border-b border-border px-1`}>
       <IconButton icon="chevron-left" label={t('previousDay')} onPress={() => onChange(addDays(date, -1))} />
-      <Touchable onPress={sheet.open} style={tw`min-h-14 flex-1 items-center justify-center`}>
+      <Touchable onPress={sheet.open} style={tw`min-h-14 flex-1 items-center justify-center py-1`}>
         <View style={tw`flex-row items-center gap-1.5`}>
           <Icon name="calendar" size={16} color="primary" />
           <Text weight="semibold" style={tw`shrink`}>

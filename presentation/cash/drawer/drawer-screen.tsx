@@ -8,8 +8,7 @@ import { HistoryNotice } from '@/presentation/backup';
 import { useBusinessDate } from '@/presentation/database/use-business-date';
 import { useLiveQuery } from '@/presentation/database/use-live-query';
 import { DateStepper } from '@/presentation/orders/date-stepper';
-import { useAreaUnlock } from '@/presentation/pin';
-import { useAreReportsLocked } from '@/presentation/reports/use-are-reports-locked';
+import { useAreaLock, useAreaUnlock } from '@/presentation/pin';
 import { Banner, Button, EmptyState, Screen, useSelectedDate, useTheme } from '@/presentation/theme';
 
 import { openClosing, openCount } from '../cash-routes';
@@ -54,7 +53,7 @@ export function DrawerScreen(): ReactElement {
   const day = useLiveQuery(getCashDay, date);
   const isYesterdayPending = useLiveQuery(isClosingPending, yesterday);
   const isPast = useLiveQuery(isPastCashDay, date, today);
-  const isLocked = useAreReportsLocked() && isPast;
+  const isLocked = useAreaLock('reports') && isPast;
 
   return (
     <Screen
