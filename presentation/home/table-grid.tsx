@@ -15,9 +15,11 @@ const LARGE_TABLET_WIDTH = 1100;
 /** Four columns of large tiles show this many tables on a tablet without scrolling. */
 const MAX_LARGE_TILE_COUNT = 16;
 
-function getColumnCount(windowWidth: number, tableCount: number): number {
-  if (windowWidth >= LARGE_TABLET_WIDTH && tableCount > MAX_LARGE_TILE_COUNT) return 6;
-  return windowWidth >= 520 ? 4 : 3;
+/** `scaledWidth` is the window's width divided by the font scale, so larger text gets wider tiles. */
+function getColumnCount(scaledWidth: number, tableCount: number): number {
+  if (scaledWidth >= LARGE_TABLET_WIDTH && tableCount > MAX_LARGE_TILE_COUNT) return 6;
+  if (scaledWidth >= 520) return 4;
+  return scaledWidth >= 300 ? 3 : 2;
 }
 
 export function TableGrid(): ReactElement {
@@ -26,9 +28,10 @@ export function TableGrid(): ReactElement {
   const { openOrder } = useOrderNavigation();
   const states = useLiveQuery(listTableStates);
   const timeMs = useCurrentMinute();
-  const { width } = useWindowDimensions();
-  const columnCount = getColumnCount(width, states.length);
-  const hasLargeTiles = width >= LARGE_TABLET_WIDTH && states.length <= MAX_LARGE_TILE_COUNT;
+  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = width / fontScale;
+  const columnCount = getColumnCount(scaledWidth, states.length);
+  const hasLargeTiles = scaledWidth >= LARGE_TABLET_WIDTH && states.length <= MAX_LARGE_TILE_COUNT;
   const [sheetTableId, setSheetTableId] = useState<string | null>(null);
 
   function openTable({ table, orders: [order, ...otherOrders], freeSeats }: TableState): void {
@@ -53,6 +56,7 @@ export function TableGrid(): ReactElement {
         {states.map((state) => (
           <View
             key={state.table.id}
+            testID="table-cell"
             style={[tw`p-1`, { width: `${Math.floor(10_000 / columnCount) / 100}%` }]}
           >
             <TableTile

@@ -30,7 +30,7 @@ export function BillRow({
   const { formatDayMonth, formatTime } = useDateFormat();
   const isCancelled = bill.cancellationReason !== null;
   const time = formatTime(bill.createdAt);
-  const token = bill.tokenNumber === null ? '' : ` #${bill.tokenNumber}`;
+  const token = bill.tokenNumber === null ? '' : `\u00A0#${bill.tokenNumber}`;
   const details = [
     showsDate ? `${formatDayMonth(bill.businessDate)}, ${time}` : time,
     bill.tableLabel ?? t(`common:orderTypes.${bill.orderType}`) + token,

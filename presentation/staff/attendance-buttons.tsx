@@ -41,21 +41,24 @@ export function AttendanceButtons({ member, date, value, onMarked }: AttendanceB
         const { fill, foreground } = TONE_ROLES[tone];
         const isSelected = kind === value;
         const color = isSelected ? foreground : 'muted';
+        const label = t(`kinds.${kind}`);
         return (
           <Touchable
             key={kind}
-            aria-label={`${member.name}, ${t(`kinds.${kind}`)}`}
+            aria-label={`${member.name}, ${label}`}
             accessibilityState={{ selected: isSelected }}
             aria-pressed={isSelected}
             onPress={() => toggleMark.run(kind)}
             style={tw.style(
-              'min-h-12 shrink grow items-center justify-center rounded-xl border px-0.5 py-1',
+              'min-h-12 grow items-center justify-center rounded-xl border px-0.5 py-1',
+              // Only a label of several words can wrap into less width.
+              label.includes(' ') && 'shrink',
               isSelected ? `bg-${fill} border-${foreground}` : 'border-surface',
             )}
           >
             <Icon name={icon} size={16} color={color} />
             <Text variant="label" weight="medium" color={color} align="center">
-              {t(`kinds.${kind}`)}
+              {label}
             </Text>
           </Touchable>
         );

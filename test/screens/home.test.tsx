@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { deleteTable, listTables } from '@/core/tables/table-commands';
 import { createBill } from '@/test/support/billing-factories';
@@ -33,4 +34,15 @@ test('Hide amounts masks every sales amount until Show amounts', async () => {
 
   await pressButton(user, 'Show amounts');
   expect(screen.getByText('1 bill · ₹84 average')).toBeOnTheScreen();
+});
+
+test.each([
+  [1, '33.33%'],
+  [1.3, '50%'],
+])('at font scale %d a table takes %s of a 360 dp row', async (fontScale, width) => {
+  await renderApp({ screenSize: 'small' });
+
+  act(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } }));
+
+  expect((await screen.findAllByTestId('table-cell'))[0]).toHaveStyle({ width });
 });

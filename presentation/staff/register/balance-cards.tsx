@@ -17,8 +17,11 @@ export function BalanceCard({ register, today }: { register: MonthRegister; toda
   const { balancePaise, unpaidPaise, startDate } = register;
   return (
     // The minimum height keeps the calendar's month buttons still when the second caption appears.
-    <Card testID="staff-balance" style={tw`min-h-19 flex-row items-center gap-3 py-2`}>
-      <View style={tw`flex-1`}>
+    <Card
+      testID="staff-balance"
+      style={tw`min-h-19 flex-row flex-wrap content-center items-center gap-x-3 py-2`}
+    >
+      <View style={tw`min-w-[38%] flex-1`}>
         <Text variant="secondary" weight="medium">
           {getBalanceLabel(balancePaise, t)}
         </Text>
@@ -28,7 +31,7 @@ export function BalanceCard({ register, today }: { register: MonthRegister; toda
             : formatRelativeDate(today, today)}
         </Text>
       </View>
-      <View style={tw`items-end`}>
+      <View style={tw`ml-auto items-end`}>
         <Text variant="title" color={balancePaise < 0 ? 'warning' : 'text'} isNumeric>
           {formatRupees(Math.abs(balancePaise))}
         </Text>

@@ -12,9 +12,7 @@ type Emphasis = 'regular' | 'muted' | 'strong' | 'total';
 interface AmountRowProps {
   label: string;
   description?: string;
-  amountPaise?: number;
-  /** Preformatted text, shown when there is no `amountPaise`. */
-  value?: string;
+  amountPaise: number;
   emphasis?: Emphasis;
   color?: ColorRole;
   testID?: string;
@@ -31,17 +29,16 @@ export function AmountRow({
   label,
   description,
   amountPaise,
-  value,
   emphasis = 'regular',
   color,
   testID,
 }: AmountRowProps): ReactElement {
   const { tw } = useTheme();
   const styles = EMPHASIS_STYLES[emphasis];
-  const isAmount = amountPaise !== undefined;
   return (
-    <View accessible testID={testID} style={tw`flex-row items-center gap-4 py-1`}>
-      <View style={tw`flex-1`}>
+    <View accessible testID={testID} style={tw`flex-row flex-wrap items-center gap-x-4 py-1`}>
+      {/* An amount that would leave the label too narrow for a word moves below it. */}
+      <View style={tw`min-w-[38%] flex-1`}>
         <Text {...styles.label}>{label}</Text>
         {description ? (
           <Text variant="label" color="muted">
@@ -49,14 +46,8 @@ export function AmountRow({
           </Text>
         ) : null}
       </View>
-      <Text
-        {...styles.value}
-        color={color ?? styles.value.color}
-        align="right"
-        isNumeric={isAmount}
-        style={tw`max-w-[70%]`}
-      >
-        {isAmount ? formatRupees(amountPaise) : value}
+      <Text {...styles.value} color={color ?? styles.value.color} isNumeric style={tw`ml-auto`}>
+        {formatRupees(amountPaise)}
       </Text>
     </View>
   );
