@@ -13,7 +13,7 @@ test.beforeEach(async ({ page, phone }) => {
 });
 
 test('Setup stores a GST outlet with its logo and PIN, and opens Home', async ({ page, phone }) => {
-  await phone.pickFile(() => clickButton(page, 'Add logo'), createLogoFile());
+  await phone.pickFile(() => clickButton(page, /^Add logo/), createLogoFile());
   await expect(getButton(page, 'Remove logo')).toBeVisible();
   await clickButton(page, 'Continue');
   await page.getByLabel('GSTIN').fill('33 aaaaa0000a1z9');

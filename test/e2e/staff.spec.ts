@@ -29,7 +29,7 @@ test("a month's register goes from a new staff member to a WhatsApp statement", 
   await clickButton(page, '1 Sep 2026');
   await clickButton(page, 'Save');
 
-  await clickButton(page, 'Ravi, To pay ₹0');
+  await clickButton(page, 'Ravi, Settled ₹0');
   await clickButton(page, 'Previous month');
   for (let day = 1; day <= 22; day += 1) {
     await clickButton(page, `${day} Sep 2026`);
