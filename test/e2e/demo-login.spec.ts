@@ -27,15 +27,19 @@ function isBackupPending(phone: Phone) {
   );
 }
 
-test('creates the demo outlet once, and restores it in a second browser', async ({ phone, secondPhone }) => {
-  test.slow();
-  await signInToDemo(phone);
-  await expect
-    .poll(() => isBackupPending(phone), { timeout: SEEDING_TIMEOUT_MS, intervals: [5000] })
-    .toBe(false);
+test(
+  'creates the demo outlet once, and restores it in a second browser',
+  { tag: '@slow' },
+  async ({ phone, secondPhone }) => {
+    test.slow();
+    await signInToDemo(phone);
+    await expect
+      .poll(() => isBackupPending(phone), { timeout: SEEDING_TIMEOUT_MS, intervals: [5000] })
+      .toBe(false);
 
-  await signInToDemo(secondPhone);
+    await signInToDemo(secondPhone);
 
-  const tables = await phone.runQuery(({ database }) => listTables(database));
-  expect(await secondPhone.runQuery(({ database }) => listTables(database))).toEqual(tables);
-});
+    const tables = await phone.runQuery(({ database }) => listTables(database));
+    expect(await secondPhone.runQuery(({ database }) => listTables(database))).toEqual(tables);
+  },
+);
