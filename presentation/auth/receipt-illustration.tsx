@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
@@ -11,12 +11,20 @@ const HEADING_AND_TOTAL_PATH = 'M99 33h32M82 90h20M130 90h18';
 const TUMBLER_PATH = 'M10 112h30l-4 36H14Z';
 const STEAM_PATH = 'M20 104c-5-7 5-9 0-16M30 104c-5-7 5-9 0-16';
 
+/** A smaller picture is not recognizable, so it is left out. */
+const MIN_HEIGHT = 48;
+
 /** A printer with a receipt, beside a tumbler of tea. It fills the height that the screen has to spare. */
 export function ReceiptIllustration(): ReactElement {
   const { tw, colors } = useTheme();
+  const [hasRoom, setHasRoom] = useState(true);
   const strokeProps = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
   return (
-    <View aria-hidden style={tw`mb-2 max-h-56 grow`}>
+    <View
+      aria-hidden
+      onLayout={({ nativeEvent }) => setHasRoom(nativeEvent.layout.height >= MIN_HEIGHT)}
+      style={tw.style('mb-2 max-h-56 grow', !hasRoom && 'opacity-0')}
+    >
       <Svg width="100%" height="100%" viewBox="0 0 230 152" style={tw`absolute`}>
         <Rect x={52} y={96} width={126} height={52} rx={14} fill={colors.primary} />
         <Rect x={63} y={102} width={104} height={6} rx={3} fill={colors['on-primary']} opacity={0.4} />

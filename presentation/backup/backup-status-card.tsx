@@ -33,7 +33,8 @@ export function BackupStatusCard(): ReactElement {
     scheduler.syncNow();
   });
 
-  const status = pendingCount === 0 ? 'upToDate' : isRunning ? 'running' : 'pending';
+  const isFirstRun = isRunning && lastSyncedAt === null;
+  const status = pendingCount === 0 && !isFirstRun ? 'upToDate' : isRunning ? 'running' : 'pending';
   const { tone, icon } = APPEARANCES[status];
   const { fill, foreground } = TONE_ROLES[tone];
 

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { listRejectedRecords } from '@/core/sync/rejected-records';
 import { useLiveQuery } from '@/presentation/database/use-live-query';
-import { useDateFormat } from '@/presentation/i18n';
 import { Icon, ListGroup, ListRow } from '@/presentation/theme';
+
+import { useSyncTimeFormat } from './use-sync-time-format';
 
 export function RejectedRecordList(): ReactElement | null {
   const { t } = useTranslation('backup');
-  const { formatDateTime } = useDateFormat();
+  const formatSyncTime = useSyncTimeFormat();
   const records = useLiveQuery(listRejectedRecords);
   if (records.length === 0) return null;
 
@@ -19,7 +20,7 @@ export function RejectedRecordList(): ReactElement | null {
           key={key}
           leading={<Icon name="circle-alert" color="error" />}
           label={t(`rejected.${kind}`, { name })}
-          description={`${t(isTooLarge ? 'rejected.tooLarge' : 'rejected.refused')} · ${formatDateTime(updatedAt)}`}
+          description={`${t(isTooLarge ? 'rejected.tooLarge' : 'rejected.refused')} · ${formatSyncTime(updatedAt)}`}
         />
       ))}
     </ListGroup>

@@ -38,6 +38,15 @@ test('"Back up now" sends what a failing server left pending', async () => {
   expect(await screen.findByText('Everything is backed up')).toBeOnTheScreen();
 });
 
+test('a first sync that is still running is not shown as complete', async () => {
+  updateSyncProgress(phone.database, { lastSyncedAt: null });
+  phone.services.httpAdapter = () => new Promise(() => {});
+
+  await launchAtPath('/more/backup');
+
+  expect(await screen.findByText('Backing up')).toBeOnTheScreen();
+});
+
 test('a rejected bill is listed by its number', async () => {
   saveBills(phone.context, 1);
   server.isRecordRefused = ({ table }) => table === 'bills';

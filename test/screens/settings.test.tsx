@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { listTables } from '@/core/tables/table-commands';
 import { renderApp } from '@/test/support/render-app';
+import { enterPin } from '@/test/support/screen-actions';
 import { logEveryActivityKind, occupyFirstTable } from '@/test/support/settings-factories';
 
 async function openTaxStep() {
@@ -12,6 +13,18 @@ async function openTaxStep() {
   await screen.findByLabelText('GSTIN (optional)');
   return user;
 }
+
+test('the toast about invalid fields leaves when the last one is corrected', async () => {
+  const { user } = await renderApp({ path: '/more/outlet' });
+  await enterPin(user);
+  await user.clear(await screen.findByLabelText('Outlet name'));
+  await user.press(screen.getByRole('button', { name: 'Save' }));
+  await screen.findByText('Check the fields marked in red');
+
+  await user.paste(screen.getByLabelText('Outlet name'), 'Sample Cafe');
+
+  await waitFor(() => expect(screen.queryByText('Check the fields marked in red')).not.toBeOnTheScreen());
+});
 
 test('Setup offers inclusive prices, with an example, once a GSTIN is typed', async () => {
   const user = await openTaxStep();
@@ -80,12 +93,12 @@ test('Setup leads back to Sign-in for another number', async () => {
 
 test('a second meal window needs its times, and can be removed again', async () => {
   const { user } = await renderApp({ path: '/more/meal-times' });
-  await user.press((await screen.findAllByRole('button', { name: 'Add a second time' }))[0]!);
+  await user.press((await screen.findAllByRole('button', { name: 'Add a second slot' }))[0]!);
 
   await user.press(screen.getByRole('button', { name: 'Save' }));
 
   expect(await screen.findAllByText('Choose a time')).toHaveLength(2);
-  await user.press(screen.getByRole('button', { name: 'Remove the second time' }));
+  await user.press(screen.getByRole('button', { name: 'Remove the second slot' }));
   await user.press(screen.getByRole('button', { name: 'Save' }));
   expect(await screen.findByText('Meal times saved')).toBeOnTheScreen();
 });

@@ -9,8 +9,10 @@ import { findScriptLanguage, getTextStyle, MAX_FONT_SCALE } from '../typography'
 export function useInputStyle(value = ''): { inputStyle: TextStyle; inputProps: TextInputProps } {
   const { colors, isDark } = useTheme();
   const language = useLanguage();
+  // The lighter weight tells a placeholder from typed text.
+  const weight = value === '' ? 'regular' : 'medium';
   // lineHeight is omitted: on iOS it moves the text of a single-line input off centre.
-  const { fontFamily, fontSize } = getTextStyle(findScriptLanguage(value) ?? language, 'body');
+  const { fontFamily, fontSize } = getTextStyle(findScriptLanguage(value) ?? language, 'body', weight);
   return {
     inputStyle: {
       flex: 1,
