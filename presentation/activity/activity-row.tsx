@@ -77,7 +77,7 @@ export function ActivityRow({ entry: { activity, createdAt }, newerEntry }: Acti
             </Text>
           )}
         </View>
-        <View style={tw`items-end gap-0.5 pt-0.5`}>
+        <View style={tw.style('items-end gap-0.5', amountPaise === null ? 'justify-center' : 'pt-0.5')}>
           {amountPaise !== null && (
             <Text weight="semibold" isNumeric>
               {formatRupees(amountPaise)}

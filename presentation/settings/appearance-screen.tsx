@@ -35,7 +35,7 @@ export function AppearanceScreen(): ReactElement {
         value={language}
         onChange={setLanguage}
       />
-      <Text variant="secondary" color="muted" style={tw`-mt-2 px-1`}>
+      <Text variant="secondary" color="muted" style={tw`-mt-2 mb-2 px-1`}>
         {t('appearance.languageHint')}
       </Text>
       <RadioGroup
