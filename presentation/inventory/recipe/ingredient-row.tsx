@@ -7,7 +7,7 @@ import { type RecipeFormValues, recipeLineSchema } from '@/core/inventory/invent
 import { calculateValuePaise, SUBUNITS } from '@/core/inventory/quantity';
 import type { StockLevel } from '@/core/inventory/stock-levels';
 import { formatRupees } from '@/core/money/format-money';
-import { Button, FormTextField, IconButton, Text, useTheme } from '@/presentation/theme';
+import { Button, FormTextField, IconButton, useTheme } from '@/presentation/theme';
 
 interface IngredientRowProps {
   name: `recipes.${number}.lines.${number}`;
@@ -21,12 +21,13 @@ export function IngredientRow({ name, level, onRemove }: IngredientRowProps): Re
   const { t } = useTranslation('inventory');
   const { control, setValue, formState } = useFormContext<RecipeFormValues>();
   const line = useWatch({ control, name });
-  const quantityMilli = recipeLineSchema.safeParse(line).data?.quantityMilli;
+  const quantityMilli = recipeLineSchema.safeParse(line).data?.quantityMilli ?? 0;
   const label = level?.name ?? t('missing.title');
   const unit = level?.unit ?? 'pc';
   const subunit = SUBUNITS[unit];
   const unitLabel = t(`units.${(line?.isInSubunit && subunit) || unit}`);
   const averageCostPaise = level?.averageCostPaise ?? null;
+  const cost = formatRupees(calculateValuePaise(quantityMilli, averageCostPaise));
 
   function toggleUnit(): void {
     setValue(`${name}.isInSubunit`, !line.isInSubunit, {
@@ -36,11 +37,12 @@ export function IngredientRow({ name, level, onRemove }: IngredientRowProps): Re
   }
 
   return (
-    <View style={tw`flex-row items-start gap-2 py-2 pl-2`}>
+    <View style={tw`flex-row items-start pb-2 pl-3 pt-3`}>
       <FormTextField
         control={control}
         name={`${name}.quantity`}
         label={label}
+        hint={averageCostPaise === null ? t('noCost') : t('recipe.lineCost', { cost })}
         placeholder="0"
         keyboardType="decimal-pad"
         suffix={subunit ? undefined : unitLabel}
@@ -58,12 +60,7 @@ export function IngredientRow({ name, level, onRemove }: IngredientRowProps): Re
         }
         style={tw`flex-1`}
       />
-      <View style={tw`min-h-14 flex-row items-center`}>
-        <Text variant="secondary" align="right" isNumeric style={tw`min-w-14`}>
-          {averageCostPaise === null || quantityMilli === undefined
-            ? '–'
-            : formatRupees(calculateValuePaise(quantityMilli, averageCostPaise))}
-        </Text>
+      <View style={tw`pt-1`}>
         <IconButton
           icon="x"
           color="muted"
