@@ -37,7 +37,7 @@ export function useJobSummary(content: PrintContent): JobSummary {
       return {
         icon: 'chef-hat',
         title: `${t(`jobs.${kind}`, { number: ticketNumber })} · ${token ?? destination}`,
-        detail: lines.map((line) => `${line.quantity} × ${getLineName(line, language)}`).join(', '),
+        detail: lines.map((line) => `${line.quantity}\u00a0×\u00a0${getLineName(line, language)}`).join(', '),
       };
     }
     case 'testPage':

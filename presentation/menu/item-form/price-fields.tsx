@@ -75,12 +75,7 @@ export function PriceFields({ priceHint }: { priceHint?: string }): ReactElement
             onPress={() => startVariations(labels)}
           />
         ))}
-        <Chip
-          icon="plus"
-          label={t('variations.custom')}
-          aria-label={t('variations.customDescription')}
-          onPress={() => startVariations(['', ''])}
-        />
+        <Chip icon="plus" label={t('variations.custom')} onPress={() => startVariations(['', ''])} />
       </ChipRow>
     </View>
   );
