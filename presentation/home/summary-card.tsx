@@ -36,7 +36,11 @@ function OrderTypeBar({ dineInPaise, parcelPaise }: Dashboard): ReactElement {
     <View style={tw`gap-1.5`}>
       <View style={tw`h-2 flex-row gap-0.5 overflow-hidden rounded-full`}>
         {dineInPaise > 0 && <View style={[tw.style(`bg-${foreground}`), { flex: dineInPaise }]} />}
-        {parcelPaise > 0 && <View style={[tw.style(`bg-${foreground} opacity-40`), { flex: parcelPaise }]} />}
+        {parcelPaise > 0 && (
+          <View
+            style={[tw.style(`bg-${foreground}`, dineInPaise > 0 && 'opacity-40'), { flex: parcelPaise }]}
+          />
+        )}
       </View>
       <View style={tw`flex-row flex-wrap justify-between gap-x-4`}>
         <CardText variant="label" isNumeric>{`${t('orderTypes.dine')} ${formatSales(dineInPaise)}`}</CardText>
