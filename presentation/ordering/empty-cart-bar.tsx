@@ -15,7 +15,8 @@ const LastBill = memo(function LastBill({ bill }: { bill: Bill }): ReactElement 
   const { t } = useTranslation(['ordering', 'billing', 'common']);
   const router = useRouter();
   const upiSheet = useDisclosure();
-  const upiPaise = bill.payments.find(({ mode }) => mode === 'upi')?.amountPaise;
+  const upiPaise = bill.payments.find(({ mode }) => mode === 'upi')?.amountPaise ?? 0;
+  const hasQrCode = bill.outlet.upiId !== null && upiPaise > 0;
   const title = t('lastBill', { billNumber: bill.billNumber });
   const details = [
     formatRupees(bill.totalPaise),
@@ -41,9 +42,9 @@ const LastBill = memo(function LastBill({ bill }: { bill: Bill }): ReactElement 
             {details.join(' · ')}
           </Text>
         </View>
-        <Icon name="chevron-right" size={18} />
+        {!hasQrCode && <Icon name="chevron-right" size={18} />}
       </Touchable>
-      {bill.outlet.upiId && upiPaise ? (
+      {hasQrCode && (
         <>
           <IconButton
             icon="qr-code"
@@ -55,7 +56,7 @@ const LastBill = memo(function LastBill({ bill }: { bill: Bill }): ReactElement 
             <UpiSheet sheet={upiSheet} outlet={bill.outlet} amountPaise={upiPaise} note={bill.billNumber} />
           )}
         </>
-      ) : null}
+      )}
     </View>
   );
 });

@@ -34,7 +34,7 @@ export const ItemTile = memo(function ItemTile({ item, onAdd, onReduce }: ItemTi
         aria-label={`${name}, ${priceText}`}
         onPress={() => onAdd(item)}
         style={tw.style(
-          'min-h-20 grow justify-between rounded-2xl border px-3 py-2',
+          'min-h-20 grow justify-between rounded-2xl border py-2 pl-3 pr-1.5',
           quantity > 0 ? 'border-primary bg-selected' : 'border-card bg-card',
           !item.isInStock && quantity === 0 && 'border-dashed border-border bg-background',
         )}
@@ -46,24 +46,21 @@ export const ItemTile = memo(function ItemTile({ item, onAdd, onReduce }: ItemTi
           variant="secondary"
           color="muted"
           isNumeric
-          style={tw.style('pt-1', quantity > 0 && (quantity > 99 ? 'pr-19' : 'pr-16'))}
+          style={tw.style('pt-1', quantity > 0 && (quantity > 99 ? 'pr-20' : 'pr-17'))}
         >
           {priceText}
         </Text>
+        {quantity > 0 && (
+          <PulsingCount count={quantity} variant="secondary" color="on-primary" containerStyle={tw`absolute bottom-1.5 right-10 min-h-6.5 min-w-6.5 justify-center rounded-full bg-primary px-1.5`} />
+        )}
       </Touchable>
       {quantity > 0 && (
         <Touchable
           aria-label={t('removeOne', { name, quantity })}
           onPress={() => onReduce(item)}
-          style={tw`absolute bottom-1 right-1 min-h-12 flex-row items-center gap-2 px-1.5 pt-2`}
+          style={tw`absolute bottom-1 right-1 h-12 w-12 items-end justify-end p-1.5`}
         >
-          <Icon name="circle-minus" size={26} color="primary" />
-          <PulsingCount
-            count={quantity}
-            variant="secondary"
-            color="on-primary"
-            containerStyle={tw`min-h-7 min-w-7 justify-center rounded-full bg-primary px-1.5`}
-          />
+          <Icon name="circle-minus" size={28} color="primary" />
         </Touchable>
       )}
     </View>
