@@ -28,7 +28,7 @@ interface ScreenProps extends PropsWithChildren, Partial<ScreenHeaderProps> {
 const FOCUSED_FIELD_MARGIN = 56;
 
 const styles = StyleSheet.create({
-  fabLayer: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'box-none' },
+  fabLayer: { position: 'absolute', top: 0, height: '100%', pointerEvents: 'box-none' },
 });
 
 export function Screen({
