@@ -21,7 +21,7 @@ import { TableCard } from './table-card';
 
 export function TablesScreen(): ReactElement {
   const { t } = useTranslation('tables');
-  const isWide = useIsWide();
+  const columnCount = useIsWide() ? 4 : 2;
   const addSheet = useDisclosure();
   const [editedTable, setEditedTable] = useState<DiningTable | null>(null);
   const tableStates = useLiveQuery(listTableStates);
@@ -40,13 +40,12 @@ export function TablesScreen(): ReactElement {
         }
         isScrollable={!hasTables}
         isPadded={false}
-        isFullWidth={isWide}
         fab={hasTables && <Fab icon="plus" label={t('add.title')} onPress={addSheet.open} />}
       >
         {hasTables ? (
           <VirtualList
             data={tableStates}
-            numColumns={isWide ? 6 : 2}
+            numColumns={columnCount}
             keyExtractor={(state) => state.table.id}
             renderItem={({ item }) => <TableCard state={item} onPress={() => setEditedTable(item.table)} />}
             contentContainerStyle={{ paddingHorizontal: 12, paddingTop: 4, paddingBottom: FAB_CLEARANCE }}
