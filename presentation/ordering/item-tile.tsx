@@ -42,25 +42,27 @@ export const ItemTile = memo(function ItemTile({ item, onAdd, onReduce }: ItemTi
         <Text weight="semibold" color={item.isInStock ? 'text' : 'muted'} numberOfLines={3}>
           {name}
         </Text>
-        <Text
-          variant="secondary"
-          color="muted"
-          isNumeric
-          style={tw.style('pt-1', quantity > 0 && (quantity > 99 ? 'pr-20' : 'pr-17'))}
-        >
-          {priceText}
-        </Text>
-        {quantity > 0 && (
-          <PulsingCount count={quantity} variant="secondary" color="on-primary" containerStyle={tw`absolute bottom-1.5 right-10 min-h-6.5 min-w-6.5 justify-center rounded-full bg-primary px-1.5`} />
-        )}
+        <View style={tw.style('flex-row flex-wrap items-center', quantity > 0 && 'pr-7')}>
+          <Text variant="secondary" color="muted" isNumeric style={tw`shrink py-0.5`}>
+            {priceText}
+          </Text>
+          {quantity > 0 && (
+            <PulsingCount
+              count={quantity}
+              variant="secondary"
+              color="on-primary"
+              containerStyle={tw`ml-auto min-h-6 min-w-6 justify-center rounded-full bg-primary px-1`}
+            />
+          )}
+        </View>
       </Touchable>
       {quantity > 0 && (
         <Touchable
           aria-label={t('removeOne', { name, quantity })}
           onPress={() => onReduce(item)}
-          style={tw`absolute bottom-1 right-1 h-12 w-12 items-end justify-end p-1.5`}
+          style={tw`absolute bottom-1 right-1 h-12 w-12 items-end justify-end pb-2 pr-1.5`}
         >
-          <Icon name="circle-minus" size={28} color="primary" />
+          <Icon name="circle-minus" size={26} color="primary" />
         </Touchable>
       )}
     </View>

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { deleteRecord } from '@/core/database/records';
 import { saveMenuItem, setMenuItemInStock } from '@/core/menu/item-commands';
 import * as itemPrice from '@/core/menu/item-price';
+import { menuItems } from '@/core/menu/menu-tables';
 import { setDiscount } from '@/core/orders/edit-order';
 import { sendKot } from '@/core/orders/kot';
 import { listOpenOrders } from '@/core/orders/order-queries';
@@ -119,6 +121,31 @@ test('gives notice when a new item removes an amount discount', async () => {
   await pressButton(user, 'Tea, ₹15');
 
   expect(await screen.findByText('The order changed, so its discount was removed')).toBeOnTheScreen();
+});
+
+test("shows the total above the cart sheet's buttons", async () => {
+  const { user } = await renderTableOrder();
+
+  await pressButton(user, /^View order/);
+
+  expect(await screen.findByText('Total')).toBeOnTheScreen();
+  expect(screen.getAllByText('₹84')).toHaveLength(2);
+});
+
+test('marks a table order in Orders whose items the kitchen has not received', async () => {
+  await renderTableOrder(undefined, { path: '/orders' });
+
+  expect(await screen.findByText('2 not sent to the kitchen')).toBeOnTheScreen();
+});
+
+test('offers no payment buttons while the menu is empty', async () => {
+  await renderApp({
+    arrange: (context) => Object.values(ITEMS).forEach(({ id }) => deleteRecord(context, menuItems, id)),
+    path: COUNTER_PATH,
+  });
+
+  expect(await screen.findByText('Your menu is empty')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Cash' })).not.toBeOnTheScreen();
 });
 
 test('moves an order to another table', async () => {

@@ -87,3 +87,17 @@ defineScenario('closed order', async ({ page, phone, t, capture }) => {
   await page.getByText(t('ordering:closedTitle')).waitFor();
   await capture('closed-order');
 });
+
+defineScenario('unsent items', async ({ page, phone, t, language, capture }) => {
+  await phone.openSignedIn({ outlet: 'demo' });
+  await page.getByRole('button', { name: /^T1, / }).click();
+  await page.getByRole('button', { name: t('ordering:seatPicker.startOrder') }).click();
+  await getTile(page, language, 'Idli').click();
+  await page.getByRole('button', { name: t('common:actions.back') }).click();
+  await page.getByRole('tab', { name: t('common:tabs.orders') }).click();
+  await page
+    .getByText(t('ordering:cart.unsent', { quantity: 1 }))
+    .last()
+    .scrollIntoViewIfNeeded();
+  await capture('unsent-items');
+});
