@@ -47,7 +47,8 @@ export const BillOptions = memo(function BillOptions({
         />
         <Chip
           icon="building-2"
-          label={order.businessCustomer?.name ?? t('business.title')}
+          label={order.businessCustomer?.name ?? t('business.shortTitle')}
+          aria-label={order.businessCustomer?.name ?? t('business.title')}
           isSelected={order.businessCustomer !== null}
           onPress={businessSheet.open}
         />
