@@ -47,7 +47,7 @@ export function MovementRow({ movement, unit, onPress }: MovementRowProps): Reac
       description={details.filter(Boolean).join(' · ')}
       onPress={onPress}
       trailing={
-        <View style={tw`max-w-[45%] items-end`}>
+        <View style={tw`max-w-[42%] items-end`}>
           <Text weight="semibold" align="right" color={changeMilli > 0 ? 'success' : 'text'}>
             {`${changeMilli > 0 ? '+' : ''}${formatStock(changeMilli, unit)}`}
           </Text>

@@ -13,6 +13,7 @@ const SAMPLE_ROWS = [
   ['Rice', 'Biryani', 'Half', '120'],
   ['Rice', 'Biryani', 'Full', '200'],
 ];
+const COLUMN_WEIGHTS = [11, 8, 11, 6];
 
 export function SampleSheet(): ReactElement {
   const { tw } = useTheme();
@@ -31,7 +32,7 @@ export function SampleSheet(): ReactElement {
               color={rowIndex === 0 ? 'primary' : 'text'}
               align={columnIndex === cells.length - 1 ? 'right' : undefined}
               numberOfLines={1}
-              style={tw.style(columnIndex === cells.length - 1 ? 'flex-3' : 'flex-5')}
+              style={{ flex: COLUMN_WEIGHTS[columnIndex] }}
             >
               {cell}
             </Text>
