@@ -29,6 +29,8 @@ function isPartOfName(before: string, digits: string, after: string): boolean {
   const isLeadingCount = before === '' && /^ \p{L}.*\d/u.test(after);
   // "Combo 2 - 150". From 5 up, the number can be the start of a price range: "Tea 5 - 10".
   const isSerialNumber = /^[1-4]$/.test(digits) && /^ ?(?:[-–—:=] |₹|rs)/i.test(after);
+  // "Mini Meal 15, Soda 20", but not "Chicken 65, Half 120".
+  const isListedPrice = Number(digits) < 20 && /^ ?[,/|;] ?\p{L}/u.test(after);
   return (
     isInsideWord ||
     isCountInBrackets ||
@@ -36,7 +38,7 @@ function isPartOfName(before: string, digits: string, after: string): boolean {
     isDenominator ||
     isLeadingCount ||
     isSerialNumber ||
-    isNameNumber(before, digits)
+    (isNameNumber(before, digits) && !isListedPrice)
   );
 }
 

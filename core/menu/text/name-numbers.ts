@@ -8,7 +8,7 @@ const NUMBERED_DISHES =
   'chicken|mutton|beef|fish|prawns?|crab|egg|gobi|cauliflower|paneer|mushroom|corn|aloo|potato|soya|' +
   'சிக்கன்|மட்டன்|மீன்|இறால்|கோபி|காலிஃபிளவர்|பனீர்|பன்னீர்|காளான்|चिकन|मटन|फिश|गोभी|गोबी|पनीर|मशरूम';
 const SET_MEALS =
-  'combo|meals?|thali|set|pack|package|platter|bucket|offer|deal|option|menu|no|number|' +
+  'combo|meals?|thali|set|(?:family|party|combo) pack|package|platter|bucket|offer|deal|option|menu|no|number|' +
   'காம்போ|மீல்ஸ்|சாப்பாடு|செட்|எண்|कॉम्बो|कोम्बो|मील|थाली|सेट|नंबर';
 const LOW_PRICED_GOODS =
   'toffee|candy|chocolate|eclairs?|mint|gum|bag|cover|packet|sachet|மிட்டாய்|சாக்லேட்|टॉफी|टॉफ़ी|चॉकलेट';
