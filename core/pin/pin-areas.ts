@@ -34,7 +34,8 @@ export interface UnlockTime {
   monotonicTimeMs: number;
 }
 
-export function isAreaProtected(database: Database, area: PinArea): boolean {
+export function isAreaProtected(database: Database, area: PinArea | null): boolean {
+  if (area === null) return false;
   return area === 'staff' || area === 'outlet' || (findOutlet(database)?.isBackOfficeLocked ?? false);
 }
 

@@ -9,5 +9,9 @@ import { PinGate } from '@/presentation/pin';
 /** Puts the screen of a past `date` behind the same PIN as Reports. */
 export function CashDayGate({ date, children }: PropsWithChildren<{ date: IsoDate }>): ReactElement {
   const isPast = useLiveQuery(isPastCashDay, date, useBusinessDate());
-  return isPast ? <PinGate area="reports">{children}</PinGate> : <>{children}</>;
+  return (
+    <PinGate area="reports" isEnabled={isPast}>
+      {children}
+    </PinGate>
+  );
 }

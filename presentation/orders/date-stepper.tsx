@@ -23,7 +23,7 @@ export function DateStepper({ date, today, onChange }: DateStepperProps): ReactE
   const { formatRelativeDate } = useDateFormat();
   const sheet = useDisclosure();
   const total = useLiveQuery(getSalesTotal, { startDate: date, endDate: date });
-  const isTotalHidden = useAreaLock('reports') && date < today;
+  const isTotalHidden = useAreaLock(date < today ? 'reports' : null);
 
   return (
     <View style={tw`flex-row items-center border-b border-border px-1`}>

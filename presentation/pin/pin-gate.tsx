@@ -14,16 +14,18 @@ import { useAreaLock } from './use-area-lock';
 
 interface PinGateProps extends PropsWithChildren {
   area: PinArea;
+  /** False shows `children` without the PIN. They stay mounted when it changes. */
+  isEnabled?: boolean;
   isTab?: boolean;
 }
 
 /** Shows a PIN pad in place of `children` while `area` is locked. */
-export function PinGate({ area, isTab, children }: PinGateProps): ReactElement {
+export function PinGate({ area, isEnabled = true, isTab, children }: PinGateProps): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation('pin');
   const router = useRouter();
   const { clock } = useServices();
-  const isLocked = useAreaLock(area);
+  const isLocked = useAreaLock(isEnabled ? area : null);
   // Once shown, the children stay mounted, so a form keeps its text when the five minutes end.
   const [hasBeenUnlocked, setHasBeenUnlocked] = useState(!isLocked);
   if (!isLocked && !hasBeenUnlocked) setHasBeenUnlocked(true);

@@ -8,10 +8,10 @@ import { answerConfirmRequest } from '@/presentation/theme/overlays/overlay-stor
 import { useIsUnlocked } from './unlock-store';
 
 /**
- * Returns whether `area` is locked. When it locks on the focused screen, an open confirmation is declined and
+ * Returns whether `area` is locked, which null never is. When it locks on the focused screen, an open confirmation is declined and
  * `onLock` is called, so that nothing opened during the unlock stays usable.
  */
-export function useAreaLock(area: PinArea, onLock?: () => void): boolean {
+export function useAreaLock(area: PinArea | null, onLock?: () => void): boolean {
   const isProtected = useLiveQuery(isAreaProtected, area);
   const isLocked = !useIsUnlocked() && isProtected;
   const navigation = useNavigation();

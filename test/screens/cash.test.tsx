@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { addCashMovement, setOpeningCash } from '@/core/cash/cash-commands';
 import { getCashDay } from '@/core/cash/cash-day';
@@ -140,6 +140,19 @@ test('keeps the typed count when a restore prevents the closing', async () => {
 
   expect(await screen.findByText(/Try again when that finishes/)).toBeOnTheScreen();
   expect(screen.getByLabelText('₹500')).toHaveDisplayValue('3');
+});
+
+test('keeps a typed recount when the business day ends', async () => {
+  const { user, services } = await renderDrawer(
+    (context) => closeWithTotal(context, TODAY, 0),
+    `/cash/count?date=${TODAY}`,
+  );
+  await fillField(user, 'Counted cash', '1500');
+
+  services.clock.setTime('2026-10-15T00:01:00+05:30');
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
+
+  expect(screen.getByLabelText('Counted cash')).toHaveDisplayValue('1500');
 });
 
 test.each(['/cash/count?date=2026-02-30', '/cash/count?date=2026-10-15', `/cash/closing?date=${TODAY}`])(

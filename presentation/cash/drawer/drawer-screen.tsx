@@ -53,7 +53,7 @@ export function DrawerScreen(): ReactElement {
   const day = useLiveQuery(getCashDay, date);
   const isYesterdayPending = useLiveQuery(isClosingPending, yesterday);
   const isPast = useLiveQuery(isPastCashDay, date, today);
-  const isLocked = useAreaLock('reports') && isPast;
+  const isLocked = useAreaLock(isPast ? 'reports' : null);
 
   return (
     <Screen
