@@ -42,7 +42,7 @@ export const ItemTile = memo(function ItemTile({ item, onAdd, onReduce }: ItemTi
         <Text weight="semibold" color={item.isInStock ? 'text' : 'muted'} numberOfLines={3}>
           {name}
         </Text>
-        <View style={tw.style('flex-row flex-wrap items-center', quantity > 0 && 'pr-7')}>
+        <View style={tw.style('flex-row flex-wrap items-center', quantity > 0 && 'pr-9.5')}>
           <Text variant="secondary" color="muted" isNumeric style={tw`shrink py-0.5`}>
             {priceText}
           </Text>
@@ -60,7 +60,7 @@ export const ItemTile = memo(function ItemTile({ item, onAdd, onReduce }: ItemTi
         <Touchable
           aria-label={t('removeOne', { name, quantity })}
           onPress={() => onReduce(item)}
-          style={tw`absolute bottom-1 right-1 h-12 w-12 items-end justify-end pb-2 pr-1.5`}
+          style={tw`absolute bottom-1 right-0 h-12 w-12 items-center justify-end pb-2`}
         >
           <Icon name="circle-minus" size={26} color="primary" />
         </Touchable>
